@@ -1,0 +1,21 @@
+const phone = (platform, folders) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/${folders}/**/*.test.{js,jsx}`],
+  testEnvironment: '<rootDir>/test/app/environment.cjs',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+});
+
+module.exports = {
+  projects: [
+    phone('ios', '{app,unit}'),
+    phone('android', 'app'),
+    {
+      displayName: 'api',
+      testMatch: ['<rootDir>/test/api/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/api/setup.js'],
+    },
+    { displayName: 'bundles', testMatch: ['<rootDir>/test/bundles/*.test.js'] },
+  ],
+};
