@@ -1,0 +1,25 @@
+import { service } from './database.js';
+
+const bucket = () => service.storage.from('files');
+
+export const readFile = async (key) => {
+  const { data, error } = await bucket().download(key);
+  if (error) throw error;
+  return new Uint8Array(await data.arrayBuffer());
+};
+
+export const storePdf = async (key, bytes) => {
+  const options = { contentType: 'application/pdf', upsert: true };
+  const { error } = await bucket().upload(key, bytes, options);
+  if (error) throw error;
+};
+
+// Storage removes at most 1,000 keys a call.
+const REMOVAL_BATCH = 1000;
+
+export const removeFiles = async (keys) => {
+  for (let start = 0; start < keys.length; start += REMOVAL_BATCH) {
+    const { error } = await bucket().remove(keys.slice(start, start + REMOVAL_BATCH));
+    if (error) throw error;
+  }
+};

@@ -1,0 +1,6 @@
+import { serveActions } from '../_shared/http.js';
+
+serveActions({
+  'cancel-booking': ({ bookingId, reason }, { asCaller }) =>
+    asCaller('cancel_booking', { p_booking_id: bookingId, p_reason: reason }),
+});

@@ -1,0 +1,139 @@
+import {
+  formatDate,
+  formatIban,
+  formatMoney,
+  formatRate,
+  formatRegistration,
+} from '../_shared/format.js';
+import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
+import { CONTENT_WIDTH } from '../_shared/pdf/look.js';
+import { Writer } from '../_shared/pdf/Writer.js';
+
+const INSET = 12;
+const RIGHT_BOX = { x: 260, width: CONTENT_WIDTH - 260 };
+const RIGHT_TEXT = { x: RIGHT_BOX.x + INSET, width: RIGHT_BOX.width - 2 * INSET };
+const ROW_PADDING = 7;
+const TOTALS_HEIGHT = 100;
+const TABLE = [
+  { x: INSET, width: 230 },
+  { x: 245, width: 40, align: 'right' },
+  { x: 285, width: 80, align: 'right' },
+  { x: 365, width: 42, align: 'right' },
+  { x: 407, width: CONTENT_WIDTH - 407 - INSET, align: 'right' },
+];
+
+const tableRow = (cells, style) =>
+  TABLE.map((column, index) => ({ ...column, texts: [[cells[index], style]] }));
+
+const writeParties = (writer, { buyer }, facts) =>
+  writer.row(
+    [
+      {
+        width: RIGHT_BOX.x - 20,
+        texts: facts
+          .flatMap(([label, value]) => [[label, 'label'], [value], [' ', 'small']])
+          .slice(0, -1),
+      },
+      {
+        ...RIGHT_TEXT,
+        texts: [
+          ['CLIENT', 'label'],
+          [buyer.company_name ?? buyer.name, 'name'],
+          [buyer.company_name && buyer.name],
+          [buyer.address],
+          [buyer.siren && `SIREN ${formatRegistration(buyer.siren)}`, 'muted'],
+        ],
+      },
+    ],
+    { padding: INSET, background: { ...RIGHT_BOX, color: 'tint' }, after: 26 },
+  );
+
+const writeLines = (writer, invoice, money) => {
+  const writeHead = () =>
+    writer.row(tableRow(['DÉSIGNATION', 'QTÉ', 'PRIX UNIT. HT', 'TVA', 'TOTAL HT'], 'label'), {
+      padding: ROW_PADDING,
+      background: { color: 'tint' },
+    });
+
+  writeHead();
+  for (const { label, qty, unitCents } of invoice.lines) {
+    const row = tableRow([
+      label,
+      String(qty),
+      money(unitCents),
+      formatRate(invoice.vat_rate_bp),
+      money(qty * unitCents),
+    ]);
+    if (writer.makeRoom(writer.heightOf(row) + 2 * ROW_PADDING)) writeHead();
+    writer.row(row, { padding: ROW_PADDING });
+    writer.rule();
+  }
+  writer.y += INSET;
+};
+
+const writeTotals = (writer, invoice, money) => {
+  const total = (label, cents, style) => [
+    { ...RIGHT_TEXT, texts: [[label, style]] },
+    { ...RIGHT_TEXT, align: 'right', texts: [[money(cents), style]] },
+  ];
+  writer.makeRoom(TOTALS_HEIGHT);
+  writer.row(total('Total HT', invoice.total_ht_cents), { padding: 3 });
+  writer.row(total(`TVA ${formatRate(invoice.vat_rate_bp)}`, invoice.vat_cents), {
+    padding: 3,
+    after: 6,
+  });
+  writer.row(total('Total TTC', invoice.total_ttc_cents, 'total'), {
+    padding: 9,
+    background: { ...RIGHT_BOX, color: 'primary' },
+    after: 28,
+  });
+};
+
+const writeTerms = (writer, { seller, number, due_date: dueDate }) => {
+  const bank =
+    seller.iban &&
+    [`IBAN ${formatIban(seller.iban)}`, seller.bic && `BIC ${seller.bic}`]
+      .filter(Boolean)
+      .join(' · ');
+  writer.row(
+    [
+      {
+        texts: [
+          ['RÈGLEMENT', 'label'],
+          [`À régler au plus tard le ${formatDate(dueDate)}, en rappelant la référence ${number}.`],
+          [bank, 'strong'],
+        ],
+      },
+    ],
+    { after: 10 },
+  );
+  writer.paragraph(seller.payment_terms, 'small', 4);
+  writer.paragraph(seller.mediator && `Médiateur de la consommation : ${seller.mediator}`, 'small');
+};
+
+/** An invoice as it was issued or, given its credit note, the document that reverses it. */
+export const renderInvoice = async (invoice, creditNote) => {
+  const { number, issued_on: issuedOn } = creditNote ?? invoice;
+  const title = creditNote ? 'Avoir' : 'Facture';
+  const money = (cents) => formatMoney(creditNote ? -cents : cents);
+  const facts = creditNote
+    ? [
+        ['ANNULE LA FACTURE', `${invoice.number} du ${formatDate(invoice.issued_on)}`],
+        ['MOTIF', creditNote.reason],
+      ]
+    : [
+        ['DATE DE LA PRESTATION', formatDate(invoice.service_date)],
+        ['ÉCHÉANCE', formatDate(invoice.due_date)],
+      ];
+
+  const writer = await Writer.open(`${title} ${number}`);
+  writeLetterhead(writer, invoice.seller, title, [
+    [`N° ${number}`, 'strong'],
+    [`Date d’émission : ${formatDate(issuedOn)}`, 'muted'],
+  ]);
+  writeParties(writer, invoice, [...facts, ['NATURE DE L’OPÉRATION', 'Prestation de services']]);
+  writeLines(writer, invoice, money);
+  writeTotals(writer, invoice, money);
+  if (!creditNote) writeTerms(writer, invoice);
+  return writer.finish(legalLineOf(invoice.seller), number);
+};

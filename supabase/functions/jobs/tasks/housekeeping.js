@@ -1,0 +1,7 @@
+import { asService } from '../../_shared/database.js';
+import { removeFiles } from '../../_shared/files.js';
+
+export default {
+  forgetOldRequests: () => asService('forget_old_requests'),
+  removeUnusedFiles: async () => removeFiles(await asService('unused_files')),
+};
