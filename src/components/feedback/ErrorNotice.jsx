@@ -1,0 +1,11 @@
+import { errorMessage } from '../../lib/core/errors';
+import Notice from './Notice';
+import { useAnnouncement } from './useAnnouncement';
+
+const ErrorNotice = ({ error }) => {
+  const text = error && errorMessage(error);
+  useAnnouncement(text);
+  return text ? <Notice role="alert" tone="danger" title={text} /> : null;
+};
+
+export default ErrorNotice;

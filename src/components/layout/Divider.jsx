@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+
+const Divider = () => <View style={styles.line} />;
+
+const styles = StyleSheet.create({ line: { height: 1, backgroundColor: colors.line } });
+
+export default Divider;

@@ -1,0 +1,41 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, space } from '../../constants/theme';
+
+/** The dimmed layer under a sheet or a dialog. A tap on it, Android's Back and Escape all close it. */
+const Overlay = ({ label, justify, onClose, children }) => {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.stage, { justifyContent: justify, paddingTop: top + space.xxl }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center' },
+});
+
+export default Overlay;

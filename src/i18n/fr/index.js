@@ -1,0 +1,29 @@
+import account from './account.json';
+import auth from './auth.json';
+import centre from './centre.json';
+import common from './common.json';
+import documents from './documents.json';
+import domiciliation from './domiciliation.json';
+import files from './files.json';
+import home from './home.json';
+import invoices from './invoices.json';
+import messages from './messages.json';
+import popup from './popup.json';
+import rooms from './rooms.json';
+import staff from './staff.json';
+
+export default {
+  account,
+  auth,
+  centre,
+  common,
+  documents,
+  domiciliation,
+  files,
+  home,
+  invoices,
+  messages,
+  popup,
+  rooms,
+  staff,
+};

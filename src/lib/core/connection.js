@@ -1,0 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+// Left on, NetInfo would poll a third party to test the connection.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+NetInfo.addEventListener((state) => onlineManager.setOnline(state.isConnected !== false));
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+
+const subscribe = (listener) => onlineManager.subscribe(listener);
+const isOnline = () => onlineManager.isOnline();
+
+export const useOnline = () => useSyncExternalStore(subscribe, isOnline);
+
+export const untilOnline = () =>
+  new Promise((resolve) => {
+    if (isOnline()) return resolve();
+    const stop = subscribe(() => {
+      stop();
+      resolve();
+    });
+  });

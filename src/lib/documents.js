@@ -1,0 +1,18 @@
+import { rpcOnce } from './core/calls';
+import { useRpc } from './core/queries';
+import { uploadFile } from './files/storage';
+
+export const DOCUMENT_TYPES = ['registration_extract', 'id_card', 'proof_of_address', 'other'];
+
+export const useDocuments = () => useRpc('my_documents');
+
+export const saveDocument = async ({ id, type, name, expiresOn, file }) =>
+  rpcOnce('save_document', {
+    p_document_id: id,
+    p_type: type,
+    p_name: name,
+    p_expires_on: expiresOn,
+    p_file_key: file && (await uploadFile(file, 'documents')),
+  });
+
+export const deleteDocument = (id) => rpcOnce('delete_document', { p_document_id: id });

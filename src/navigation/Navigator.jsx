@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../constants/theme';
+import { createCache } from '../lib/core/cache';
+import { guardScreen } from './guardScreen';
+import { signedInLinks, signedOutLinks } from './links';
+import { pushedRoutes, signedOutRoutes } from './routes';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const signedInRoutes = [{ name: 'Tabs', component: Tabs }, ...pushedRoutes];
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    notification: colors.danger,
+  },
+};
+
+/** Mounted afresh for each person, with their own cache and history. */
+const Navigator = ({ userId }) => {
+  const { t } = useTranslation();
+  const [cache] = useState(() => createCache(userId));
+  return (
+    <PersistQueryClientProvider {...cache}>
+      <NavigationContainer
+        theme={theme}
+        linking={userId ? signedInLinks : signedOutLinks}
+        documentTitle={{ formatter: () => t('common.appName') }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+          {(userId ? signedInRoutes : signedOutRoutes).map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </PersistQueryClientProvider>
+  );
+};
+
+export default Navigator;

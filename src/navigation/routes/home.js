@@ -1,0 +1,3 @@
+import HomeScreen from '../../presentation/home/HomeScreen';
+
+export default [{ name: 'Home', component: HomeScreen, path: '', tab: { icon: 'home' } }];

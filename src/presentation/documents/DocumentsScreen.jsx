@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../components/buttons/IconButton';
+import Screen from '../../components/layout/Screen';
+import QueryList from '../../components/lists/QueryList';
+import { useDocuments } from '../../lib/documents';
+import DeleteDocumentDialog from './components/DeleteDocumentDialog';
+import DocumentCard from './components/DocumentCard';
+import DocumentSheet from './components/DocumentSheet';
+
+const DocumentsScreen = () => {
+  const { t } = useTranslation();
+  const documents = useDocuments();
+  const [editing, setEditing] = useState(null);
+  const [deleting, setDeleting] = useState(null);
+  const add = { icon: 'add', label: t('documents.add'), onPress: () => setEditing({}) };
+
+  return (
+    <Screen title={t('documents.title')} action={<IconButton variant="primary" {...add} />}>
+      <QueryList
+        query={documents}
+        renderItem={(item) => (
+          <DocumentCard
+            item={item}
+            onEdit={() => setEditing(item)}
+            onDelete={() => setDeleting(item)}
+          />
+        )}
+        empty={{
+          icon: 'folder-open-outline',
+          title: t('documents.empty.title'),
+          text: t('documents.empty.text'),
+          action: add,
+        }}
+      />
+      {editing && <DocumentSheet item={editing} onClose={() => setEditing(null)} />}
+      {deleting && <DeleteDocumentDialog item={deleting} onClose={() => setDeleting(null)} />}
+    </Screen>
+  );
+};
+
+export default DocumentsScreen;

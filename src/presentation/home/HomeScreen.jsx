@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import Hero from '../../components/brand/Hero';
+import Logo from '../../components/brand/Logo';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Stack from '../../components/layout/Stack';
+import QueryView from '../../components/lists/QueryView';
+import Text from '../../components/text/Text';
+import { useHome } from '../../lib/home';
+import { inReunion } from '../../utils/time';
+import NextBookingCard from './components/NextBookingCard';
+import Tiles from './components/Tiles';
+
+const EVENING_HOUR = 18;
+
+const HomeScreen = () => {
+  const { t } = useTranslation();
+  const home = useHome();
+  const { now, profile, centre } = home.data ?? {};
+  const greeting = now && inReunion(now).hour() >= EVENING_HOUR ? 'home.goodEvening' : 'home.hello';
+
+  return (
+    <Screen
+      header={
+        <Hero>
+          <Row>
+            <Stack gap="xxs" fill>
+              <Text variant="caption" color="inverseSoft" numberOfLines={1}>
+                {centre?.name ?? t('common.appName')}
+              </Text>
+              <Text variant="heading" color="inverse" role="heading" numberOfLines={2}>
+                {profile
+                  ? t(greeting, { name: profile.full_name.split(' ')[0] })
+                  : t('home.welcome')}
+              </Text>
+            </Stack>
+            <Logo size="lg" />
+          </Row>
+        </Hero>
+      }
+    >
+      <QueryView query={home}>
+        {(data) => (
+          <ScrollBody query={home}>
+            {data.next_booking && (
+              <NextBookingCard booking={data.next_booking} today={data.today} />
+            )}
+            <Tiles home={data} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default HomeScreen;

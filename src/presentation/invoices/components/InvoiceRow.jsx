@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import MenuRow from '../../../components/cards/MenuRow';
+import InvoicePill, { invoiceTone } from './InvoicePill';
+
+/** Links what was billed to its invoice. */
+const InvoiceRow = ({ invoice }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuRow
+      icon="receipt-outline"
+      tone={invoiceTone(invoice)}
+      label={invoice.number}
+      detail={t('common.price.ttc', { amount: invoice.total_ttc_cents })}
+      trailing={<InvoicePill invoice={invoice} />}
+      onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+    />
+  );
+};
+
+export default InvoiceRow;
