@@ -1,0 +1,34 @@
+import { dayFromToday } from '../lib/database.js';
+
+// Who, room, slot, its day counted from today, and how many days ago it was booked.
+const BOOKINGS = [
+  ['client', 'mafate', 'AM', -33, 40],
+  ['client', 'lagon', 'DAY', -19, 27],
+  ['client', 'vanille', 'PM', -4, 12],
+  ['client', 'mafate', 'AM', 1, 6],
+  ['client', 'varangue', 'PM', 8, 3],
+  ['client', 'lagon', 'DAY', 15, 1],
+  ['longName', 'fournaise', 'DAY', 1, 9],
+  ['longName', 'varangue', 'AM', 12, 2],
+  ['yanis', 'mafate', 'DAY', 0, 5],
+  ['elodie', 'vanille', 'AM', 0, 4],
+  ['samuel', 'lagon', 'PM', 0, 8],
+  ['elodie', 'lagon', 'AM', 1, 2],
+  ...[4, 11, 18, 25].map((day) => ['yanis', 'mafate', 'AM', day, 5]),
+  ...[6, 13, 20, 27].map((day) => ['samuel', 'mafate', 'DAY', day, 7]),
+  ...[7, 14, 22].map((day) => ['elodie', 'mafate', 'PM', day, 2]),
+  ...[5, 6, 19].map((day) => ['samuel', 'fournaise', 'DAY', day, 10]),
+  ...[4, 7, 11, 21].map((day) => ['elodie', 'vanille', 'PM', day, 3]),
+  ...[2, 9, 16].map((day) => ['yanis', 'varangue', 'AM', day, 4]),
+];
+
+export default ({ people, rooms }) =>
+  BOOKINGS.map(([who, room, slot, day, daysAgo]) => ({
+    daysAgo,
+    run: async () =>
+      people[who].rpcOnce('book_room', {
+        p_room_id: rooms[room].id,
+        p_slot: slot,
+        p_date: await dayFromToday(day + daysAgo),
+      }),
+  }));

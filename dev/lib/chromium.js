@@ -1,0 +1,9 @@
+import { findProgram, stop } from './shell.js';
+
+export const chromiumOptions = () => ({
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    findProgram('chromium', 'chromium-browser', 'google-chrome') ??
+    stop('Install Chromium (Debian: apt-get install chromium), or set CHROMIUM_PATH to Chrome.'),
+  args: ['--disable-gpu'],
+});

@@ -1,0 +1,17 @@
+import { run } from './shell.js';
+import { appSettings } from './stack.js';
+
+const exportApp = (folder, ...args) =>
+  run(['npx', 'expo', 'export', '--output-dir', folder, ...args], {
+    ...appSettings(),
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  });
+
+export const exportWeb = () => exportApp('dist/web', '--platform', 'web');
+
+// Hermes ships no bytecode compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+export const exportPhones = () =>
+  exportApp('dist/phones', '--platform', 'ios', '--platform', 'android', ...bytecode);

@@ -1,0 +1,103 @@
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { findProgram, stop } from './shell.js';
+
+// SUPABASE_PORT runs a second checkout beside the first, on a CLI that takes --port.
+const SUPABASE_PORT = process.env.SUPABASE_PORT;
+const basePort = Number(SUPABASE_PORT ?? 24321);
+
+export const ports = { web: basePort + 10, smtp: basePort + 11, processor: basePort + 12 };
+
+export const secrets = { jobs: 'local-jobs-secret', payment: 'local-payment-secret' };
+
+export const supabaseCommand = (...args) => [
+  'supabase',
+  ...args,
+  ...(SUPABASE_PORT ? ['--port', SUPABASE_PORT] : []),
+];
+
+export const supabaseCli = (...args) => {
+  const [command, ...rest] = supabaseCommand(...args);
+  return execFileSync(command, rest, { encoding: 'utf8' });
+};
+
+/** This computer as Edge Functions reach it: the official CLI runs them in Docker. */
+export const hostFromFunctions = () =>
+  /docker/i.test(supabaseCli('--help')) ? 'host.docker.internal' : '127.0.0.1';
+
+export const requireLocal = (address) => {
+  if (!['127.0.0.1', 'localhost', '[::1]'].includes(new URL(address).hostname)) {
+    throw new Error('Demo data and tests only run against a local Supabase.');
+  }
+  return address;
+};
+
+let status;
+
+export const localStack = () => {
+  status ??= JSON.parse(supabaseCli('status', '-o', 'json'));
+  return {
+    apiUrl: requireLocal(status.API_URL),
+    databaseUrl: requireLocal(status.DB_URL),
+    publicKey: status.PUBLISHABLE_KEY ?? status.ANON_KEY,
+    secretKey: status.SECRET_KEY ?? status.SERVICE_ROLE_KEY,
+  };
+};
+
+/** Settings that point the app at the local stack, whatever `.env` says. */
+export const appSettings = () => ({
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_SUPABASE_URL: localStack().apiUrl,
+  EXPO_PUBLIC_SUPABASE_ANON_KEY: localStack().publicKey,
+});
+
+const writeFunctionSettings = () => {
+  const settings = {
+    JOBS_SECRET: secrets.jobs,
+    PAYMENT_SECRET: secrets.payment,
+    SMTP_HOST: hostFromFunctions(),
+    SMTP_PORT: ports.smtp,
+    SMTP_FROM: 'accueil@varangue.test',
+  };
+  const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync('supabase/functions/.env', lines.join(''));
+};
+
+// Their first start downloads their packages.
+const untilFunctionsAnswer = async () => {
+  for (let tries = 0; tries < 600; tries += 1) {
+    const reply = await fetch(`${localStack().apiUrl}/functions/v1/jobs`, {
+      method: 'OPTIONS',
+    }).catch(() => null);
+    if (reply?.ok) return;
+    await sleep(250);
+  }
+  stop('The Edge Functions did not start. `supabase status` says where their log is.');
+};
+
+/** Starts the local Supabase with every migration applied; `reset` rebuilds its database. */
+export const startStack = async ({ reset = false } = {}) => {
+  if (!findProgram('supabase'))
+    stop('Install the Supabase CLI: https://supabase.com/docs/guides/local-development');
+  writeFunctionSettings();
+  console.log('Starting the local Supabase…');
+  try {
+    supabaseCli('start');
+  } catch (error) {
+    // An older database may refuse the migrations; a reset replaces it.
+    if (!reset) throw error;
+  }
+  supabaseCli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
+  await untilFunctionsAnswer();
+};
+
+export const runJobs = async () => {
+  const reply = await fetch(`${localStack().apiUrl}/functions/v1/jobs`, {
+    method: 'POST',
+    headers: { 'x-jobs-secret': secrets.jobs },
+  });
+  if (!reply.ok) throw new Error(`The jobs failed: ${await reply.text()}`);
+  return reply.json();
+};

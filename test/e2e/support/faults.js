@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+
+const SERVER_MESSAGE = /went wrong on our side/;
+const NETWORK_MESSAGE = /could not be reached/;
+
+/**
+ * Presses `submit` four times: into a server error, going offline half-way, with the reply lost
+ * after the commit, then for real. After each fault the retry message must show and `kept()` pass.
+ * The caller then checks that the write happened exactly once. `request` is the end of its path.
+ */
+export const submitThroughFaults = async (page, { request, submit, kept }) => {
+  const matches = (url) =>
+    request instanceof RegExp ? request.test(url.pathname) : url.pathname.endsWith(`/${request}`);
+
+  const failWith = async (fault, message) => {
+    let struck;
+    const strike = new Promise((resolve) => (struck = resolve));
+    await page.route(matches, (route) => fault(route).then(struck), { times: 1 });
+    await submit.click();
+    await strike;
+    await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
+    await kept?.();
+  };
+
+  await failWith(async (route) => {
+    await page.context().setOffline(true);
+    await route.abort('internetdisconnected');
+  }, NETWORK_MESSAGE);
+  await expect(submit).toBeDisabled();
+  await page.context().setOffline(false);
+
+  await failWith(
+    (route) =>
+      route.fulfill({ status: 500, json: {}, headers: { 'access-control-allow-origin': '*' } }),
+    SERVER_MESSAGE,
+  );
+
+  await failWith(async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  }, NETWORK_MESSAGE);
+
+  await submit.click();
+};

@@ -1,0 +1,30 @@
+import { samplePicture } from '../../../dev/lib/samples.js';
+import { button, chooseFile } from '../../support/browser.js';
+
+const path = '/documents';
+const name = 'Extrait Kbis.pdf';
+const tapping = (key) => (page, t) => button(page, t(key, { name })).click();
+
+export default [
+  { name: 'documents', as: 'client', path, states: true },
+  { name: 'documents-empty', as: 'newcomer', path },
+  { name: 'documents-long', as: 'longName', path },
+  { name: 'documents-edit', as: 'client', path, act: tapping('documents.editNamed') },
+  { name: 'documents-delete', as: 'client', path, act: tapping('documents.deleteNamed') },
+  { name: 'documents-viewer', as: 'client', path, act: tapping('documents.open') },
+  {
+    name: 'documents-add',
+    as: 'client',
+    path,
+    act: async (page, t) => {
+      await button(page, t('documents.add')).click();
+      await chooseFile(
+        page,
+        { name: 'Local.jpg', mimeType: 'image/jpeg', buffer: samplePicture() },
+        t('files.sources.photos'),
+      );
+      await page.getByText('Local.jpg').waitFor();
+      await button(page, t('common.save')).click();
+    },
+  },
+];

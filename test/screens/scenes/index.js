@@ -1,0 +1,27 @@
+import account from './account.js';
+import centre from './centre.js';
+import documents from './documents.js';
+import domiciliation from './domiciliation.js';
+import home from './home.js';
+import invoices from './invoices.js';
+import messages from './messages.js';
+import popup from './popup.js';
+import rooms from './rooms.js';
+
+/**
+ * A scene opens the demo centre, once per language:
+ * - `name` names its pictures; `as` is a key of LOGINS; `path` is a link, or a function giving one.
+ * - `before(page)` runs before the app opens, `act(page, t)` once it has, `after()` undoes any write.
+ * - `states` adds its loading, error and offline forms; `isBusy` says that a spinner is expected.
+ */
+export default [
+  home,
+  account,
+  rooms,
+  popup,
+  documents,
+  invoices,
+  domiciliation,
+  messages,
+  centre,
+].flat();

@@ -1,0 +1,40 @@
+import { localStack } from '../../dev/lib/stack.js';
+
+/** Opens the app at `path`, signed in as `person` if there is one. A reload keeps what happened since. */
+export const openApp = async (page, person, path = '/') => {
+  if (person) {
+    await page.addInitScript((session) => {
+      if (window !== window.top || sessionStorage.getItem(session.refresh_token)) return;
+      sessionStorage.setItem(session.refresh_token, 'used');
+      localStorage.setItem('varangue.session', JSON.stringify(session));
+    }, person.session);
+  }
+  await page.goto(path);
+};
+
+/** A list that grows by the name of each RPC, function or Auth route called. Files are left out. */
+export const recordCalls = (page) => {
+  const calls = [];
+  page.on('request', (request) => {
+    const { origin, pathname } = new URL(request.url());
+    if (origin === localStack().apiUrl && !pathname.startsWith('/storage/'))
+      calls.push(pathname.split('/').pop());
+  });
+  return calls;
+};
+
+/** Screens under the top one stay in the page, so text is looked for only where it shows. */
+export const text = (scope, words) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Taps a source of FileSources and answers the picker with `{ name, mimeType, buffer }`. */
+export const chooseFile = async (page, file, source = 'Files') => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  await (await chooser).setFiles({ mimeType: 'application/pdf', ...file });
+};
