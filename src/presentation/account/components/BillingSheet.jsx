@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import TextField from '../../../components/inputs/TextField';
+import { MAX_LENGTH } from '../../../constants/limits';
+import { saveBilling } from '../../../lib/account';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { formatRegistration } from '../../../utils/identifiers';
+import { message, optionalText, registrationRule } from '../../../utils/rules';
+import ProfileSheet from './ProfileSheet';
+
+const schema = object({
+  company: optionalText(MAX_LENGTH.name),
+  address: optionalText(MAX_LENGTH.address).when('company', ([company], rule) =>
+    company ? rule.required(message('errors.address_required')) : rule,
+  ),
+  registration: registrationRule(),
+});
+
+const BillingSheet = ({ profile, onClose }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    schema,
+    {
+      company: profile.company_name ?? '',
+      address: profile.billing_address ?? '',
+      registration: formatRegistration(profile.siren),
+    },
+    'billing',
+  );
+
+  return (
+    <ProfileSheet
+      title={t('account.billing.title')}
+      subtitle={t('account.billing.subtitle')}
+      form={form}
+      perform={saveBilling}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="company"
+        label={t('account.billing.company')}
+        icon="business-outline"
+        autoComplete="organization"
+        autoCapitalize="words"
+        optional
+      />
+      <TextField
+        form={form}
+        name="address"
+        label={t('account.billing.address')}
+        hint={t('account.billing.addressHint')}
+        autoComplete="street-address"
+        multiline
+      />
+      <TextField
+        form={form}
+        name="registration"
+        kind="digits"
+        label={t('account.billing.siren')}
+        hint={t('account.billing.sirenHint')}
+        optional
+      />
+    </ProfileSheet>
+  );
+};
+
+export default BillingSheet;
