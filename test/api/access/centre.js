@@ -6,4 +6,10 @@ const createClosure = () =>
 
 export default {
   'table closures': { allow: STAFF, prepare: async () => (await createClosure()).id },
+  'rpc search_clients': { allow: STAFF },
+  'rpc staff_client': { allow: STAFF, prepare: ({ owner }) => ({ p_user_id: owner.id }) },
+  'rpc set_staff': {
+    allow: STAFF,
+    prepare: ({ owner }) => ({ p_user_id: owner.id, p_is_staff: true }),
+  },
 };

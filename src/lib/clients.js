@@ -1,0 +1,24 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { rpc } from './core/calls';
+import { usePagedRpc, useRpc } from './core/queries';
+
+const SEARCH_KEPT_MS = 60_000;
+
+/** The last results stay in view while the next ones load. Only the full list is kept offline. */
+export const useClients = (search) =>
+  usePagedRpc(
+    'search_clients',
+    { p_search: search },
+    {
+      placeholderData: keepPreviousData,
+      ...(search && { meta: { transient: true }, gcTime: SEARCH_KEPT_MS }),
+    },
+  );
+
+/** The fields of a client summary, plus their details and history. */
+export const useClient = (userId, options) =>
+  useRpc('staff_client', { p_user_id: userId }, options);
+
+export const setStaff = (userId, isStaff) =>
+  rpc('set_staff', { p_user_id: userId, p_is_staff: isStaff });

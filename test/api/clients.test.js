@@ -1,0 +1,80 @@
+import { sql } from '../../dev/lib/database.js';
+import { createAccount, createPerson, createStaff } from '../../dev/lib/people.js';
+import { countRows } from '../support/fixtures.js';
+import { race } from '../support/race.js';
+
+const search = async (staff, text) =>
+  (await staff.rpc('search_clients', { p_search: text })).items.map((client) => client.full_name);
+
+const staffArgs = ({ id }, isStaff) => ({ p_user_id: id, p_is_staff: isStaff });
+
+test('search ignores accents, case and word order, in names, companies, e-mails and phones', async () => {
+  const staff = await createStaff({ email: 'nadia@centre.test' });
+  await createAccount({
+    full_name: 'Élodie Ah-Hot',
+    email: 'contact@letchis.test',
+    company_name: 'Cœur de Réunion',
+    phone: '+262692123456',
+  });
+  await createAccount({ full_name: 'Elodie Boyer', email: 'eb@example.test' });
+
+  expect(await search(staff, 'ÉLODIE')).toEqual(['Élodie Ah-Hot', 'Elodie Boyer']);
+  for (const text of [' hot  elo ', 'coeur de reunion', '@LETCHIS.', '0692 12 34 56']) {
+    expect(await search(staff, text)).toEqual(['Élodie Ah-Hot']);
+  }
+});
+
+test('search text is only ever text', async () => {
+  const staff = await createStaff();
+  await createAccount({ full_name: 'Sean', company_name: 'O’Neil, 50% Bio' });
+  await createAccount({ full_name: 'Liam', company_name: "O'Neil, 500 Bio" });
+
+  expect(await search(staff, "O'Neil, 50%")).toEqual(['Sean']);
+  expect(await search(staff, '%')).toEqual(['Sean']);
+  for (const text of ['_', '\\', 'S.an', "'); drop table profiles; --"]) {
+    expect(await search(staff, text)).toEqual([]);
+  }
+});
+
+test('pages list every namesake once', async () => {
+  const staff = await createStaff();
+  await Promise.all(Array.from({ length: 35 }, () => createAccount()));
+
+  const first = await staff.rpc('search_clients', { p_search: 'hoarau' });
+  const second = await staff.rpc('search_clients', { p_search: 'hoarau', p_after: first.next });
+  expect([first.items.length, second.items.length, second.next]).toEqual([30, 5, null]);
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(35);
+});
+
+test('an unverified account is neither listed nor made staff', async () => {
+  const [staff, stranger] = [await createStaff(), await createAccount()];
+  await sql('update auth.users set email_confirmed_at = null where id = $1', [stranger.id]);
+
+  expect(await search(staff, '')).toEqual(['Nadia Payet']);
+  await expect(staff.rpc('set_staff', staffArgs(stranger, true))).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});
+
+test('staff access starts and stops at once, and the last staff account keeps it', async () => {
+  const [staff, client] = [await createStaff(), await createPerson()];
+  await expect(staff.rpc('set_staff', staffArgs(staff, false))).rejects.toMatchObject({
+    code: 'last_staff',
+  });
+
+  await staff.rpc('set_staff', staffArgs(client, true));
+  await client.rpc('set_staff', staffArgs(staff, false));
+  await expect(search(staff, '')).rejects.toMatchObject({ code: 'staff_only' });
+});
+
+test('two staff who remove each other at once leave one', async () => {
+  const [first, second] = [await createStaff(), await createStaff()];
+  for (let round = 0; round < 10; round += 1) {
+    await sql('update profiles set is_staff = true');
+    await race([
+      [first, 'set_staff', staffArgs(second, false)],
+      [second, 'set_staff', staffArgs(first, false)],
+    ]);
+    expect(await countRows('profiles where is_staff')).toBe(1);
+  }
+});
