@@ -10,9 +10,12 @@ create table private.outbox (
   next_attempt_at timestamptz not null default private.now(),
   attempts int not null default 0,
   last_error text,
-  sent_at timestamptz
+  sent_at timestamptz,
+  abandoned_at timestamptz,
+  -- Keeps the mails of one transaction in order.
+  position bigint generated always as identity
 );
-create index on private.outbox (next_attempt_at) where sent_at is null;
+create index on private.outbox (next_attempt_at, position) where sent_at is null and abandoned_at is null;
 create index on private.outbox (user_id);
 alter table private.outbox enable row level security;
 

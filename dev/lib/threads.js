@@ -1,0 +1,23 @@
+export const openThread = (
+  person,
+  { type = 'message', subject = 'Parking', body = 'Is there a space free?', attachments } = {},
+) =>
+  person.rpcOnce('open_thread', {
+    p_type: type,
+    p_subject: subject,
+    p_body: body,
+    p_attachments: attachments,
+  });
+
+export const sendMessage = (person, thread, body = 'Hello', attachments) =>
+  person.rpcOnce('send_message', {
+    p_thread_id: thread.id,
+    p_body: body,
+    p_attachments: attachments,
+  });
+
+export const readThread = (person, thread, after) =>
+  person.rpc('read_thread', { p_thread_id: thread.id, p_after: after });
+
+export const setThreadStatus = (staff, thread, status) =>
+  staff.rpcOnce('set_thread_status', { p_thread_id: thread.id, p_status: status });
