@@ -1,1 +1,3 @@
-export default {};
+import { asService } from '../../_shared/database.js';
+
+export default { expireHolds: () => asService('expire_holds') };
