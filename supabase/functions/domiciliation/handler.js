@@ -1,0 +1,12 @@
+import { serveActions } from '../_shared/http.js';
+import { approve } from './approve.js';
+import { certificate, signedCopy } from './papers.js';
+import { sign } from './sign.js';
+
+serveActions({
+  approve,
+  sign,
+  'signed-copy': signedCopy,
+  activate: ({ fileId }, { asCaller }) => asCaller('activate_domiciliation', { p_file_id: fileId }),
+  certificate,
+});
