@@ -1,1 +1,23 @@
-export default {};
+import { one } from '../../../dev/lib/database.js';
+import { PASSWORD } from '../../../dev/lib/people.js';
+import { EVERYONE, SERVER_ONLY, SIGNED_IN } from './callers.js';
+
+export default {
+  'table login_attempts': {
+    allow: SERVER_ONLY,
+    prepare: async ({ owner }) =>
+      (await one('insert into login_attempts (email) values ($1) returning id', [owner.email])).id,
+  },
+  'rpc begin_login_attempt': { allow: SERVER_ONLY },
+  'rpc end_login_attempt': { allow: SERVER_ONLY },
+  'rpc forget_old_login_attempts': { allow: SERVER_ONLY },
+  'rpc legal_links': { allow: SERVER_ONLY },
+  'rpc update_profile': { allow: SIGNED_IN, prepare: () => ({ p_full_name: 'Camille' }) },
+  'rpc set_language': { allow: SIGNED_IN, prepare: () => ({ p_language: 'fr' }) },
+  'function account sign-in': {
+    allow: EVERYONE,
+    prepare: ({ owner }) => ({ email: owner.email, password: PASSWORD }),
+  },
+  'function account check-password': { allow: SIGNED_IN, prepare: () => ({ password: PASSWORD }) },
+  'function account legal-links': { allow: EVERYONE },
+};

@@ -1,1 +1,3 @@
-export default {};
+import { asService } from '../../_shared/database.js';
+
+export default { forgetOldLoginAttempts: () => asService('forget_old_login_attempts') };

@@ -1,0 +1,9 @@
+import { asService } from '../_shared/database.js';
+import { serveActions } from '../_shared/http.js';
+import { checkPassword, signIn } from './passwords.js';
+
+serveActions({
+  'sign-in': signIn,
+  'check-password': checkPassword,
+  'legal-links': () => asService('legal_links'),
+});
