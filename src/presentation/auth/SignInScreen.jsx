@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { object } from 'yup';
+
+import Button from '../../components/buttons/Button';
+import Stack from '../../components/layout/Stack';
+import Text from '../../components/text/Text';
+import { space } from '../../constants/theme';
+import { LANGUAGES } from '../../i18n';
+import { signIn } from '../../lib/auth';
+import { loginRule, passwordRule } from '../../lib/authRules';
+import { useAction } from '../../lib/core/useAction';
+import { useSchemaForm } from '../../lib/core/useSchemaForm';
+import { applyLanguage } from '../../lib/language';
+import AuthFrame from './components/AuthFrame';
+import EmailField from './components/EmailField';
+import { leadsTo } from './components/leadsTo';
+import PasswordField from './components/PasswordField';
+import PasswordTryButton from './components/PasswordTryButton';
+import Welcome from './components/Welcome';
+
+const schema = object({ email: loginRule(), password: passwordRule() });
+
+const SignInScreen = ({ navigation }) => {
+  const { t, i18n } = useTranslation();
+  const form = useSchemaForm(schema, { email: '', password: '' });
+  const enter = useAction(signIn, {
+    refresh: false,
+    onSuccess: ({ unverified }, { email }) => {
+      if (unverified) navigation.navigate('VerifyEmail', { email });
+    },
+  });
+  const submit = form.handleSubmit(enter.run);
+  const goTo = (route) => navigation.navigate(route, { email: form.getValues('email') });
+  const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
+
+  return (
+    <AuthFrame roof={<Welcome />}>
+      <EmailField form={form} {...leadsTo(form, 'password')} />
+      <View>
+        <PasswordField form={form} onSubmitEditing={submit} />
+        <Button
+          variant="link"
+          label={t('auth.signIn.forgot')}
+          onPress={() => goTo('ForgotPassword')}
+          style={styles.forgot}
+        />
+        <PasswordTryButton action={enter} label={t('auth.signIn.action')} onPress={submit} />
+      </View>
+      <Stack gap="sm" style={styles.newcomer}>
+        <Text variant="caption" color="hint" align="center">
+          {t('auth.signIn.newHere')}
+        </Text>
+        <Button variant="secondary" label={t('auth.signUp.title')} onPress={() => goTo('SignUp')} />
+        <Button
+          variant="link"
+          icon="globe-outline"
+          label={t(`account.language.names.${otherLanguage}`)}
+          onPress={() => applyLanguage(otherLanguage)}
+          style={styles.language}
+        />
+      </Stack>
+    </AuthFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  forgot: { alignSelf: 'flex-end', marginBottom: space.xs, paddingHorizontal: 0 },
+  newcomer: { flexGrow: 1, justifyContent: 'flex-end' },
+  language: { alignSelf: 'center' },
+});
+
+export default SignInScreen;
