@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { object } from 'yup';
 
 import ActionButton from '../../components/buttons/ActionButton';
-import TextField from '../../components/inputs/TextField';
 import LegalLinks from '../../components/text/LegalLinks';
 import Text from '../../components/text/Text';
 import { MAX_LENGTH } from '../../constants/limits';
@@ -15,6 +14,7 @@ import { requiredText } from '../../utils/rules';
 import AuthFrame from './components/AuthFrame';
 import EmailField from './components/EmailField';
 import { leadsTo } from './components/leadsTo';
+import NameField from './components/NameField';
 import NewPasswordField from './components/NewPasswordField';
 import StepTitle from './components/StepTitle';
 
@@ -36,15 +36,7 @@ const SignUpScreen = ({ navigation, route }) => {
 
   return (
     <AuthFrame roof={<StepTitle title={t('auth.signUp.title')} />}>
-      <TextField
-        form={form}
-        name="name"
-        label={t('account.details.name')}
-        icon="person-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        {...leadsTo(form, 'email')}
-      />
+      <NameField form={form} {...leadsTo(form, 'email')} />
       <EmailField form={form} {...leadsTo(form, 'password')} />
       <NewPasswordField form={form} onSubmitEditing={submit} />
       <ActionButton action={create} label={t('auth.signUp.action')} onPress={submit} />

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import TextField from '../../../components/inputs/TextField';
+import { MAX_LENGTH } from '../../../constants/limits';
+import { saveDetails } from '../../../lib/account';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { formatPhone } from '../../../utils/identifiers';
+import { phoneRule, requiredText } from '../../../utils/rules';
+import NameField from '../../auth/components/NameField';
+import ProfileSheet from './ProfileSheet';
+
+const schema = object({ name: requiredText(MAX_LENGTH.name), phone: phoneRule() });
+
+const DetailsSheet = ({ profile, onClose }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    schema,
+    { name: profile.full_name, phone: formatPhone(profile.phone) },
+    'personal-details',
+  );
+  return (
+    <ProfileSheet
+      title={t('account.details.title')}
+      form={form}
+      perform={saveDetails}
+      onClose={onClose}
+    >
+      <NameField form={form} />
+      <TextField
+        form={form}
+        name="phone"
+        kind="phone"
+        label={t('account.details.phone')}
+        hint={t('account.details.phoneHint')}
+        optional
+      />
+    </ProfileSheet>
+  );
+};
+
+export default DetailsSheet;

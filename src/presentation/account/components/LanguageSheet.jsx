@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import ChoiceField from '../../../components/inputs/ChoiceField';
+import { LANGUAGES } from '../../../i18n';
+import { saveLanguage } from '../../../lib/account';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import ProfileSheet from './ProfileSheet';
+
+const schema = object({ language: string().oneOf(LANGUAGES) });
+
+const LanguageSheet = ({ onClose }) => {
+  const { t, i18n } = useTranslation();
+  const form = useSchemaForm(schema, { language: i18n.language });
+  return (
+    <ProfileSheet
+      title={t('account.language.title')}
+      form={form}
+      perform={saveLanguage}
+      onClose={onClose}
+    >
+      <ChoiceField
+        form={form}
+        name="language"
+        label={t('account.language.label')}
+        hint={t('account.language.hint')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`account.language.names.${value}`) }))}
+      />
+    </ProfileSheet>
+  );
+};
+
+export default LanguageSheet;

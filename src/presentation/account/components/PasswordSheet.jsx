@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { showSuccess } from '../../../components/feedback/toast';
+import Sheet from '../../../components/modals/Sheet';
+import { startPasswordChange } from '../../../lib/account';
+import { newPasswordRule, passwordRule } from '../../../lib/authRules';
+import { useAction } from '../../../lib/core/useAction';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { message } from '../../../utils/rules';
+import { leadsTo } from '../../auth/components/leadsTo';
+import NewPasswordField from '../../auth/components/NewPasswordField';
+import PasswordField from '../../auth/components/PasswordField';
+import PasswordTryButton from '../../auth/components/PasswordTryButton';
+
+const schema = object({
+  current: passwordRule(),
+  password: newPasswordRule().test(
+    'different',
+    message('account.password.same'),
+    (password, { parent }) => !password || password !== parent.current,
+  ),
+});
+
+const PasswordSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm(schema, { current: '', password: '' });
+  const [changePassword] = useState(startPasswordChange);
+  const change = useAction(changePassword, {
+    refresh: false,
+    onSuccess: () => {
+      showSuccess(t('account.password.changed'));
+      onClose();
+    },
+  });
+  const submit = form.handleSubmit(change.run);
+
+  return (
+    <Sheet
+      title={t('account.password.title')}
+      subtitle={t('account.password.subtitle')}
+      onClose={onClose}
+      footer={<PasswordTryButton action={change} label={t('common.save')} onPress={submit} />}
+    >
+      <PasswordField
+        form={form}
+        name="current"
+        label={t('account.password.current')}
+        {...leadsTo(form, 'password')}
+      />
+      <NewPasswordField form={form} label={t('auth.password.new')} onSubmitEditing={submit} />
+    </Sheet>
+  );
+};
+
+export default PasswordSheet;
