@@ -36,9 +36,24 @@ export const tones = {
   neutral: { color: colors.secondary, tint: colors.line },
 };
 
+/** The market as the stall map and the event covers draw it. */
+export const scenery = {
+  lawn: '#DDEFD9',
+  leaf: '#4E9F63',
+  leafDark: '#2F7D4B',
+  paving: '#F1E7D6',
+  joint: '#E3D5BD',
+  kerb: '#D6C4A5',
+  aisle: '#FBF6EC',
+  wood: '#B98552',
+  coral: '#F0705A',
+  shade: 'rgba(74, 52, 20, 0.16)',
+};
+
 export const gradients = {
   primary: [colors.primary, colors.primaryDark],
   hero: [colors.primaryDeep, colors.primary],
+  overPhoto: ['rgba(12, 35, 68, 0)', 'rgba(12, 35, 68, 0.72)', 'rgba(12, 35, 68, 0.9)'],
 };
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
@@ -62,6 +77,7 @@ export const size = {
   dot: 6,
   badge: 20,
   tabBar: 64,
+  banner: 176,
   column: 480,
   // Below this width, side-by-side layouts stack.
   narrow: 360,

@@ -48,13 +48,13 @@ export const typedRule = (read) =>
     );
 
 /** Submits cents. */
-export const amountRule = ({ minCents = 0 } = {}) =>
+export const amountRule = ({ minCents = 0, maxCents = MAX_AMOUNT_CENTS } = {}) =>
   typedRule((text) => {
     const { cents, problem } = parseEuros(text);
     if (problem) return { error: message(`common.rules.amount.${problem}`) };
-    if (cents < minCents || cents > MAX_AMOUNT_CENTS) {
+    if (cents < minCents || cents > maxCents) {
       return {
-        error: message('common.rules.amount.range', { min: minCents, max: MAX_AMOUNT_CENTS }),
+        error: message('common.rules.amount.range', { min: minCents, max: maxCents }),
       };
     }
     return { value: cents };

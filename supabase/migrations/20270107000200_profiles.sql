@@ -115,7 +115,7 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
 begin
-  return (select to_jsonb(p) from public.profiles p where id = v_user);
+  return (select to_jsonb(p) - 'search_text' from public.profiles p where id = v_user);
 end $$;
 
 create function public.update_billing(p_company_name text, p_billing_address text, p_siren text)

@@ -7,7 +7,7 @@ insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_typ
 create view private.file_folders (folder, client_adds, staff_add) as values
   ('documents', true, false),
   ('attachments', true, true),
-  ('signatures', true, false),
+  ('signatures', false, false),
   ('contracts', false, true),
   ('invoices', false, false),
   ('domiciliation', false, false);

@@ -19,12 +19,13 @@ const ReasonSheet = ({
   consequence,
   confirmLabel,
   draftKey,
+  initialReason = '',
   perform,
   onDone,
   onClose,
 }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { reason: '' }, draftKey);
+  const form = useSchemaForm(schema, { reason: initialReason }, draftKey);
   const action = useAction(({ reason }) => perform(reason), {
     onSuccess: (result) => {
       form.discardDraft();
