@@ -1,0 +1,108 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import IconButton from '../../../components/buttons/IconButton';
+import ErrorNotice from '../../../components/feedback/ErrorNotice';
+import FileSources from '../../../components/files/FileSources';
+import PickedFile from '../../../components/files/PickedFile';
+import BottomBar from '../../../components/layout/BottomBar';
+import { space } from '../../../constants/theme';
+import { useAction } from '../../../lib/core/useAction';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useSendMessage } from '../../../lib/messages';
+import ComposerField from './ComposerField';
+import { BLANK_MESSAGE, replyDraftKey, replySchema } from './messageForm';
+import { useAttachments } from './useAttachments';
+
+// Narrow enough for the next file to peek in on the smallest phone.
+const PICKED_FILE_WIDTH = 232;
+
+// The person may carry on while a message is on its way.
+const leftToSend = ({ body, files }, sent) => ({
+  body: body.replace(sent.body, '').trimStart(),
+  files: files.filter((file) => !sent.files.some(({ id }) => id === file.id)),
+});
+
+const Composer = ({ thread, onSent }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm(replySchema, BLANK_MESSAGE, replyDraftKey(thread));
+  const { files, isFull, add, remove } = useAttachments(form);
+  const [attaching, setAttaching] = useState(false);
+  const sendMessage = useSendMessage(thread);
+
+  // The draft goes even if the person has left the screen by then.
+  const send = useAction((values) => sendMessage(values).then(form.discardDraft), {
+    onSuccess: (_result, sent) => {
+      form.reset(leftToSend(form.getValues(), sent));
+      AccessibilityInfo.announceForAccessibility(t('messages.new.sent'));
+      impactAsync(ImpactFeedbackStyle.Light);
+      onSent();
+    },
+  });
+
+  const toggleSources = () => {
+    Keyboard.dismiss();
+    setAttaching(!attaching);
+  };
+  const attach = (file) => {
+    add(file);
+    setAttaching(false);
+  };
+
+  return (
+    <BottomBar>
+      <ErrorNotice error={send.error} />
+      {files.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.files}
+        >
+          {files.map((file) => (
+            <View key={file.id} style={styles.file}>
+              <PickedFile file={file} uploading={send.busy} onRemove={() => remove(file)} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      <ComposerField
+        form={form}
+        onFocus={() => setAttaching(false)}
+        leading={
+          <IconButton
+            variant="secondary"
+            icon={attaching ? 'close' : 'attach'}
+            label={t('messages.thread.attach')}
+            aria-expanded={attaching}
+            disabled={isFull}
+            onPress={toggleSources}
+          />
+        }
+        trailing={
+          <IconButton
+            variant="primary"
+            icon="send"
+            label={t('messages.send')}
+            busy={send.busy}
+            disabled={send.offline}
+            onPress={form.handleSubmit(send.run)}
+          />
+        }
+      />
+      {/* Hidden but mounted, so that a photo still being prepared is not dropped. */}
+      <View style={!attaching && styles.hidden}>
+        <FileSources onPick={attach} />
+      </View>
+    </BottomBar>
+  );
+};
+
+const styles = StyleSheet.create({
+  files: { gap: space.sm, alignItems: 'flex-end' },
+  file: { width: PICKED_FILE_WIDTH },
+  hidden: { display: 'none' },
+});
+
+export default Composer;

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import Menu from '../../../../components/cards/Menu';
+import MenuRow from '../../../../components/cards/MenuRow';
+import ErrorNotice from '../../../../components/feedback/ErrorNotice';
+import { showSuccess } from '../../../../components/feedback/toast';
+import Sheet from '../../../../components/modals/Sheet';
+import { colors } from '../../../../constants/theme';
+import { useAction } from '../../../../lib/core/useAction';
+import { setThreadStatus, THREAD_STATUSES } from '../../../../lib/messages';
+import { STATUS_LOOKS } from '../../../messages/components/threadLooks';
+
+const ManageThreadSheet = ({ thread, onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { client } = thread;
+  // Fixed on opening: the thread refreshes behind the sheet, and rows must not move under a thumb.
+  const [choices] = useState(THREAD_STATUSES.filter((status) => status !== thread.status));
+
+  const change = useAction((status) => setThreadStatus(thread.id, status), {
+    onSuccess: ({ status }) => {
+      onClose();
+      showSuccess(t(`messages.manage.${status}.done`));
+    },
+  });
+  const openClient = () => {
+    onClose();
+    navigation.navigate('StaffClient', { userId: client.id });
+  };
+
+  return (
+    <Sheet title={t('messages.manage.title')} onClose={onClose}>
+      <ErrorNotice error={change.error} />
+      <Menu title={t('messages.manage.changeStatus')}>
+        {choices.map((status) => (
+          <MenuRow
+            key={status}
+            label={t(`messages.manage.${status}.action`)}
+            detail={t(`messages.manage.${status}.effect`)}
+            trailing={
+              change.busy &&
+              change.input === status && <ActivityIndicator aria-hidden color={colors.primary} />
+            }
+            disabled={change.offline || change.busy}
+            onPress={() => change.run(status)}
+            {...STATUS_LOOKS[status]}
+          />
+        ))}
+      </Menu>
+      <Menu title={t('messages.manage.client')}>
+        <MenuRow
+          icon="person"
+          label={client.full_name}
+          detail={client.company_name ?? client.email}
+          onPress={openClient}
+        />
+      </Menu>
+    </Sheet>
+  );
+};
+
+export default ManageThreadSheet;
