@@ -3,7 +3,7 @@ import { chromiumOptions } from './lib/chromium.js';
 import { emptyCentre } from './lib/database.js';
 import { exportPhones, exportWeb } from './lib/expo.js';
 import { findProgram, run, stop } from './lib/shell.js';
-import { startStack, supabaseCommand } from './lib/stack.js';
+import { startStack, supabaseArgs } from './lib/stack.js';
 
 const [only, ...args] = process.argv.slice(2);
 
@@ -16,7 +16,7 @@ const steps = {
     await run(['npx', 'eslint', '--max-warnings=0', '.']);
     await run(['npx', 'prettier', '--check', '.']);
   },
-  db: () => run(supabaseCommand('test', 'db')),
+  db: () => run(['supabase', ...supabaseArgs('test', 'db')]),
   api: () => jest('api'),
   app: () => jest('ios', 'android'),
   e2e: async () => {

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -12,16 +12,11 @@ export const ports = { web: basePort + 10, smtp: basePort + 11, processor: baseP
 
 export const secrets = { jobs: 'local-jobs-secret', payment: 'local-payment-secret' };
 
-export const supabaseCommand = (...args) => [
-  'supabase',
-  ...args,
-  ...(SUPABASE_PORT ? ['--port', SUPABASE_PORT] : []),
-];
+export const supabaseArgs = (...args) =>
+  SUPABASE_PORT ? [...args, '--port', SUPABASE_PORT] : args;
 
-export const supabaseCli = (...args) => {
-  const [command, ...rest] = supabaseCommand(...args);
-  return execFileSync(command, rest, { encoding: 'utf8' });
-};
+export const supabaseCli = (...args) =>
+  execFileSync('supabase', supabaseArgs(...args), { encoding: 'utf8' });
 
 /** This computer as Edge Functions reach it: the official CLI runs them in Docker. */
 export const hostFromFunctions = () =>
@@ -65,6 +60,8 @@ const writeFunctionSettings = () => {
   writeFileSync('supabase/functions/.env', lines.join(''));
 };
 
+const isRunning = () => spawnSync('supabase', supabaseArgs('status')).status === 0;
+
 // Their first start downloads their packages.
 const untilFunctionsAnswer = async () => {
   for (let tries = 0; tries < 600; tries += 1) {
@@ -83,12 +80,8 @@ export const startStack = async ({ reset = false } = {}) => {
     stop('Install the Supabase CLI: https://supabase.com/docs/guides/local-development');
   writeFunctionSettings();
   console.log('Starting the local Supabase…');
-  try {
-    supabaseCli('start');
-  } catch (error) {
-    // An older database may refuse the migrations; a reset replaces it.
-    if (!reset) throw error;
-  }
+  // A reset restarts a running stack by itself.
+  if (!reset || !isRunning()) supabaseCli('start');
   supabaseCli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
   await untilFunctionsAnswer();
 };

@@ -9,3 +9,5 @@ export const useBadges = () =>
 
 /** Home's reply (`profile`, `centre`, `today`) for other screens, without a request of their own. */
 export const useViewer = () => useRpc('home', {}, { refetchOnMount: false });
+
+export const useStaffHome = () => useRpc('staff_home', {}, { refetchInterval: REFRESH_EVERY.home });

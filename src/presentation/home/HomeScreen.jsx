@@ -10,7 +10,8 @@ import QueryView from '../../components/lists/QueryView';
 import Text from '../../components/text/Text';
 import { useHome } from '../../lib/home';
 import { inReunion } from '../../utils/time';
-import NextBookingCard from './components/NextBookingCard';
+import Alerts from './components/Alerts';
+import NextBooking from './components/NextBooking';
 import Tiles from './components/Tiles';
 
 const EVENING_HOUR = 18;
@@ -44,8 +45,9 @@ const HomeScreen = () => {
       <QueryView query={home}>
         {(data) => (
           <ScrollBody query={home}>
-            {data.next_booking && (
-              <NextBookingCard booking={data.next_booking} today={data.today} />
+            <NextBooking home={data} />
+            {data.alerts.length > 0 && (
+              <Alerts alerts={data.alerts} serverNow={now} receivedAt={home.dataUpdatedAt} />
             )}
             <Tiles home={data} />
           </ScrollBody>

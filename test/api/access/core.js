@@ -28,6 +28,7 @@ export default {
   'table profiles': { allow: OWNER_AND_STAFF, prepare: ({ owner }) => owner.id },
   'table centre': { allow: SIGNED_IN, prepare: () => 1 },
   'rpc home': { allow: SIGNED_IN },
+  'rpc staff_home': { allow: STAFF },
   'rpc my_profile': { allow: SIGNED_IN },
   'rpc update_billing': {
     allow: SIGNED_IN,
@@ -49,7 +50,7 @@ export default {
   // Staff read a client's upload only once it has been sent to them, which each topic's tests show.
   ...folder('documents', { add: OWNER, read: OWNER }),
   ...folder('attachments', { add: OWNER_AND_STAFF, read: OWNER }),
-  ...folder('signatures', { add: OWNER, read: OWNER }),
+  ...folder('signatures', { add: SERVER_ONLY, read: OWNER }),
   ...folder('contracts', { add: STAFF, read: OWNER_AND_STAFF }),
   ...folder('invoices', { add: SERVER_ONLY, read: OWNER_AND_STAFF }),
   ...folder('domiciliation', { add: SERVER_ONLY, read: OWNER_AND_STAFF }),

@@ -1,6 +1,20 @@
+const answering = (rpc, change) => (page) =>
+  page.route(`**/${rpc}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: change(await response.json()) });
+  });
+
 export default [
   { name: 'home', as: 'client', path: '/', states: true },
   { name: 'home-newcomer', as: 'newcomer', path: '/' },
   { name: 'home-long', as: 'longName', path: '/' },
   { name: 'home-staff', as: 'staff', path: '/' },
+  { name: 'home-staff-desk', as: 'staff', path: '/staff', states: true },
+  {
+    name: 'home-staff-setup',
+    as: 'staff',
+    path: '/staff',
+    before: answering('staff_home', (reply) => ({ ...reply, setup: { identity: true } })),
+  },
+  { name: 'home-crash', as: 'staff', path: '/staff', before: answering('staff_home', () => ({})) },
 ];
