@@ -6,7 +6,7 @@ import FileSources from './FileSources';
 import PickedFile from './PickedFile';
 
 /** A form field that holds one picked file, or null. */
-const FileField = ({ form, name, uploading, onPick, ...props }) => {
+const FileField = ({ form, name, uploading, onPick, pdfOnly, ...props }) => {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -18,7 +18,7 @@ const FileField = ({ form, name, uploading, onPick, ...props }) => {
   };
   return (
     <Field hint={!value && t('files.hint')} error={fieldState.error?.message} {...props}>
-      <FileSources onPick={keep}>
+      <FileSources onPick={keep} pdfOnly={pdfOnly}>
         {value && <PickedFile file={value} uploading={uploading} onRemove={() => onChange(null)} />}
       </FileSources>
     </Field>

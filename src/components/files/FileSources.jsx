@@ -17,29 +17,26 @@ const ICONS = { files: 'folder-open-outline', photos: 'images-outline', camera: 
 
 /**
  * Files, Photos and Camera. `onPick` gets a checked file, ready for `uploadFile`.
- * Children take the place of the three buttons.
+ * Options are `pdfOnly`, or `imagesOnly` with a `longSide`. Children take the buttons' place.
  */
-const FileSources = ({ onPick, imagesOnly, longSide, children }) => {
+const FileSources = ({ onPick, children, ...options }) => {
   const { t } = useTranslation();
   const [denied, setDenied] = useState(null);
-  const pick = useAction(
-    (source) => pickFile(source, { imagesOnly, longSide, onDenied: setDenied }),
-    {
-      refresh: false,
-      onSuccess: (file) => file && onPick(file),
-    },
-  );
+  const pick = useAction((source) => pickFile(source, { ...options, onDenied: setDenied }), {
+    refresh: false,
+    onSuccess: (file) => file && onPick(file),
+  });
 
   return (
     <Stack gap="sm">
       {children || (
         <Row gap="sm" align="stretch">
-          {Object.entries(ICONS).map(([source, icon]) => (
+          {(options.pdfOnly ? ['files'] : Object.keys(ICONS)).map((source) => (
             <Touchable key={source} onPress={() => pick.run(source)} style={styles.source}>
               {pick.busy && pick.input === source ? (
                 <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
               ) : (
-                <Icon name={icon} size="lg" color="primary" />
+                <Icon name={ICONS[source]} size="lg" color="primary" />
               )}
               <Text variant="label" color="primary" align="center">
                 {t(`files.sources.${source}`)}

@@ -15,3 +15,7 @@ export const isRefusal = (error) => error instanceof AppError && !FAULTS.include
 
 export const errorMessage = (error) =>
   i18n.t([`errors.${error.code}`, 'errors.server'], error instanceof AppError ? error.details : {});
+
+/** A second line, for the refusals that have one. */
+export const errorDetail = (error) =>
+  i18n.t(`errors.${error.code}_detail`, { ...error.details, defaultValue: '' });

@@ -8,9 +8,9 @@ import {
 import i18n from '../../i18n';
 import { prepareFile } from './prepareFile';
 
-const fromFiles = async ({ imagesOnly, longSide }) => {
+const fromFiles = async ({ imagesOnly, pdfOnly, longSide }) => {
   const { assets } = await getDocumentAsync({
-    type: imagesOnly ? 'image/*' : ['application/pdf', 'image/*'],
+    type: [!imagesOnly && 'application/pdf', !pdfOnly && 'image/*'].filter(Boolean),
   });
   return assets?.[0] ? prepareFile(assets[0], { isPhoto: imagesOnly, longSide }) : null;
 };
