@@ -1,5 +1,7 @@
 import { endOtherSessions, setPassword } from './authCalls';
 import { invoke, rpc } from './core/calls';
+import { useRpc } from './core/queries';
+import { currentUserId, signOut } from './core/session';
 import { applyLanguage } from './language';
 
 const SIREN_LENGTH = 9;
@@ -38,4 +40,13 @@ export const startPasswordChange = () => {
     }
     await endOtherSessions();
   };
+};
+
+export const useDeletionPreview = () => useRpc('deletion_preview');
+
+export const deleteAccount = async () => {
+  const userId = currentUserId();
+  await invoke('account', { action: 'delete' });
+  // A late reply must not sign out whoever has the phone by then.
+  if (currentUserId() === userId) await signOut();
 };

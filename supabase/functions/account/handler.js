@@ -1,9 +1,11 @@
 import { asService } from '../_shared/database.js';
 import { serveActions } from '../_shared/http.js';
+import { deleteAccount } from './deletion.js';
 import { checkPassword, signIn } from './passwords.js';
 
 serveActions({
   'sign-in': signIn,
   'check-password': checkPassword,
   'legal-links': () => asService('legal_links'),
+  delete: deleteAccount,
 });

@@ -14,6 +14,9 @@ export default {
   'rpc legal_links': { allow: SERVER_ONLY },
   'rpc update_profile': { allow: SIGNED_IN, prepare: () => ({ p_full_name: 'Camille' }) },
   'rpc set_language': { allow: SIGNED_IN, prepare: () => ({ p_language: 'fr' }) },
+  'rpc deletion_preview': { allow: SIGNED_IN },
+  'rpc delete_account': { allow: SIGNED_IN },
+  'function account delete': { allow: SIGNED_IN },
   'function account sign-in': {
     allow: EVERYONE,
     prepare: ({ owner }) => ({ email: owner.email, password: PASSWORD }),

@@ -38,6 +38,12 @@ const AccountMenus = ({ profile, onOpen }) => {
           detail={t('account.data.detail')}
           onPress={() => navigation.navigate('YourData')}
         />
+        <MenuRow
+          icon="trash-outline"
+          tone="danger"
+          label={t('account.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Menu>
     </>
   );

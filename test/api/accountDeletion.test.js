@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+
+import { setUpCentre } from '../../dev/demo/centre.js';
+import { dayFromToday, one, setClock, sql } from '../../dev/lib/database.js';
+import { createFile } from '../../dev/lib/domiciliation.js';
+import { payInvoice } from '../../dev/lib/payments.js';
+import {
+  createAccount,
+  createPerson,
+  createStaff,
+  newClient,
+  PASSWORD,
+  signIn,
+} from '../../dev/lib/people.js';
+import { addDocument, samplePdf } from '../../dev/lib/samples.js';
+import { runJobs } from '../../dev/lib/stack.js';
+import { openThread, sendMessage } from '../../dev/lib/threads.js';
+import { codeSentBy } from '../support/authCodes.js';
+import { bookRoom, countRows, createRoom, issueInvoice } from '../support/fixtures.js';
+import { accept, apply, createEvent, hold } from '../support/popup.js';
+import { race } from '../support/race.js';
+import { download } from '../support/storage.js';
+
+const remove = (person) => person.invoke('account', { action: 'delete' });
+
+const storedKeys = async () =>
+  (await sql('select name from storage.objects')).map(({ name }) => name).sort();
+
+const attachment = async (sender, client) => [
+  {
+    name: 'Plan.pdf',
+    key: await sender.upload('attachments', await samplePdf(), { clientId: client.id }),
+  },
+];
+
+const payEverything = async (staff) => {
+  for (const invoice of await sql(`select * from invoices where status = 'unpaid'`)) {
+    await payInvoice(staff, invoice);
+  }
+};
+
+const expectBlocked = async (person, blocker) => {
+  const document = await addDocument(person);
+  expect((await person.rpc('deletion_preview')).blockers).toMatchObject([blocker]);
+  await expect(remove(person)).rejects.toMatchObject(blocker);
+  expect(await download(person, document.file_key)).not.toBeNull();
+};
+
+test.each(['unpaid', 'processing'])('an invoice that is %s blocks deletion', async (status) => {
+  const client = await createPerson();
+  await sql('update invoices set status = $2 where id = $1', [
+    (await issueInvoice(client)).id,
+    status,
+  ]);
+  await expectBlocked(client, {
+    code: 'deletion_unpaid_invoices',
+    details: { count: 1, total_cents: 6510 },
+  });
+});
+
+test('a refund blocks deletion until it is made', async () => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const booking = await bookRoom(client);
+  await payEverything(staff);
+  await client.invoke('cancellations', { action: 'cancel-booking', bookingId: booking.id });
+  await expectBlocked(client, { code: 'deletion_refund_owed', details: { total_cents: 6510 } });
+
+  await sql(`update refunds set refunded_at = now(), method = 'transfer'`);
+  await remove(client);
+  expect(await countRows('profiles')).toBe(1);
+});
+
+test('the last staff account stays, even when two leave at once', async () => {
+  const team = [await createStaff(), await createStaff()];
+  const outcomes = await race(team.map((staff) => [staff, 'delete_account', {}]));
+  expect(outcomes.filter(({ code }) => code)).toEqual([{ code: 'last_staff' }]);
+  await expectBlocked(team[outcomes.findIndex(({ code }) => code)], { code: 'last_staff' });
+});
+
+test('bookings to come, stalls, applications and holds are listed, then released without a credit note', async () => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const room = await createRoom();
+  await setClock('2027-03-01T06:00:00Z');
+  for (const date of ['2027-03-02', '2027-03-04', '2027-03-20'])
+    await bookRoom(client, { room, date });
+  await setClock('2027-03-03T06:00:00Z');
+  await accept(staff, await apply(client));
+  await apply(client);
+  await hold(client, (await createEvent()).spots.A1);
+  await payEverything(staff);
+
+  expect(await client.rpc('deletion_preview')).toEqual({
+    blockers: [],
+    bookings: 2,
+    refundable_bookings: 1,
+    stalls: 1,
+    applications: 1,
+    contracts: 0,
+  });
+  await remove(client);
+  expect(await sql(`select date from bookings where status = 'confirmed'`)).toEqual([
+    { date: '2027-03-02' },
+  ]);
+  expect(await countRows(`spots where status <> 'available'`)).toBe(0);
+  expect(await countRows(`invoices where status = 'paid'`)).toBe(4);
+  expect(await countRows('credit_notes')).toBe(0);
+});
+
+test('documents and attachments go; invoices and the signed contract remain for staff', async () => {
+  await setUpCentre();
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const { id } = await createFile('active', { client, staff });
+  await createFile('approved', { client, staff }, { name: 'Unsigned', number: '912345675' });
+  await apply(client, undefined, { p_document_ids: [(await addDocument(client)).id] });
+  const thread = await openThread(client, { attachments: await attachment(client, client) });
+  await sendMessage(staff, thread, 'Here is the plan', await attachment(staff, client));
+  await client.upload('documents', await samplePdf());
+  await payEverything(staff);
+  const invoice = await one('select id from invoices');
+  const pdf = await client.invoke('invoices', { action: 'pdf', invoiceId: invoice.id });
+  const someoneElses = await addDocument(staff);
+  expect((await client.rpc('deletion_preview')).contracts).toBe(1);
+
+  await remove(client);
+
+  const { data: files } = await staff.supabase.from('domiciliation_files').select();
+  expect(files).toMatchObject([{ id, status: 'ended', user_id: null }]);
+  const [file] = files;
+  const kept = [
+    pdf.key,
+    file.contract_pdf_key,
+    file.signature_key,
+    file.signed_copy_key,
+    ...[...file.documents, someoneElses].map((document) => document.file_key),
+  ].filter(Boolean);
+  expect(await storedKeys()).toEqual(kept.sort());
+  await runJobs();
+  for (const key of kept) expect(await download(staff, key)).not.toBeNull();
+  expect((await staff.supabase.from('invoices').select('id')).data).toEqual([invoice]);
+  for (const table of ['threads', 'messages', 'applications'])
+    expect(await countRows(table)).toBe(0);
+  expect(await sql('select id from documents')).toEqual([{ id: someoneElses.id }]);
+});
+
+test('the old token reads and uploads nothing, and the address starts afresh', async () => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const { email } = client;
+  const invoice = await issueInvoice(client);
+  await payEverything(staff);
+  const { key } = await client.invoke('invoices', { action: 'pdf', invoiceId: invoice.id });
+  await client.invoke('account', { action: 'check-password', password: PASSWORD });
+  await remove(client);
+
+  await expect(client.rpc('home')).rejects.toMatchObject({ code: 'session_ended' });
+  await expect(client.upload('documents', await samplePdf())).rejects.toMatchObject({
+    code: '403',
+  });
+  expect(await download(client, key)).toBeNull();
+  expect((await client.supabase.from('centre').select()).data).toEqual([]);
+  expect((await newClient().auth.refreshSession(client.session)).data.session).toBeNull();
+  expect(await countRows('login_attempts')).toBe(0);
+
+  const { auth } = newClient();
+  const token = await codeSentBy(email, () => auth.signUp({ email, password: PASSWORD }));
+  await auth.verifyOtp({ type: 'signup', email, token });
+  // A late retry of the deletion succeeds, and leaves the new account alone.
+  await remove(client);
+  expect((await (await signIn(email)).supabase.from('invoices').select()).data).toEqual([]);
+});
+
+test('files left by a failure after the account went are removed by the jobs', async () => {
+  const client = await createPerson();
+  await addDocument(client);
+  await openThread(client, { attachments: await attachment(client, client) });
+  await client.rpc('delete_account');
+  expect(await storedKeys()).toHaveLength(2);
+  await runJobs();
+  expect(await storedKeys()).toEqual([]);
+});
+
+test('what a departing staff member sent stays with the client', async () => {
+  const [client, leaver] = [await createPerson(), await createStaff(), await createStaff()];
+  const sent = await attachment(leaver, client);
+  await sendMessage(leaver, await openThread(client), 'Here is the plan', sent);
+  await remove(leaver);
+  expect(await countRows('messages where from_staff')).toBe(1);
+  expect(await download(client, sent[0].key)).not.toBeNull();
+});
+
+test('a phone that was signed out cannot delete the account', async () => {
+  const client = await createPerson();
+  await sql('delete from auth.sessions');
+  await expect(remove(client)).rejects.toMatchObject({ code: 'session_ended' });
+  expect(await countRows('profiles')).toBe(1);
+});
+
+test('a booking racing a deletion never leaves an unpaid invoice without its client', async () => {
+  const room = await createRoom();
+  for (let round = 1; round <= 20; round += 1) {
+    const client = await createAccount();
+    const booking = {
+      p_room_id: room.id,
+      p_date: await dayFromToday(round),
+      p_slot: 'AM',
+      p_request_id: randomUUID(),
+    };
+    const calls = [
+      [client, 'delete_account', {}],
+      [client, 'book_room', booking],
+    ];
+    const outcomes = await race(round % 2 ? calls : calls.reverse());
+    expect(outcomes.filter(({ result }) => result)).toHaveLength(1);
+    expect(outcomes).not.toContainEqual({ code: '40P01' });
+  }
+  expect(await countRows('invoices where user_id is null')).toBe(0);
+});
