@@ -1,6 +1,11 @@
+import { setUpCentre } from '../../dev/demo/centre.js';
 import { sql } from '../../dev/lib/database.js';
+import { createFile } from '../../dev/lib/domiciliation.js';
+import { payInvoice } from '../../dev/lib/payments.js';
 import { createAccount, createPerson, createStaff } from '../../dev/lib/people.js';
-import { countRows } from '../support/fixtures.js';
+import { openThread } from '../../dev/lib/threads.js';
+import { bookRoom, countRows, issueInvoice } from '../support/fixtures.js';
+import { apply } from '../support/popup.js';
 import { race } from '../support/race.js';
 
 const search = async (staff, text) =>
@@ -77,4 +82,28 @@ test('two staff who remove each other at once leave one', async () => {
     ]);
     expect(await countRows('profiles where is_staff')).toBe(1);
   }
+});
+
+test('a client’s page sums what they owe and lists their history, drafts aside', async () => {
+  await setUpCentre();
+  const [staff, client, other] = await Promise.all([createStaff(), createPerson(), createPerson()]);
+  await bookRoom(other);
+  const booking = await bookRoom(client);
+  await issueInvoice(client, { dueInDays: -1 });
+  await payInvoice(staff, await issueInvoice(client));
+  await apply(client);
+  await openThread(client);
+  await createFile('submitted', { client, staff });
+  await createFile('draft', { client, staff }, { name: 'Not sent', number: '912345675' });
+
+  expect(await staff.rpc('staff_client', { p_user_id: client.id })).toMatchObject({
+    email: client.email,
+    roles: ['tenant'],
+    owed: { count: 2, cents: 13020, overdue_cents: 6510 },
+    bookings: [{ id: booking.id }],
+    invoices: [{ status: 'paid' }, { overdue: true }, { kind: 'room' }],
+    applications: [{ status: 'pending' }],
+    files: [{ status: 'submitted' }],
+    threads: [{ subject: 'Parking' }],
+  });
 });

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Touchable from '../../../../components/buttons/Touchable';
+import Text from '../../../../components/text/Text';
+import { size, space, tones } from '../../../../constants/theme';
+import InvoicePill, { invoiceTone } from '../../../invoices/components/InvoicePill';
+import { cellStyles } from './cellStyles';
+
+/** Who booked and whether they paid, in the colour of the invoice. It opens the booking. */
+const BookedCell = ({ name, booking }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { client, invoice } = booking;
+  const { color, tint } = tones[invoiceTone(invoice)];
+
+  return (
+    <Touchable
+      accessibilityHint={name}
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+      style={[cellStyles.cell, styles.booked, { backgroundColor: tint }]}
+    >
+      <View style={[styles.stripe, { backgroundColor: color }]} />
+      <View style={styles.who}>
+        <Text variant="label" numberOfLines={2}>
+          {client?.full_name ?? t('common.deletedAccount')}
+        </Text>
+        {Boolean(client?.company_name) && (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {client.company_name}
+          </Text>
+        )}
+      </View>
+      <InvoicePill invoice={invoice} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  booked: { paddingLeft: size.stripe, paddingRight: 0, paddingBottom: space.xs },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: size.stripe },
+  who: { paddingHorizontal: space.sm },
+});
+
+export default BookedCell;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Card from '../../../../components/cards/Card';
+import Row from '../../../../components/layout/Row';
+import Stack from '../../../../components/layout/Stack';
+import IconText from '../../../../components/text/IconText';
+import Text from '../../../../components/text/Text';
+import { space } from '../../../../constants/theme';
+import { capitalize, formatDate } from '../../../../utils/format';
+import { describeLoad } from './describeLoad';
+import RoomLine, { HALVES } from './RoomLine';
+
+/** Rooms down the page, morning and afternoon across. */
+const DayBoard = ({ day, onBook }) => {
+  const { t } = useTranslation();
+  const { date } = day;
+  return (
+    <Stack>
+      <Stack gap="xxs">
+        <Text variant="section" role="heading">
+          {capitalize(formatDate(date, 'longDay'))}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {describeLoad(t, day.week[date])}
+        </Text>
+      </Stack>
+      <Card style={styles.board}>
+        <Row gap="sm">
+          {HALVES.map((half) => (
+            <Stack key={half} fill align="center" style={styles.heading}>
+              <Text variant="overline" color="secondary">
+                {t(`common.slots.${half}`)}
+              </Text>
+              <Text variant="caption" color="hint">
+                {t(`common.slotHours.${half}`)}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+        {day.rooms.map((room) => (
+          <RoomLine key={room.id} room={room} onBook={(slot) => onBook({ room, date, slot })} />
+        ))}
+      </Card>
+      {!day.in_window && (
+        <IconText icon="information-circle-outline" color="hint">
+          {t('errors.date_out_of_window')}
+        </IconText>
+      )}
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({ board: { padding: space.md }, heading: { gap: 0 } });
+
+export default DayBoard;

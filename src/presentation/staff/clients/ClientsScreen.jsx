@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import Screen from '../../../components/layout/Screen';
+import ClientList from './components/ClientList';
+
+const ClientsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('centre.clients.title')}>
+      <ClientList onChoose={({ id }) => navigation.navigate('StaffClient', { userId: id })} />
+    </Screen>
+  );
+};
+
+export default ClientsScreen;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import Row from '../../../../components/layout/Row';
+import Stack from '../../../../components/layout/Stack';
+import Avatar from '../../../../components/pills/Avatar';
+import Tag from '../../../../components/pills/Tag';
+import Text from '../../../../components/text/Text';
+
+const ROLE_TONES = {
+  visitor: 'neutral',
+  tenant: 'primary',
+  exhibitor: 'accent',
+  domiciled: 'lagoon',
+};
+
+const ClientHeader = ({ client }) => {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Row>
+        <Avatar name={client.full_name} size="lg" />
+        <Stack gap="xxs" fill>
+          <Text variant="heading" role="heading">
+            {client.full_name}
+          </Text>
+          {Boolean(client.company_name) && <Text color="secondary">{client.company_name}</Text>}
+          <Text variant="caption" color="hint">
+            {t('centre.client.since', { at: client.created_at })}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap gap="sm">
+        {client.is_staff && (
+          <Tag tone="success" icon="shield-checkmark" label={t('common.roles.staff')} />
+        )}
+        {client.roles.map((role) => (
+          <Tag key={role} tone={ROLE_TONES[role]} label={t(`common.roles.${role}`)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+};
+
+export default ClientHeader;

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Menu from '../../../../components/cards/Menu';
+import MenuRow from '../../../../components/cards/MenuRow';
+import Notice from '../../../../components/feedback/Notice';
+import StatusPill from '../../../../components/pills/StatusPill';
+import { capitalize, formatDate } from '../../../../utils/format';
+import InvoicePill from '../../../invoices/components/InvoicePill';
+import InvoiceRow from '../../../invoices/components/InvoiceRow';
+import { TYPE_LOOKS } from '../../../messages/components/threadLooks';
+import ThreadPill from '../../../messages/components/ThreadPill';
+
+/** The latest of each thing a client did, each row opening its own screen. */
+const ClientHistory = ({ client }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  const rows = {
+    bookings: ({ id, date, slot, status, room, invoice }) => (
+      <MenuRow
+        key={id}
+        icon="calendar-outline"
+        label={capitalize(formatDate(date, 'shortDay'))}
+        detail={`${t(`common.slots.${slot}`)} · ${room.name}`}
+        trailing={
+          status === 'cancelled' ? (
+            <StatusPill label={t('centre.client.cancelled')} />
+          ) : (
+            <InvoicePill invoice={invoice} />
+          )
+        }
+        onPress={() => navigate('Booking', { bookingId: id })}
+      />
+    ),
+    invoices: (invoice) => <InvoiceRow key={invoice.id} invoice={invoice} />,
+    applications: (application) => (
+      <MenuRow
+        key={application.id}
+        icon="storefront-outline"
+        tone="accent"
+        label={application.event.title}
+        detail={`${application.spot.label} · ${application.brand_name}`}
+        onPress={() => navigate('StaffApplication', { applicationId: application.id })}
+      />
+    ),
+    files: (file) => (
+      <MenuRow
+        key={file.id}
+        icon="business-outline"
+        tone="lagoon"
+        label={file.legal_name}
+        detail={formatDate(file.status_at)}
+        onPress={() => navigate('StaffDomiciliation', { fileId: file.id })}
+      />
+    ),
+    threads: (thread) => (
+      <MenuRow
+        key={thread.id}
+        {...TYPE_LOOKS[thread.type]}
+        label={thread.subject}
+        detail={formatDate(thread.last_message_at)}
+        trailing={<ThreadPill status={thread.status} />}
+        onPress={() => navigate('Thread', { threadId: thread.id })}
+      />
+    ),
+  };
+
+  const kinds = Object.keys(rows).filter((kind) => client[kind].length > 0);
+  if (kinds.length === 0) return <Notice tone="neutral" text={t('centre.client.noHistory')} />;
+  return kinds.map((kind) => (
+    <Menu key={kind} title={t(`centre.client.history.${kind}`)}>
+      {client[kind].map(rows[kind])}
+    </Menu>
+  ));
+};
+
+export default ClientHistory;

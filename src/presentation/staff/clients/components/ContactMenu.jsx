@@ -1,0 +1,56 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import Menu from '../../../../components/cards/Menu';
+import MenuRow from '../../../../components/cards/MenuRow';
+import { showSuccess } from '../../../../components/feedback/toast';
+import { formatPhone, formatRegistration } from '../../../../utils/identifiers';
+
+const ContactMenu = ({ client: { phone, email, billing_address: address, siren } }) => {
+  const { t } = useTranslation();
+  // A front-desk tablet may have no app to call or write with.
+  const reach = (link, value) =>
+    Linking.openURL(link).catch(async () => {
+      await setStringAsync(value);
+      showSuccess(t('centre.client.copied'), value);
+    });
+
+  return (
+    <Menu title={t('centre.client.contact')}>
+      {Boolean(phone) && (
+        <MenuRow
+          icon="call"
+          tone="success"
+          label={t('centre.client.call')}
+          detail={formatPhone(phone)}
+          onPress={() => reach(`tel:${phone}`, phone)}
+        />
+      )}
+      <MenuRow
+        icon="mail"
+        label={t('centre.client.write')}
+        detail={email}
+        onPress={() => reach(`mailto:${email.replace(/^[^@]+/, encodeURIComponent)}`, email)}
+      />
+      {Boolean(address) && (
+        <MenuRow
+          icon="location-outline"
+          tone="neutral"
+          label={t('centre.client.address')}
+          detail={address}
+        />
+      )}
+      {Boolean(siren) && (
+        <MenuRow
+          icon="ribbon-outline"
+          tone="neutral"
+          label={t('centre.client.siren')}
+          detail={formatRegistration(siren)}
+        />
+      )}
+    </Menu>
+  );
+};
+
+export default ContactMenu;

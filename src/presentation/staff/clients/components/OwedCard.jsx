@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/buttons/Button';
+import Card from '../../../../components/cards/Card';
+import Row from '../../../../components/layout/Row';
+import Stack from '../../../../components/layout/Stack';
+import StatusPill from '../../../../components/pills/StatusPill';
+import Text from '../../../../components/text/Text';
+import { formatMoney } from '../../../../utils/format';
+
+const OwedCard = ({ client: { id: userId, owed } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLate = owed.overdue_cents > 0;
+
+  return (
+    <Card stripe={(isLate && 'danger') || (owed.count > 0 ? 'warning' : 'success')}>
+      <Row wrap gap="sm" justify="space-between">
+        <Stack gap="xxs">
+          <Text variant="caption" color="secondary">
+            {t('centre.client.unpaid', { count: owed.count })}
+          </Text>
+          <Text variant="amount">{formatMoney(owed.cents)}</Text>
+        </Stack>
+        {isLate && (
+          <StatusPill
+            tone="danger"
+            label={t('centre.client.overdue', { amount: owed.overdue_cents })}
+          />
+        )}
+      </Row>
+      <Row wrap gap="sm">
+        <Button
+          small
+          fill
+          variant="secondary"
+          label={t('centre.client.allInvoices')}
+          onPress={() => navigation.navigate('StaffInvoices', { userId })}
+        />
+        <Button
+          small
+          fill
+          label={t('centre.client.newInvoice')}
+          onPress={() => navigation.navigate('StaffNewInvoice', { userId })}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+export default OwedCard;

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Menu from '../../../../components/cards/Menu';
+import MenuRow from '../../../../components/cards/MenuRow';
+import { showSuccess } from '../../../../components/feedback/toast';
+import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
+import { setStaff } from '../../../../lib/clients';
+import { currentUserId } from '../../../../lib/core/session';
+import { useAction } from '../../../../lib/core/useAction';
+
+const CHANGES = {
+  grant: { icon: 'shield-checkmark-outline', tone: 'primary' },
+  remove: { icon: 'shield-outline', tone: 'danger' },
+};
+
+const StaffAccess = ({ client }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const offered = client.is_staff ? 'remove' : 'grant';
+  // Kept apart from `offered`, which a refresh may flip while the question is open.
+  const [asked, setAsked] = useState(null);
+
+  const change = useAction(() => setStaff(client.id, asked === 'grant'), {
+    onSuccess: ({ is_staff: isStaff }) => {
+      setAsked(null);
+      showSuccess(t(isStaff ? 'centre.access.grant.done' : 'centre.access.remove.done'));
+      if (!isStaff && client.id === currentUserId()) navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  });
+  const ask = () => {
+    change.reset();
+    setAsked(offered);
+  };
+
+  return (
+    <>
+      <Menu title={t('common.roles.staff')}>
+        <MenuRow {...CHANGES[offered]} label={t(`centre.access.${offered}.title`)} onPress={ask} />
+      </Menu>
+      {asked && (
+        <ConfirmDialog
+          {...CHANGES[asked]}
+          title={t(`centre.access.${asked}.title`)}
+          text={t(`centre.access.${asked}.text`, { name: client.full_name, email: client.email })}
+          confirmLabel={t(`centre.access.${asked}.confirm`)}
+          action={change}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default StaffAccess;

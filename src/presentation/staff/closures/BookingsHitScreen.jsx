@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/feedback/Notice';
+import { showSuccess } from '../../../components/feedback/toast';
+import BottomBar from '../../../components/layout/BottomBar';
+import Screen from '../../../components/layout/Screen';
+import QueryList from '../../../components/lists/QueryList';
+import ReasonSheet from '../../../components/modals/ReasonSheet';
+import { cancelBookingsHit, useBookingsHit } from '../../../lib/closures';
+import { useOnline } from '../../../lib/core/connection';
+import { toggled } from '../../../utils/toggled';
+import BookingHitCard from './components/BookingHitCard';
+
+/** The bookings that stand on closed days, all ticked for cancelling until staff spare some. */
+const BookingsHitScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const closureId = route.params?.closureId;
+  const hits = useBookingsHit(closureId);
+  const online = useOnline();
+  const [spared, setSpared] = useState([]);
+  // Fixed when the sheet opens: a refresh behind it must not add a booking that nobody saw.
+  const [cancelling, setCancelling] = useState(null);
+
+  const { items = [], total, reason } = hits.data ?? {};
+  const ticked = items.map(({ id }) => id).filter((id) => !spared.includes(id));
+
+  return (
+    <Screen
+      title={t('centre.hits.title')}
+      subtitle={reason}
+      footer={
+        items.length > 0 && (
+          <BottomBar>
+            <Button
+              variant="danger"
+              label={t('centre.hits.cancel', { count: ticked.length })}
+              disabled={ticked.length === 0 || !online}
+              onPress={() => setCancelling(ticked)}
+            />
+          </BottomBar>
+        )
+      }
+    >
+      <QueryList
+        query={hits}
+        extraData={spared}
+        header={
+          items.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t('centre.closures.standing', { count: total })}
+              text={
+                total > items.length
+                  ? t('centre.hits.firstOnly', { shown: items.length })
+                  : t('centre.hits.text')
+              }
+            />
+          )
+        }
+        renderItem={(booking) => (
+          <BookingHitCard
+            booking={booking}
+            ticked={ticked.includes(booking.id)}
+            onToggle={() => setSpared(toggled(spared, booking.id))}
+            onOpen={() => navigation.navigate('Booking', { bookingId: booking.id })}
+          />
+        )}
+        empty={{
+          icon: 'checkmark-done',
+          tone: 'success',
+          title: t('centre.hits.empty.title'),
+          text: t('centre.hits.empty.text'),
+          action: { label: t('common.done'), onPress: navigation.goBack },
+        }}
+      />
+      {cancelling && (
+        <ReasonSheet
+          title={t('centre.hits.cancel', { count: cancelling.length })}
+          consequence={t('centre.hits.consequence')}
+          confirmLabel={t('centre.hits.confirm')}
+          initialReason={reason ?? ''}
+          draftKey={`bookings-hit:${closureId ?? 'all'}`}
+          perform={(typed) => cancelBookingsHit(cancelling, typed)}
+          onDone={({ cancelled }) => showSuccess(t('centre.hits.cancelled', { count: cancelled }))}
+          onClose={() => setCancelling(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default BookingsHitScreen;

@@ -1,0 +1,84 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import ActionButton from '../../../../components/buttons/ActionButton';
+import Notice from '../../../../components/feedback/Notice';
+import ChoiceField from '../../../../components/inputs/ChoiceField';
+import DateField from '../../../../components/inputs/DateField';
+import TextField from '../../../../components/inputs/TextField';
+import Sheet from '../../../../components/modals/Sheet';
+import { MAX_LENGTH } from '../../../../constants/limits';
+import { addClosure } from '../../../../lib/closures';
+import { useAction } from '../../../../lib/core/useAction';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { message, REQUIRED, requiredText } from '../../../../utils/rules';
+
+const schemaFrom = (today) =>
+  object({
+    startDate: string()
+      .required(REQUIRED)
+      .test('future', message('centre.closures.form.startPast'), (day) => !day || day >= today),
+    endDate: string()
+      .nullable()
+      .test(
+        'order',
+        message('centre.closures.form.endBeforeStart'),
+        (day, { parent }) => !day || !parent.startDate || day >= parent.startDate,
+      ),
+    reason: requiredText(MAX_LENGTH.reason),
+    roomId: string().nullable(),
+  });
+
+const BLANK = { startDate: null, endDate: null, reason: '', roomId: null };
+
+const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm(schemaFrom(today), BLANK, 'closure');
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+  const save = useAction(addClosure, {
+    onSuccess: (closure) => {
+      form.discardDraft();
+      onSaved(closure);
+    },
+  });
+
+  const field = (name) => ({ form, name, label: t(`centre.closures.form.${name}`) });
+
+  return (
+    <Sheet
+      title={t('centre.closures.add')}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          action={save}
+          label={t('centre.closures.form.submit')}
+          onPress={form.handleSubmit(save.run)}
+        />
+      }
+    >
+      <ChoiceField
+        {...field('roomId')}
+        options={[
+          { value: null, label: t('centre.closures.allRooms') },
+          ...rooms.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+      <DateField {...field('startDate')} min={today} />
+      <DateField
+        {...field('endDate')}
+        min={startDate ?? today}
+        optional
+        hint={t('centre.closures.form.endHint')}
+      />
+      <TextField
+        {...field('reason')}
+        placeholder={t('centre.closures.form.reasonExample')}
+        hint={t('centre.closures.form.reasonHint')}
+      />
+      <Notice text={t('centre.closures.nothingCancelled')} />
+    </Sheet>
+  );
+};
+
+export default ClosureSheet;

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import QueryView from '../../../components/lists/QueryView';
+import { useStaffRooms } from '../../../lib/staffRooms';
+import RoomForm from './components/RoomForm';
+
+/** Edits the room `roomId`, or adds one when there is none. */
+const RoomEditorScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const roomId = route.params?.roomId;
+  const rooms = useStaffRooms({ enabled: Boolean(roomId) });
+  const room = rooms.data?.items.find(({ id }) => id === roomId);
+
+  if (!roomId) {
+    return (
+      <Screen title={t('centre.rooms.new')}>
+        <RoomForm onSaved={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('centre.rooms.edit')}>
+      <QueryView query={rooms}>
+        {() =>
+          room ? (
+            // A fresher copy restarts the form under its draft, so a colleague's change is not undone.
+            <RoomForm key={JSON.stringify(room)} room={room} onSaved={navigation.goBack} />
+          ) : (
+            <EmptyState
+              icon="easel-outline"
+              title={t('common.loadFailed')}
+              text={t('errors.not_found')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default RoomEditorScreen;

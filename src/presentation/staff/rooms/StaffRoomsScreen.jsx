@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/buttons/IconButton';
+import Screen from '../../../components/layout/Screen';
+import QueryList from '../../../components/lists/QueryList';
+import { useStaffRooms } from '../../../lib/staffRooms';
+import StaffRoomCard from './components/StaffRoomCard';
+
+const StaffRoomsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const rooms = useStaffRooms();
+  const add = {
+    icon: 'add',
+    label: t('centre.rooms.add'),
+    onPress: () => navigation.navigate('StaffRoom'),
+  };
+
+  return (
+    <Screen title={t('centre.rooms.title')} action={<IconButton variant="primary" {...add} />}>
+      <QueryList
+        query={rooms}
+        renderItem={(room) => (
+          <StaffRoomCard
+            room={room}
+            onPress={() => navigation.navigate('StaffRoom', { roomId: room.id })}
+          />
+        )}
+        empty={{
+          icon: 'easel-outline',
+          title: t('centre.rooms.empty.title'),
+          text: t('centre.rooms.empty.text'),
+          action: add,
+        }}
+      />
+    </Screen>
+  );
+};
+
+export default StaffRoomsScreen;

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ActionButton from '../../../../components/buttons/ActionButton';
+import Button from '../../../../components/buttons/Button';
+import Notice from '../../../../components/feedback/Notice';
+import { showSuccess } from '../../../../components/feedback/toast';
+import CheckField from '../../../../components/inputs/CheckField';
+import TextField from '../../../../components/inputs/TextField';
+import BottomBar from '../../../../components/layout/BottomBar';
+import ScrollBody from '../../../../components/layout/ScrollBody';
+import { useAction } from '../../../../lib/core/useAction';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useViewer } from '../../../../lib/home';
+import { saveRoom } from '../../../../lib/staffRooms';
+import SettingsSheet from '../../settings/components/SettingsSheet';
+import EquipmentField from './EquipmentField';
+import PhotoField from './PhotoField';
+import { roomSchema, roomValues, withTypedEquipment } from './roomSchema';
+
+const RoomForm = ({ room, onSaved }) => {
+  const { t } = useTranslation();
+  const centre = useViewer().data?.centre;
+  const [askingIdentity, setAskingIdentity] = useState(false);
+  const form = useSchemaForm(roomSchema, roomValues(room), `room:${room?.id ?? 'new'}`);
+
+  const save = useAction((values) => saveRoom({ id: room?.id, ...withTypedEquipment(values) }), {
+    onSuccess: (saved) => {
+      form.discardDraft();
+      showSuccess(t('centre.rooms.saved'), saved.name);
+      onSaved();
+    },
+    onError: ({ code }) => setAskingIdentity(code === 'seller_identity_missing'),
+  });
+
+  const field = (name) => ({ form, name, label: t(`centre.rooms.form.${name}`) });
+
+  return (
+    <>
+      <ScrollBody>
+        {centre?.has_seller_identity === false && (
+          <Notice tone="warning" text={t('centre.rooms.form.identityFirst')}>
+            <Button
+              small
+              label={t('centre.rooms.form.fillIdentity')}
+              onPress={() => setAskingIdentity(true)}
+            />
+          </Notice>
+        )}
+        <PhotoField {...field('photo')} />
+        <TextField {...field('name')} />
+        <TextField {...field('capacity')} kind="digits" unit={t('centre.rooms.form.people')} />
+        <TextField {...field('halfDayPrice')} kind="amount" unit={t('centre.units.eurosHt')} />
+        <TextField
+          {...field('dayPrice')}
+          kind="amount"
+          unit={t('centre.units.eurosHt')}
+          hint={room && t('centre.rooms.form.priceHint')}
+        />
+        <TextField {...field('description')} optional multiline />
+        <EquipmentField {...field('equipment')} typedName="otherEquipment" />
+        <CheckField {...field('active')} detail={t('centre.rooms.form.activeHint')} />
+      </ScrollBody>
+      <BottomBar>
+        <ActionButton
+          action={save}
+          label={t('common.save')}
+          onPress={form.handleSubmit(save.run)}
+        />
+      </BottomBar>
+      {askingIdentity && centre && (
+        <SettingsSheet
+          section="identity"
+          centre={centre}
+          onSaved={save.reset}
+          onClose={() => setAskingIdentity(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default RoomForm;

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import ActionButton from '../../../../components/buttons/ActionButton';
+import { showSuccess } from '../../../../components/feedback/toast';
+import TextField from '../../../../components/inputs/TextField';
+import Sheet from '../../../../components/modals/Sheet';
+import Text from '../../../../components/text/Text';
+import { updateCentre } from '../../../../lib/centre';
+import { useAction } from '../../../../lib/core/useAction';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { SECTIONS } from '../sections';
+
+/** The form of one of SECTIONS. */
+const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
+  const { t } = useTranslation();
+  const fields = Object.entries(SECTIONS[section].fields);
+  const byName = (pick) =>
+    Object.fromEntries(fields.map(([name, field]) => [name, pick(field, centre[name])]));
+
+  const form = useSchemaForm(
+    object(byName(({ rule }) => rule)),
+    byName(({ show = String }, stored) => (stored === null ? '' : show(stored))),
+    `centre:${section}`,
+  );
+  const save = useAction(updateCentre, {
+    onSuccess: () => {
+      form.discardDraft();
+      showSuccess(t('common.saved'));
+      onSaved?.();
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={t(`centre.settings.sections.${section}.title`)}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          action={save}
+          label={t('common.save')}
+          onPress={form.handleSubmit(save.run)}
+        />
+      }
+    >
+      <Text color="secondary">{t(`centre.settings.sections.${section}.text`)}</Text>
+      {fields.map(([name, { rule, show, unit, ...input }]) => (
+        <TextField
+          key={name}
+          form={form}
+          name={name}
+          label={t(`centre.settings.fields.${name}`)}
+          hint={t(`centre.settings.hints.${name}`, { defaultValue: '' })}
+          optional={rule.isValidSync('')}
+          unit={unit && t(`centre.units.${unit}`)}
+          {...input}
+        />
+      ))}
+    </Sheet>
+  );
+};
+
+export default SettingsSheet;
