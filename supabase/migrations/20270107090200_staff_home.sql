@@ -21,6 +21,7 @@ begin
       'overdue', cardinality(array(
         select 1 from public.invoices
         where status in ('unpaid', 'processing') and due_date < private.today() limit 100)),
+      'on_closed_days', (select count(distinct booking_id) from private.bookings_hit),
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
     'next_bookings', to_jsonb(array(

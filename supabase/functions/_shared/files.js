@@ -1,6 +1,6 @@
 import { service } from './database.js';
 
-const bucket = () => service.storage.from('files');
+const bucket = (name = 'files') => service.storage.from(name);
 
 export const readFile = async (key) => {
   const { data, error } = await bucket().download(key);
@@ -17,9 +17,9 @@ export const storePdf = async (key, bytes) => {
 // Storage removes at most 1,000 keys a call.
 const REMOVAL_BATCH = 1000;
 
-export const removeFiles = async (keys) => {
+export const removeFiles = async (keys, bucketName) => {
   for (let start = 0; start < keys.length; start += REMOVAL_BATCH) {
-    const { error } = await bucket().remove(keys.slice(start, start + REMOVAL_BATCH));
+    const { error } = await bucket(bucketName).remove(keys.slice(start, start + REMOVAL_BATCH));
     if (error) throw error;
   }
 };

@@ -22,7 +22,7 @@ const StaffHomeScreen = () => {
           <ScrollBody query={staffHome}>
             <SetupGuide setup={setup} />
             <QueueCounters counts={counts} />
-            <TodayMenu count={counts.bookings} bookings={nextBookings} />
+            <TodayMenu counts={counts} bookings={nextBookings} />
             <StaffMenus counts={counts} />
           </ScrollBody>
         )}

@@ -4,4 +4,6 @@ import { removeFiles } from '../../_shared/files.js';
 export default {
   forgetOldRequests: () => asService('forget_old_requests'),
   removeUnusedFiles: async () => removeFiles(await asService('unused_files')),
+  removeUnusedRoomPhotos: async () =>
+    removeFiles(await asService('unused_room_photos'), 'room-photos'),
 };

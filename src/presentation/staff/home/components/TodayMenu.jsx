@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 
-const TodayMenu = ({ count, bookings }) => {
+const TodayMenu = ({ counts, bookings }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -12,9 +12,17 @@ const TodayMenu = ({ count, bookings }) => {
       <MenuRow
         icon="calendar-outline"
         label={t('staff.places.StaffAgenda')}
-        detail={t('staff.bookingsToday', { count })}
+        detail={t('staff.bookingsToday', { count: counts.bookings })}
         onPress={() => navigation.navigate('StaffAgenda')}
       />
+      {counts.on_closed_days > 0 && (
+        <MenuRow
+          icon="warning-outline"
+          tone="danger"
+          label={t('staff.onClosedDays', { count: counts.on_closed_days })}
+          onPress={() => navigation.navigate('StaffBookingsHit')}
+        />
+      )}
       {bookings.map(({ id, room, slot, client }) => (
         <MenuRow
           key={id}
