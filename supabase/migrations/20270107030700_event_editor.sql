@@ -1,3 +1,8 @@
+create function private.pending_applications(p_event_id uuid) returns bigint
+language sql stable set search_path = '' as $$
+  select count(*) from public.applications where event_id = p_event_id and status = 'pending'
+$$;
+
 -- `upcoming` runs soonest first and includes events under way; `past` and `all` run latest first.
 create function public.staff_events(p_period text default 'upcoming', p_after jsonb default null)
 returns jsonb language plpgsql security definer set search_path = '' as $$
@@ -21,23 +26,18 @@ begin
   end if;
   return (
     select private.page(
-      jsonb_agg(private.event_summary(e) || jsonb_build_object('pending_applications', (
-        select count(*) from public.applications where event_id = e.id and status = 'pending'))),
+      jsonb_agg(private.event_summary(e)
+        || jsonb_build_object('pending_applications', private.pending_applications(e.id))),
       jsonb_agg(jsonb_build_array(e.start_date, e.id)))
     from unnest(v_events) e);
 end $$;
 
-create function public.staff_event(p_event_id uuid) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_event public.popup_events;
+create function public.staff_event(p_event_id uuid, p_known_version text default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
 begin
   perform private.require_staff();
-  select * into v_event from public.popup_events where id = p_event_id;
-  if not found then perform private.refuse_not_found(); end if;
-  return jsonb_build_object(
-    'event', private.event_summary(v_event),
-    'spots', private.spots_json(p_event_id),
+  return public.event_map(p_event_id, p_known_version) || jsonb_build_object(
+    'pending_applications', private.pending_applications(p_event_id),
     'can_delete', not exists (select from public.applications where event_id = p_event_id),
     'applications_by_spot', (
       select coalesce(jsonb_object_agg(spot_id, jsonb_build_object(

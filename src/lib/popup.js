@@ -1,0 +1,64 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { REFRESH_EVERY } from '../constants/limits';
+import { rpc, rpcOnce } from './core/calls';
+import { isRefusal } from './core/errors';
+import { usePagedRpc, useRpc } from './core/queries';
+import { useAction } from './core/useAction';
+import { toPhoneTime } from './core/useCountdown';
+
+export const useOpenEvents = () => usePagedRpc('open_events');
+
+export const useMyApplications = () => usePagedRpc('my_applications');
+
+/** A server deadline on the phone's clock, from a query whose reply carries the server's `now`. */
+export const phoneTimeOf = (deadline, query) =>
+  toPhoneTime(deadline, query.data.now, query.dataUpdatedAt);
+
+// The server leaves out spots that have not changed, and says nothing of a hold once it has lapsed.
+const completeMap = (map, known) => {
+  const lastHold = known?.hold ?? known?.lapsedHold;
+  const hasLapsed =
+    !map.hold && !map.application && Date.parse(lastHold?.held_until) <= Date.parse(map.now);
+  return { ...map, spots: map.spots ?? known.spots, lapsedHold: hasLapsed ? lastHold : null };
+};
+
+/**
+ * Reads an RPC that answers like `event_map`. A `live` map refreshes itself, each time after the
+ * last reply has come, so a slow link is never asked twice. Other screens reuse a recent copy.
+ */
+export const useMapRpc = (name, eventId, { live }) => {
+  const args = { p_event_id: eventId };
+  return useRpc(name, args, {
+    queryFn: async ({ client, queryKey }) => {
+      const known = client.getQueryData(queryKey);
+      return completeMap(await rpc(name, { ...args, p_known_version: known?.version }), known);
+    },
+    refetchInterval: ({ state }) => live && !isRefusal(state.error) && REFRESH_EVERY.stallMap,
+    staleTime: live ? 0 : 2 * REFRESH_EVERY.stallMap,
+  });
+};
+
+export const useEventMap = (eventId, options) => useMapRpc('event_map', eventId, options);
+
+/** `run(spot)` holds a spot and `run(null)` gives it up. Both answer with the map, shown at once. */
+export const useHoldAction = (eventId) => {
+  const queryClient = useQueryClient();
+  const args = { p_event_id: eventId };
+  return useAction(async (spot) => {
+    const map = await (spot ? rpc('hold_spot', { p_spot_id: spot.id }) : rpc('release_spot', args));
+    queryClient.setQueryData(['event_map', args], map);
+  });
+};
+
+export const submitApplication = (spot, { brandName, category, description, documentIds }) =>
+  rpcOnce('submit_application', {
+    p_spot_id: spot.id,
+    p_price_cents: spot.price_cents,
+    p_brand_name: brandName,
+    p_category: category,
+    p_description: description,
+    p_document_ids: documentIds,
+  });
+
+export const withdrawApplication = (id) => rpc('withdraw_application', { p_application_id: id });

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { array, object } from 'yup';
+
+import ActionButton from '../../../components/buttons/ActionButton';
+import Card from '../../../components/cards/Card';
+import { showSuccess } from '../../../components/feedback/toast';
+import TextField from '../../../components/inputs/TextField';
+import BottomBar from '../../../components/layout/BottomBar';
+import ScrollBody from '../../../components/layout/ScrollBody';
+import IconText from '../../../components/text/IconText';
+import Text from '../../../components/text/Text';
+import { MAX_LENGTH, MAX_SUBMITTED_DOCUMENTS } from '../../../constants/limits';
+import { useAction } from '../../../lib/core/useAction';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { submitApplication } from '../../../lib/popup';
+import { message, optionalText, requiredText } from '../../../utils/rules';
+import CategoryField from './CategoryField';
+import DocumentsField from './DocumentsField';
+import LapseNotice from './LapseNotice';
+import Obstacle, { findObstacle } from './Obstacle';
+import SpotSummary from './SpotSummary';
+
+const schema = object({
+  brandName: requiredText(MAX_LENGTH.name),
+  category: requiredText(MAX_LENGTH.name),
+  description: optionalText(MAX_LENGTH.description),
+  documentIds: array().max(
+    MAX_SUBMITTED_DOCUMENTS,
+    message('errors.too_many_attached', { max: MAX_SUBMITTED_DOCUMENTS }),
+  ),
+});
+
+const startingValues = (last) => ({
+  brandName: last?.brand_name ?? '',
+  category: last?.category ?? '',
+  description: last?.description ?? '',
+  documentIds: last?.document_ids ?? [],
+});
+
+const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { event, last_details: last } = map;
+  const spot = map.spots.find(({ id }) => id === spotId);
+  const obstacle = findObstacle(map, spot);
+  // The draft belongs to the event, so it follows the client to another spot.
+  const form = useSchemaForm(schema, startingValues(last), `application:${event.id}`);
+
+  const submit = useAction((values) => submitApplication(spot, values), {
+    onSuccess: () => {
+      form.discardDraft();
+      showSuccess(t('popup.form.sent'), t('popup.form.sentHint'));
+      navigation.replace('Applications');
+    },
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        {spot && (
+          <Card>
+            <Text variant="overline" color="accent" numberOfLines={2}>
+              {event.title}
+            </Text>
+            <SpotSummary spot={spot} look={obstacle === 'taken' ? spot.status : 'mine'} />
+            {!obstacle && <LapseNotice holdEndsAt={holdEndsAt} />}
+          </Card>
+        )}
+        {last && <IconText icon="sparkles-outline">{t('popup.form.prefilled')}</IconText>}
+        <TextField
+          form={form}
+          name="brandName"
+          label={t('popup.form.brandName')}
+          autoCapitalize="words"
+        />
+        <CategoryField form={form} name="category" />
+        <TextField
+          form={form}
+          name="description"
+          label={t('popup.form.description')}
+          hint={t('popup.form.descriptionHint')}
+          counter={MAX_LENGTH.description}
+          multiline
+        />
+        <DocumentsField form={form} name="documentIds" />
+        <IconText icon="receipt-outline">{t('popup.form.nothingToPay')}</IconText>
+      </ScrollBody>
+      <BottomBar>
+        {obstacle ? (
+          <Obstacle kind={obstacle} eventId={event.id} />
+        ) : (
+          <ActionButton
+            action={submit}
+            label={t('popup.form.submit')}
+            onPress={form.handleSubmit(submit.run)}
+          />
+        )}
+      </BottomBar>
+    </>
+  );
+};
+
+export default ApplicationForm;

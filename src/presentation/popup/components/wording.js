@@ -1,0 +1,27 @@
+import i18n from '../../../i18n';
+import { capitalize, formatDate, formatMoney } from '../../../utils/format';
+
+export const formatEventDates = ({ start_date: start, end_date: end }) =>
+  start === end
+    ? capitalize(formatDate(start, 'longDate'))
+    : i18n.t('popup.event.dates', { start, end });
+
+export const formatSize = (spot) =>
+  i18n.t('popup.spot.size', { width: spot.width_m, depth: spot.depth_m });
+
+export const formatSpot = (spot) =>
+  i18n.t('popup.spot.withSize', { label: spot.label, size: formatSize(spot) });
+
+export const formatPrices = (htCents, ttcCents) =>
+  i18n.t('popup.spot.prices', { ht: htCents, ttc: ttcCents });
+
+export const formatSpotPrices = (spot) => formatPrices(spot.price_cents, spot.ttc_cents);
+
+/** Without its cents when there are none, to fit on a stall. */
+export const formatShortPrice = (cents) =>
+  cents % 100 === 0 ? i18n.t('popup.spot.euros', { euros: cents / 100 }) : formatMoney(cents);
+
+export const formatFreeSpots = (event) =>
+  event.total_spots === 0
+    ? i18n.t('popup.map.empty.title')
+    : i18n.t('popup.event.freeSpots', { count: event.free_spots, total: event.total_spots });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import IconButton from '../../../components/buttons/IconButton';
+import Row from '../../../components/layout/Row';
+import { space } from '../../../constants/theme';
+import Legend from './Legend';
+
+/** The legend and the zoom buttons, under the map so that they never cover a stall. */
+const MapBar = ({ chosenLook, camera }) => {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" style={styles.bar}>
+      <Legend chosenLook={chosenLook} />
+      <IconButton
+        icon="remove"
+        label={t('popup.map.zoomOut')}
+        disabled={!camera.sight?.canZoomOut}
+        onPress={camera.zoomOut}
+      />
+      <IconButton
+        icon="add"
+        label={t('popup.map.zoomIn')}
+        disabled={!camera.sight?.canZoomIn}
+        onPress={camera.zoomIn}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
+
+export default MapBar;

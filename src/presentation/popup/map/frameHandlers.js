@@ -1,0 +1,2 @@
+/** A phone moves the map by touch alone. */
+export const frameHandlers = () => ({});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/buttons/Button';
+import { showSuccess } from '../../../../components/feedback/toast';
+import BottomBar from '../../../../components/layout/BottomBar';
+import Row from '../../../../components/layout/Row';
+import ReasonSheet from '../../../../components/modals/ReasonSheet';
+import { acceptApplication, cancelAllocation, rejectApplication } from '../../../../lib/popupStaff';
+import ActionDialog from '../../../popup/components/ActionDialog';
+
+const WITH_REASON = { reject: rejectApplication, cancel: cancelAllocation };
+
+const DecisionBar = ({ application }) => {
+  const { t } = useTranslation();
+  const [decision, setDecision] = useState(null);
+  const close = () => setDecision(null);
+  const { id, status, spot } = application;
+  const values = { brand: application.brand_name, label: spot.label, total: spot.ttc_cents };
+  const opening = (name) => ({ label: t(`popup.${name}.open`), onPress: () => setDecision(name) });
+
+  return (
+    <>
+      {status === 'pending' && (
+        <BottomBar>
+          <Row gap="sm">
+            <Button fill variant="danger" {...opening('reject')} />
+            <Button fill icon="checkmark" {...opening('accept')} />
+          </Row>
+        </BottomBar>
+      )}
+      {status === 'accepted' && (
+        <BottomBar>
+          <Button small variant="danger" {...opening('cancel')} />
+        </BottomBar>
+      )}
+      {decision === 'accept' && (
+        <ActionDialog
+          icon="storefront-outline"
+          tone="success"
+          words="popup.accept"
+          values={values}
+          perform={() => acceptApplication(id)}
+          onClose={close}
+        />
+      )}
+      {decision in WITH_REASON && (
+        <ReasonSheet
+          title={t(`popup.${decision}.title`)}
+          subtitle={application.brand_name}
+          consequence={t(`popup.${decision}.text`, values)}
+          confirmLabel={t(`popup.${decision}.confirm`)}
+          draftKey={`${decision}-application:${id}`}
+          perform={(reason) => WITH_REASON[decision](id, reason)}
+          onDone={() => showSuccess(t(`popup.${decision}.done`))}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
+
+export default DecisionBar;

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import ActionButton from '../../../../components/buttons/ActionButton';
+import { showSuccess } from '../../../../components/feedback/toast';
+import TextField from '../../../../components/inputs/TextField';
+import { useAction } from '../../../../lib/core/useAction';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/popupStaff';
+import { formatMoneyInput, formatNumber } from '../../../../utils/format';
+import { requiredText } from '../../../../utils/rules';
+import FormSheet from './FormSheet';
+import TermsFields, { TERMS_RULES } from './TermsFields';
+
+const schema = object({ label: requiredText(EVENT_LIMITS.label), ...TERMS_RULES });
+
+/** Changes or removes a free spot, or adds one that has no id yet. */
+const SpotSheet = ({ eventId, spot, onClose }) => {
+  const { t } = useTranslation();
+  const { id, label } = spot;
+  const form = useSchemaForm(
+    schema,
+    {
+      label,
+      width: formatNumber(spot.width_m),
+      depth: formatNumber(spot.depth_m),
+      price: formatMoneyInput(spot.price_cents),
+    },
+    `spot:${id ?? [eventId, spot.row, spot.col]}`,
+  );
+  const remove = useAction(() => removeSpot(id), {
+    onSuccess: () => {
+      form.discardDraft();
+      showSuccess(t('popup.editor.removed', { label }));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={id ? t('popup.spot.named', { label }) : t('popup.editor.newSpot')}
+      form={form}
+      perform={(values) => saveSpot(eventId, spot, values)}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="label"
+        label={t('popup.editor.label')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TermsFields form={form} />
+      {Boolean(id) && (
+        <ActionButton
+          small
+          action={remove}
+          variant="danger"
+          icon="trash-outline"
+          label={t('popup.editor.remove')}
+        />
+      )}
+    </FormSheet>
+  );
+};
+
+export default SpotSheet;
