@@ -1,4 +1,20 @@
 import { serveActions } from '../_shared/http.js';
+import { journalCsv } from './journalCsv.js';
 import { pdf } from './pdf.js';
 
-serveActions({ pdf });
+serveActions({
+  issue: ({ userId, lines, dueDate, serviceDate, requestId }, { asCaller }) =>
+    asCaller('issue_invoice', {
+      p_user_id: userId,
+      p_lines: lines,
+      p_due_date: dueDate,
+      p_service_date: serviceDate,
+      p_request_id: requestId,
+    }),
+  void: ({ invoiceId, reason }, { asCaller }) =>
+    asCaller('void_invoice', { p_invoice_id: invoiceId, p_reason: reason }),
+  export: async ({ month }, { asCaller }) => ({
+    csv: journalCsv(await asCaller('billing_journal', { p_month: `${month}-01` })),
+  }),
+  pdf,
+});

@@ -1,0 +1,125 @@
+import { setUpCentre } from '../../dev/demo/centre.js';
+import { setClock } from '../../dev/lib/database.js';
+import { createFile } from '../../dev/lib/domiciliation.js';
+import { payInvoice } from '../../dev/lib/payments.js';
+import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { bookRoom, issueInvoice } from '../support/fixtures.js';
+import { issueMany, owedRefund, voidInvoice } from '../support/invoices.js';
+import { accept, apply } from '../support/popup.js';
+
+let client;
+let staff;
+
+beforeEach(async () => {
+  await setClock('2027-03-10T06:00:00Z');
+  [client, staff] = await Promise.all([createPerson(), createStaff()]);
+});
+
+const idsOf = (invoices) => invoices.map(({ id }) => id);
+const exported = async (month) =>
+  (await staff.invoke('invoices', { action: 'export', month })).csv.split('\r\n');
+
+describe('lists', () => {
+  test('Unpaid runs from the earliest due with the amount owed; void ones are only under All', async () => {
+    const invoices = [];
+    for (const dueInDays of [1, 0, 5, 5]) invoices.push(await issueInvoice(client, { dueInDays }));
+    const [dueToday, late, paid, voided] = invoices;
+    await payInvoice(staff, paid);
+    await voidInvoice(voided);
+    await issueInvoice(await createPerson());
+    // Midnight on Réunion.
+    await setClock('2027-03-10T20:00:00Z');
+
+    const list = (filter) => client.rpc('my_invoices', { p_filter: filter });
+    expect(await list('unpaid')).toMatchObject({
+      items: [
+        { id: late.id, overdue: true },
+        { id: dueToday.id, overdue: false },
+      ],
+      owed: { count: 2, cents: 13020, overdue_cents: 6510 },
+    });
+    expect(idsOf((await list('paid')).items)).toEqual([paid.id]);
+    expect(idsOf((await list('all')).items)).toEqual(idsOf(invoices).reverse());
+    const overdue = await staff.rpc('staff_invoices', { p_filter: 'overdue' });
+    expect(idsOf(overdue.items)).toEqual([late.id]);
+  });
+
+  test('staff narrow the list to a client, a number or a name without its accents', async () => {
+    const first = await issueInvoice(client);
+    const second = await issueInvoice(await createPerson({ full_name: 'Élodie 100% Péi' }));
+    const found = async (args) => idsOf((await staff.rpc('staff_invoices', args)).items);
+
+    expect(await found({ p_user_id: client.id })).toEqual([first.id]);
+    expect(await found({ p_search: 'f-2027-00001' })).toEqual([first.id]);
+    expect(await found({ p_search: 'ELODIE' })).toEqual([second.id]);
+    expect(await found({ p_search: '%' })).toEqual([second.id]);
+  });
+
+  test('an invoice names the booking, application or file that it bills', async () => {
+    await setUpCentre();
+    const booking = await bookRoom(client);
+    const application = await apply(client);
+    await accept(staff, application);
+    const file = await createFile('active', { client, staff });
+
+    const { items } = await client.rpc('my_invoices', { p_filter: 'all' });
+    const details = await Promise.all(
+      items.map(({ id }) => client.rpc('invoice_detail', { p_invoice_id: id })),
+    );
+    expect(details.map((detail) => detail.subject_id)).toEqual(idsOf([file, application, booking]));
+  });
+});
+
+describe('the month’s export', () => {
+  test('holds invoices, payments, credit notes and refunds as French Excel reads them', async () => {
+    const buyer = await createPerson({ full_name: '=1+1' });
+    const { id } = await owedRefund(buyer, (invoice) =>
+      staff.rpcOnce('record_payment', {
+        p_invoice_id: invoice.id,
+        p_method: 'cheque',
+        p_reference: '-2;"x"',
+      }),
+    );
+    await staff.rpcOnce('record_refund', { p_refund_id: id, p_method: 'cash' });
+
+    expect(await exported('2027-03')).toEqual([
+      '\uFEFFDate;Type;Référence;Facture;Client;SIREN;Libellé;Total HT;Taux de TVA;TVA;Total TTC;Échéance;Encaissé;Mode',
+      `10/03/2027;Facture;F-2027-00001;F-2027-00001;"'=1+1";;Service;60,00;8,50;5,10;65,10;09/04/2027;;`,
+      `10/03/2027;Paiement;"'-2;""x""";F-2027-00001;"'=1+1";;Service;;;;;;65,10;Chèque`,
+      `10/03/2027;Avoir;A-2027-00001;F-2027-00001;"'=1+1";;Mistake;-60,00;8,50;-5,10;-65,10;;;`,
+      `10/03/2027;Remboursement;;F-2027-00001;"'=1+1";;Service;;;;;;-65,10;Espèces`,
+    ]);
+  });
+
+  test('ends at midnight on Réunion', async () => {
+    await setClock('2027-03-31T19:59:59Z');
+    const invoice = await issueInvoice(client);
+    await setClock('2027-03-31T20:00:00Z');
+    await payInvoice(staff, invoice);
+
+    const entries = async (month) =>
+      (await exported(month)).slice(1).map((row) => row.split(';', 2));
+    expect(await entries('2027-02')).toEqual([]);
+    expect(await entries('2027-03')).toEqual([['31/03/2027', 'Facture']]);
+    expect(await entries('2027-04')).toEqual([['01/04/2027', 'Paiement']]);
+    await expect(exported('2027-13')).rejects.toMatchObject({ code: 'invalid_input' });
+  });
+});
+
+test('2,500 invoices page to the last and export whole', async () => {
+  await issueMany(client, 2500);
+  for (const filter of ['unpaid', 'all']) {
+    const ids = [];
+    let next;
+    do {
+      const page = await client.rpc('my_invoices', { p_filter: filter, p_after: next });
+      ids.push(...idsOf(page.items));
+      next = page.next;
+    } while (next);
+    expect([ids.length, new Set(ids).size]).toEqual([2500, 2500]);
+  }
+
+  const rows = await exported('2027-03');
+  expect(rows).toHaveLength(2501);
+  expect(rows.at(-1)).toContain('F-2027-02500');
+});
