@@ -1,1 +1,109 @@
-export default () => [];
+import { dayFromToday, one, sql } from '../lib/database.js';
+import { payByCard, payInvoice } from '../lib/payments.js';
+import { withProcessor } from '../processor/index.js';
+
+// Days are counted back from today. A line is a label, a quantity and a unit price in cents.
+const INVOICES = [
+  {
+    who: 'client',
+    lines: [['Badge d’accès et clé de casier', 1, 2500]],
+    issued: 58,
+    transferred: 50,
+  },
+  {
+    who: 'client',
+    lines: [
+      ['Petit-déjeuner créole, par personne', 12, 850],
+      ['Impressions couleur A4', 140, 35],
+      ['Assistance technique, l’heure', 2, 4500],
+    ],
+    issued: 24,
+  },
+  {
+    who: 'client',
+    lines: [['Place de parking, un mois', 1, 6000]],
+    issued: 9,
+    charged: 8,
+    voided: [2, 'Le parking est fermé ce mois-ci pour travaux.'],
+  },
+  {
+    who: 'longName',
+    lines: [
+      [
+        'Privatisation de la maison et des jardins pour le lancement de la collection Vanille Bleue',
+        3,
+        385000,
+      ],
+      ['Cocktail déjeunatoire, samoussas, bouchons et jus de fruits frais', 180, 2450],
+      ['Gardiennage de nuit', 3, 28000],
+    ],
+    issued: 30,
+  },
+  {
+    who: 'longName',
+    lines: [['Captation vidéo de la conférence de presse', 1, 125000]],
+    issued: 9,
+    charged: 8,
+    voided: [4, 'Prestation annulée en raison de l’alerte cyclonique orange sur toute l’île.'],
+  },
+  {
+    who: 'samuel',
+    lines: [['Reliure de supports de formation', 25, 420]],
+    issued: 21,
+    charged: 20,
+    voided: [16, 'Prestation facturée deux fois.'],
+    refunded: 15,
+  },
+  { who: 'yanis', lines: [['Permanence téléphonique, un mois', 1, 8900]], issued: 19 },
+  { who: 'elodie', lines: [['Affranchissement', 18, 152]], issued: 44, transferred: 37 },
+];
+
+const PAYMENT_DAYS = 15;
+
+const stepsOf = ({ who, lines, issued, transferred, charged, voided = [], refunded }, people) => {
+  const { staff, [who]: client } = people;
+  const [voidedDaysAgo, reason] = voided;
+  let invoice;
+
+  const issue = async () => {
+    const body = { userId: client.id, dueDate: await dayFromToday(PAYMENT_DAYS) };
+    invoice = await staff.invokeOnce('invoices', {
+      action: 'issue',
+      lines: lines.map(([label, qty, unitCents]) => ({ label, qty, unitCents })),
+      ...body,
+    });
+  };
+  const cancel = () => staff.invoke('invoices', { action: 'void', invoiceId: invoice.id, reason });
+  const refund = async () => {
+    const { id } = await one('select id from refunds where invoice_id = $1', [invoice.id]);
+    await staff.invoke('cancellations', { action: 'refund', refundId: id });
+  };
+
+  return [
+    { daysAgo: issued, run: issue },
+    { daysAgo: transferred, run: () => payInvoice(staff, invoice) },
+    { daysAgo: charged, run: () => withProcessor(() => payByCard(client, invoice)) },
+    { daysAgo: voidedDaysAgo, run: cancel },
+    { daysAgo: refunded, run: () => withProcessor(refund) },
+  ].filter(({ daysAgo }) => daysAgo);
+};
+
+/** Everyone but Élodie pays by card for the rooms that they use within so many days. */
+const payRooms = (people, withinDays) =>
+  withProcessor(async () => {
+    const invoices = await sql(
+      `select id, user_id from invoices
+       where kind = 'room' and status = 'unpaid' and due_date <= private.today() + $1::int and user_id <> $2`,
+      [withinDays, people.elodie.id],
+    );
+    for (const invoice of invoices) {
+      const client = Object.values(people).find(({ id }) => id === invoice.user_id);
+      await payByCard(client, invoice);
+    }
+  });
+
+export default ({ people }) => [
+  ...INVOICES.flatMap((invoice) => stepsOf(invoice, people)),
+  ...[35, 20, 5].map((daysAgo) => ({ daysAgo, run: () => payRooms(people, 3) })),
+  { daysAgo: 1, run: () => payRooms(people, 10) },
+];

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import { friendlyFormatIBAN } from 'ibantools';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/buttons/Button';
+import IconButton from '../../../components/buttons/IconButton';
+import Card from '../../../components/cards/Card';
+import Notice from '../../../components/feedback/Notice';
+import { showSuccess } from '../../../components/feedback/toast';
+import Row from '../../../components/layout/Row';
+import Stack from '../../../components/layout/Stack';
+import Text from '../../../components/text/Text';
+import { useViewer } from '../../../lib/home';
+
+/** How to pay while the centre takes no cards. */
+const BankDetails = ({ invoice: { number } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const centre = useViewer().data?.centre;
+  if (!centre) return null;
+
+  if (!centre.iban) {
+    const subject = t('invoices.bank.askSubject', { number });
+    return (
+      <Notice title={t('invoices.bank.atDesk')} text={t('invoices.bank.atDeskHint')}>
+        <Button
+          small
+          icon="chatbubble-outline"
+          label={t('invoices.bank.ask')}
+          onPress={() => navigation.navigate('NewThread', { subject })}
+        />
+      </Notice>
+    );
+  }
+
+  const copy = async (value) => {
+    if (await setStringAsync(value)) showSuccess(t('invoices.bank.copied'), value);
+  };
+  const details = [
+    [t('invoices.bank.holder'), centre.legal_name ?? centre.name],
+    [t('invoices.bank.iban'), friendlyFormatIBAN(centre.iban)],
+    [t('invoices.bank.bic'), centre.bic],
+    [t('invoices.bank.reference'), number],
+  ].filter(([, value]) => value);
+
+  return (
+    <Card icon="swap-horizontal" title={t('invoices.bank.title')}>
+      {details.map(([label, value]) => (
+        <Row key={label}>
+          <Stack gap="xxs" fill>
+            <Text variant="caption" color="hint">
+              {label}
+            </Text>
+            <Text variant="strong" selectable>
+              {value}
+            </Text>
+          </Stack>
+          <IconButton
+            variant="secondary"
+            icon="copy-outline"
+            label={t('invoices.bank.copy', { label })}
+            onPress={() => copy(value)}
+          />
+        </Row>
+      ))}
+      <Notice text={t('invoices.bank.hint')} />
+    </Card>
+  );
+};
+
+export default BankDetails;

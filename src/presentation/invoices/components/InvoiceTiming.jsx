@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import Text from '../../../components/text/Text';
+
+const timingOf = (invoice) => {
+  if (invoice.status === 'paid') return ['paid', invoice.paid_at];
+  if (invoice.status === 'void') return ['issued', invoice.issued_on];
+  return [invoice.overdue ? 'overdue' : 'due', invoice.due_date];
+};
+
+/** The one date that matters for an invoice as it stands. */
+const InvoiceTiming = ({ invoice, ...props }) => {
+  const { t } = useTranslation();
+  const [timing, day] = timingOf(invoice);
+  return (
+    <Text color={invoice.overdue ? 'danger' : 'secondary'} {...props}>
+      {t(`invoices.timing.${timing}`, { day })}
+    </Text>
+  );
+};
+
+export default InvoiceTiming;

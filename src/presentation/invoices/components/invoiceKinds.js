@@ -1,0 +1,17 @@
+/** How each kind of invoice looks, and the screen of what it bills. */
+export const INVOICE_KINDS = {
+  room: { look: { icon: 'easel', tone: 'primary' }, route: 'Booking', param: 'bookingId' },
+  stall: {
+    look: { icon: 'storefront', tone: 'accent' },
+    route: 'Applications',
+    staffRoute: 'StaffApplication',
+    param: 'applicationId',
+  },
+  domiciliation: {
+    look: { icon: 'business', tone: 'lagoon' },
+    route: 'Domiciliation',
+    staffRoute: 'StaffDomiciliation',
+    param: 'fileId',
+  },
+  other: { look: { icon: 'receipt', tone: 'neutral' } },
+};

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/buttons/IconButton';
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
+import SearchBar from '../../../components/inputs/SearchBar';
+import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
+import Screen from '../../../components/layout/Screen';
+import QueryList from '../../../components/lists/QueryList';
+import { useStaffInvoices } from '../../../lib/billing';
+import InvoiceCard from '../../invoices/components/InvoiceCard';
+import OwedCard from '../../invoices/components/OwedCard';
+import ExportSheet from './components/ExportSheet';
+
+const FILTERS = ['all', 'unpaid', 'overdue'];
+
+const StaffInvoicesScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { userId, filter = 'all' } = route.params ?? {};
+  const [search, setSearch] = useState('');
+  const [exporting, setExporting] = useState(false);
+  const invoices = useStaffInvoices({ filter, userId, search });
+  const { owed, client } = invoices.data ?? {};
+
+  const emptiness = search ? 'search' : filter;
+  const add = {
+    icon: 'add',
+    label: t('invoices.new.title'),
+    onPress: () => navigation.navigate('StaffNewInvoice', { userId }),
+  };
+  const header =
+    emptiness === 'all' && !userId ? (
+      <Menu>
+        <MenuRow
+          icon="download"
+          tone="success"
+          label={t('invoices.export.title')}
+          onPress={() => setExporting(true)}
+        />
+      </Menu>
+    ) : (
+      owed?.count > 0 && <OwedCard label={t('invoices.owed.staff')} owed={owed} />
+    );
+
+  return (
+    <Screen
+      title={t('invoices.staff.title')}
+      subtitle={client?.full_name}
+      action={<IconButton variant="primary" {...add} />}
+      toolbar={
+        <>
+          <SearchBar label={t('invoices.staff.search')} onSearch={setSearch} />
+          <SegmentedTabs
+            options={FILTERS.map((value) => ({ value, label: t(`invoices.filters.${value}`) }))}
+            value={filter}
+            onChange={(chosen) => navigation.setParams({ filter: chosen })}
+          />
+        </>
+      }
+    >
+      <QueryList
+        key={filter}
+        query={invoices}
+        header={header}
+        renderItem={(invoice) => (
+          <InvoiceCard invoice={invoice} title={userId ? invoice.label : invoice.buyer_name} />
+        )}
+        empty={{
+          icon: search ? 'search' : 'receipt-outline',
+          title: t(`invoices.staff.empty.${emptiness}.title`),
+          text: t(`invoices.staff.empty.${emptiness}.text`),
+          action: !search && add,
+        }}
+      />
+      {exporting && <ExportSheet onClose={() => setExporting(false)} />}
+    </Screen>
+  );
+};
+
+export default StaffInvoicesScreen;

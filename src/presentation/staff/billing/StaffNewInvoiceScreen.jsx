@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScrollBody from '../../../components/layout/ScrollBody';
+import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
+import { useClient } from '../../../lib/clients';
+import { useViewer } from '../../../lib/home';
+import InvoiceForm from './components/InvoiceForm';
+
+const StaffNewInvoiceScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const userId = route.params?.userId;
+  const viewer = useViewer();
+  const client = useClient(userId, { enabled: Boolean(userId) });
+  const awaited = [viewer, ...(userId ? [client] : [])].find((query) => !query.data);
+
+  if (!awaited && viewer.data.centre.has_seller_identity) {
+    return <InvoiceForm key={userId} client={client.data} {...viewer.data} />;
+  }
+  return (
+    <Screen title={t('invoices.new.title')}>
+      <ScrollBody>
+        {awaited ? (
+          <QueryPlaceholder query={awaited} />
+        ) : (
+          <EmptyState
+            icon="business-outline"
+            tone="warning"
+            title={t('invoices.new.identityFirst')}
+            text={t('errors.seller_identity_missing')}
+            action={{
+              label: t('invoices.new.openSettings'),
+              onPress: () => navigation.navigate('StaffSettings'),
+            }}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default StaffNewInvoiceScreen;

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/buttons/Button';
+import { showSuccess } from '../../../../components/feedback/toast';
+import DateField from '../../../../components/inputs/DateField';
+import Screen from '../../../../components/layout/Screen';
+import ScrollBody from '../../../../components/layout/ScrollBody';
+import { MAX_INVOICE_LINES } from '../../../../constants/limits';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { addDays } from '../../../../utils/time';
+import ClientField from '../../clients/components/ClientField';
+import { BLANK_LINE, invoiceSchema } from './invoiceRules';
+import IssueDialog from './IssueDialog';
+import LineCard from './LineCard';
+import TotalsBar from './TotalsBar';
+
+const InvoiceForm = ({ client = null, centre, today }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [checked, setChecked] = useState(null);
+  const form = useSchemaForm(
+    invoiceSchema(today),
+    {
+      client,
+      lines: [BLANK_LINE],
+      serviceDate: today,
+      dueDate: addDays(today, centre.payment_days),
+    },
+    `new-invoice:${client?.id ?? ''}`,
+  );
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+
+  const showIssued = ({ id, number }) => {
+    form.discardDraft();
+    setChecked(null);
+    showSuccess(t('invoices.new.issued', { number }));
+    navigation.replace('Invoice', { invoiceId: id });
+  };
+
+  return (
+    <Screen
+      title={t('invoices.new.title')}
+      footer={
+        <TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={form.handleSubmit(setChecked)} />
+      }
+    >
+      <ScrollBody>
+        <ClientField form={form} name="client" />
+        {fields.map(({ id }, index) => (
+          <LineCard
+            key={id}
+            form={form}
+            index={index}
+            onRemove={fields.length > 1 && (() => remove(index))}
+          />
+        ))}
+        {fields.length < MAX_INVOICE_LINES && (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('invoices.new.addLine')}
+            onPress={() => append(BLANK_LINE)}
+          />
+        )}
+        <DateField form={form} name="serviceDate" label={t('invoices.dates.service')} />
+        <DateField form={form} name="dueDate" label={t('invoices.dates.due')} min={today} />
+      </ScrollBody>
+      {checked && (
+        <IssueDialog
+          draft={checked}
+          rate={centre.vat_rate_bp}
+          onIssued={showIssued}
+          onClose={() => setChecked(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default InvoiceForm;

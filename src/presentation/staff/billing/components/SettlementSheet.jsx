@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import ActionButton from '../../../../components/buttons/ActionButton';
+import Notice from '../../../../components/feedback/Notice';
+import { showSuccess } from '../../../../components/feedback/toast';
+import ChoiceField from '../../../../components/inputs/ChoiceField';
+import DateField from '../../../../components/inputs/DateField';
+import TextField from '../../../../components/inputs/TextField';
+import Sheet from '../../../../components/modals/Sheet';
+import { MAX_LENGTH } from '../../../../constants/limits';
+import { MANUAL_METHODS } from '../../../../lib/billing';
+import { useAction } from '../../../../lib/core/useAction';
+import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useViewer } from '../../../../lib/home';
+import { optionalText, REQUIRED } from '../../../../utils/rules';
+import { METHOD_ICONS } from '../../../invoices/components/MoneyTrail';
+
+const schema = object({
+  method: string().required(REQUIRED),
+  day: string().required(REQUIRED),
+  reference: optionalText(MAX_LENGTH.name),
+});
+
+/** Records a `payment` or a `refund` made outside the app, by calling `perform(id, settlement)`. */
+const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, onClose }) => {
+  const { t } = useTranslation();
+  const today = useViewer().data?.today ?? null;
+  const form = useSchemaForm(
+    schema,
+    { method: 'transfer', day: today, reference: '' },
+    `settlement:${id}`,
+  );
+  const record = useAction((settlement) => perform(id, settlement), {
+    onSuccess: () => {
+      form.discardDraft();
+      onClose();
+      showSuccess(t(`invoices.settle.${kind}.done`));
+    },
+  });
+
+  return (
+    <Sheet
+      title={t(`invoices.settle.${kind}.title`)}
+      subtitle={invoiceNumber}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          action={record}
+          label={t('invoices.settle.confirm', { amount })}
+          onPress={form.handleSubmit(record.run)}
+        />
+      }
+    >
+      <ChoiceField
+        form={form}
+        name="method"
+        label={t('invoices.settle.method')}
+        options={MANUAL_METHODS.map((value) => ({
+          value,
+          icon: METHOD_ICONS[value],
+          label: t(`invoices.methods.${value}`),
+        }))}
+      />
+      <DateField
+        form={form}
+        name="day"
+        label={t(`invoices.settle.${kind}.day`)}
+        min={earliest}
+        max={today}
+      />
+      <TextField
+        form={form}
+        name="reference"
+        label={t('invoices.settle.reference')}
+        hint={t('invoices.settle.referenceHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        optional
+      />
+      <Notice tone="warning" text={t('invoices.settle.final')} />
+    </Sheet>
+  );
+};
+
+export default SettlementSheet;
