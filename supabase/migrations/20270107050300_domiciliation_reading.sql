@@ -31,6 +31,7 @@ language plpgsql stable set search_path = '' as $$
 begin
   return jsonb_build_object(
     'late_invoices', private.late_domiciliation_invoices(f.id),
+    'invoice_count', (select count(*) from private.domiciliation_periods where file_id = f.id),
     'invoices', to_jsonb(array(
       select private.invoice_summary(i)
       from private.domiciliation_periods p join public.invoices i on i.id = p.invoice_id
@@ -38,7 +39,7 @@ begin
     'mail_count', (select count(*) from public.mail_notices where file_id = f.id),
     'mail', to_jsonb(array(
       select m from public.mail_notices m where m.file_id = f.id
-      order by m.collected_at desc nulls first, m.received_at desc, m.id limit 4)));
+      order by m.collected_at desc nulls first, m.received_at desc, m.id limit 3)));
 end $$;
 
 create function private.readable_domiciliation(p_file_id uuid) returns public.domiciliation_files
@@ -69,7 +70,6 @@ begin
     'documents', f.documents,
     'price', private.price(coalesce(f.price_cents, private.plan_price_cents(f.plan))),
     'staff_reason', f.staff_reason,
-    'submitted_at', f.submitted_at,
     'contract_pdf_key', f.contract_pdf_key,
     'contract_sha256', f.contract_sha256,
     'signed_at', f.signed_at,
@@ -87,6 +87,7 @@ begin
     'can_decide', v_staff and private.domiciliation_allows(f.status, 'decide'),
     'can_activate', v_staff and private.domiciliation_allows(f.status, 'activate'),
     'can_log_mail', v_staff and v_served,
+    'can_hand_over', v_staff,
     'can_end', v_staff and private.domiciliation_allows(f.status, 'end'));
 end $$;
 
@@ -142,7 +143,7 @@ declare
   v_rank text := coalesce(p_after ->> 0, '');
   v_id uuid := p_after ->> 1;
 begin
-  return (
+  return jsonb_build_object('is_on_sale', private.domiciliation_plans() <> '[]') || (
     select private.page(
       jsonb_agg(private.domiciliation_summary(f) || jsonb_build_object(
         'can_log_mail', private.domiciliation_allows((f).status, 'serve'))),

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { boolean, object, string } from 'yup';
+
+import ActionButton from '../../../components/buttons/ActionButton';
+import { showSuccess } from '../../../components/feedback/toast';
+import CheckField from '../../../components/inputs/CheckField';
+import Sheet from '../../../components/modals/Sheet';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { signContract, useFileAction } from '../../../lib/domiciliation';
+import { message } from '../../../utils/rules';
+import SignatureField from './SignatureField';
+
+const schema = object({
+  signature: string().required(message('errors.signature_empty')),
+  consent: boolean().isTrue(message('errors.consent_required')),
+});
+
+/** It keeps no draft: a signature and a consent hold only for the contract on screen. */
+const SignSheet = ({ file, onClose }) => {
+  const { t, i18n } = useTranslation();
+  const form = useSchemaForm(schema, { signature: '', consent: false });
+  const sign = useFileAction(
+    ({ signature }) =>
+      signContract({
+        fileId: file.id,
+        contractSha256: file.contract_sha256,
+        consentLanguage: i18n.language,
+        signature,
+      }),
+    () => showSuccess(t('domiciliation.signing.done')),
+  );
+
+  return (
+    <Sheet
+      title={t('domiciliation.signing.title')}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          action={sign}
+          label={t('domiciliation.signing.confirm')}
+          onPress={form.handleSubmit(sign.run)}
+        />
+      }
+    >
+      <SignatureField form={form} name="signature" />
+      <CheckField form={form} name="consent" label={file.consent_texts[i18n.language]} />
+    </Sheet>
+  );
+};
+
+export default SignSheet;
