@@ -4,6 +4,7 @@ create view private.bookings_hit (booking_id, closure_id) as
 with standing as not materialized (
   select id, room_id, date from public.bookings
   where status = 'confirmed' and date >= (select private.today())
+    -- Always true, but it tells the planner how few rows are left.
     and date < (select upper(private.booking_window()))
     and (date > (select private.today()) or private.slot_end(date, slot) > private.now())
 )

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../../components/cards/Card';
 import Row from '../../../../components/layout/Row';
 import Stack from '../../../../components/layout/Stack';
+import StatusPill from '../../../../components/pills/StatusPill';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { space } from '../../../../constants/theme';
@@ -15,16 +16,28 @@ import RoomLine, { HALVES } from './RoomLine';
 const DayBoard = ({ day, onBook }) => {
   const { t } = useTranslation();
   const { date } = day;
+  const unpaid = day.rooms
+    .flatMap((room) => room.bookings)
+    .filter(({ invoice }) => invoice.status !== 'paid').length;
+
   return (
     <Stack>
-      <Stack gap="xxs">
-        <Text variant="section" role="heading">
-          {capitalize(formatDate(date, 'longDay'))}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {describeLoad(t, day.week[date])}
-        </Text>
-      </Stack>
+      <Row wrap gap="sm" justify="space-between">
+        <Stack gap="xxs">
+          <Text variant="section" role="heading">
+            {capitalize(formatDate(date, 'longDay'))}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {describeLoad(t, day.week[date])}
+          </Text>
+        </Stack>
+        {unpaid > 0 && (
+          <StatusPill
+            tone="warning"
+            label={t('common.badges.unpaid_invoices', { count: unpaid })}
+          />
+        )}
+      </Row>
       <Card style={styles.board}>
         <Row gap="sm">
           {HALVES.map((half) => (

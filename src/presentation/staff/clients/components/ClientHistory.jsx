@@ -6,10 +6,12 @@ import MenuRow from '../../../../components/cards/MenuRow';
 import Notice from '../../../../components/feedback/Notice';
 import StatusPill from '../../../../components/pills/StatusPill';
 import { capitalize, formatDate } from '../../../../utils/format';
+import FilePill from '../../../domiciliation/components/FilePill';
 import InvoicePill from '../../../invoices/components/InvoicePill';
 import InvoiceRow from '../../../invoices/components/InvoiceRow';
 import { TYPE_LOOKS } from '../../../messages/components/threadLooks';
 import ThreadPill from '../../../messages/components/ThreadPill';
+import ApplicationPill from '../../../popup/components/ApplicationPill';
 
 /** The latest of each thing a client did, each row opening its own screen. */
 const ClientHistory = ({ client }) => {
@@ -41,6 +43,7 @@ const ClientHistory = ({ client }) => {
         tone="accent"
         label={application.event.title}
         detail={`${application.spot.label} · ${application.brand_name}`}
+        trailing={<ApplicationPill application={application} />}
         onPress={() => navigate('StaffApplication', { applicationId: application.id })}
       />
     ),
@@ -51,6 +54,7 @@ const ClientHistory = ({ client }) => {
         tone="lagoon"
         label={file.legal_name}
         detail={formatDate(file.status_at)}
+        trailing={<FilePill status={file.status} />}
         onPress={() => navigate('StaffDomiciliation', { fileId: file.id })}
       />
     ),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/buttons/Button';
-import IconButton from '../../../../components/buttons/IconButton';
 import Card from '../../../../components/cards/Card';
 import Row from '../../../../components/layout/Row';
 import Stack from '../../../../components/layout/Stack';
@@ -10,30 +9,30 @@ import Tag from '../../../../components/pills/Tag';
 import Text from '../../../../components/text/Text';
 import { describeDates } from './closureWords';
 
+const ONE_ROOM = { tone: 'primary', icon: 'easel-outline' };
+const ALL_ROOMS = { tone: 'neutral', icon: 'lock-closed' };
+
 const ClosureCard = ({ closure, onReview, onReopen }) => {
   const { t } = useTranslation();
-  const tone = closure.room_name ? 'primary' : 'accent';
+  const look = closure.room_name ? ONE_ROOM : ALL_ROOMS;
   return (
-    <Card stripe={tone}>
-      <Row align="flex-start">
-        <Stack gap="xxs" fill>
-          <Text variant="cardTitle">{describeDates(t, closure)}</Text>
-          <Text color="secondary">{closure.reason}</Text>
-        </Stack>
-        <IconButton
+    <Card stripe={look.tone}>
+      <Stack gap="xxs">
+        <Text variant="cardTitle">{describeDates(t, closure)}</Text>
+        <Text color="secondary">{closure.reason}</Text>
+      </Stack>
+      <Row gap="sm">
+        <Row wrap fill gap="sm">
+          <Tag {...look} label={closure.room_name ?? t('centre.closures.allRooms')} />
+          {closure.has_begun && <StatusPill tone="warning" label={t('centre.closures.underWay')} />}
+        </Row>
+        <Button
+          small
           variant="secondary"
-          icon="lock-open-outline"
-          label={t('centre.closures.reopenNamed', { reason: closure.reason })}
+          label={t('centre.closures.reopen')}
+          aria-label={t('centre.closures.reopenNamed', { reason: closure.reason })}
           onPress={onReopen}
         />
-      </Row>
-      <Row wrap gap="sm">
-        <Tag
-          tone={tone}
-          icon={closure.room_name ? 'easel-outline' : 'business-outline'}
-          label={closure.room_name ?? t('centre.closures.allRooms')}
-        />
-        {closure.has_begun && <StatusPill tone="warning" label={t('centre.closures.underWay')} />}
       </Row>
       {closure.bookings_hit > 0 && (
         <Button

@@ -1,5 +1,5 @@
 import { capitalize, formatDate } from '../../../../utils/format';
-import { addDays } from '../../../../utils/time';
+import { addDays, inReunion } from '../../../../utils/time';
 
 const ANY_SUNDAY = '2023-12-31';
 
@@ -9,7 +9,10 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const weekdayName = (weekday, style = 'weekday') =>
   capitalize(formatDate(addDays(ANY_SUNDAY, weekday), style));
 
-export const describeDates = (t, { start_date: start, end_date: end }) =>
-  start === end
-    ? capitalize(formatDate(start, 'longDate'))
-    : t('centre.closures.range', { start, end });
+export const describeDates = (t, { start_date: start, end_date: end }) => {
+  if (start === end) return capitalize(formatDate(start, 'longDate'));
+  // The first day leaves out what the last one says for both.
+  const share = (unit) => inReunion(start).isSame(inReunion(end), unit);
+  const style = (share('month') && 'dayNumber') || (share('year') ? 'dayMonth' : 'date');
+  return t('centre.closures.range', { start: formatDate(start, style), end });
+};
