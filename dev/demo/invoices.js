@@ -13,7 +13,7 @@ const INVOICES = [
   {
     who: 'client',
     lines: [
-      ['Petit-déjeuner créole, par personne', 12, 850],
+      ['Petit-déjeuner créole', 12, 850],
       ['Impressions couleur A4', 140, 35],
       ['Assistance technique, l’heure', 2, 4500],
     ],
@@ -66,11 +66,11 @@ const stepsOf = ({ who, lines, issued, transferred, charged, voided = [], refund
   let invoice;
 
   const issue = async () => {
-    const body = { userId: client.id, dueDate: await dayFromToday(PAYMENT_DAYS) };
     invoice = await staff.invokeOnce('invoices', {
       action: 'issue',
       lines: lines.map(([label, qty, unitCents]) => ({ label, qty, unitCents })),
-      ...body,
+      userId: client.id,
+      dueDate: await dayFromToday(PAYMENT_DAYS),
     });
   };
   const cancel = () => staff.invoke('invoices', { action: 'void', invoiceId: invoice.id, reason });

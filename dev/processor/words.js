@@ -22,7 +22,7 @@ export const WORDS = {
       expiry: 'Saisissez une date à venir.',
       code: 'Saisissez 3 chiffres.',
     },
-    noFunds: 'Votre banque a refusé le paiement : provision insuffisante.',
+    noFunds: 'Votre banque a refusé le paiement\u00A0: provision insuffisante.',
     unknownCard: 'Cette carte n’est pas une carte de test.',
     endings: {
       paid: ['Paiement accepté', 'Merci. Vous pouvez fermer cette fenêtre.'],

@@ -41,7 +41,7 @@ describe('lists', () => {
     expect(idsOf((await list('paid')).items)).toEqual([paid.id]);
     expect(idsOf((await list('all')).items)).toEqual(idsOf(invoices).reverse());
     const overdue = await staff.rpc('staff_invoices', { p_filter: 'overdue' });
-    expect(idsOf(overdue.items)).toEqual([late.id]);
+    expect(overdue).toMatchObject({ items: [{ id: late.id }], owed: { count: 1, cents: 6510 } });
   });
 
   test('staff narrow the list to a client, a number or a name without its accents', async () => {

@@ -74,6 +74,17 @@ test('acceptance 11: offline, Invoices shows the cached list with a banner, and 
   await expect(button(page, PAY)).toBeDisabled();
 });
 
+test('after a restart with the server down, the saved list shows', async ({ page }) => {
+  const { invoice } = await openInvoice(page);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('my_invoices'));
+  await page.route('**/rest/v1/**', (route) => route.abort());
+  // A copy under a second old would not be refreshed at all.
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await page.goto('/invoices');
+  await expect(text(page, 'Showing the last saved copy')).toBeVisible();
+  await expect(text(page, invoice.number)).toBeVisible();
+});
+
 test('faults while starting, a silent bank and a closed sheet never leave an invoice stuck', async ({
   page,
   processor,

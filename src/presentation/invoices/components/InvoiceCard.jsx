@@ -28,8 +28,8 @@ const InvoiceCard = ({ invoice, title }) => {
         </Stack>
       </Row>
       <Divider />
-      <Row wrap gap="sm" justify="space-between">
-        <Row wrap gap="sm">
+      <Row gap="sm">
+        <Row wrap fill gap="sm">
           <InvoicePill invoice={invoice} />
           <Text variant="caption" color="hint">
             {invoice.number}

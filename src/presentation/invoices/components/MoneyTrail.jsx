@@ -32,16 +32,25 @@ const MoneyTrail = ({ invoice: { payments, refunds } }) => {
             trailing={amount(payment.amount_cents)}
           />
         ))}
-        {refunds.map(({ id, refunded_at: at, reference, cause, amount_cents: cents }) => (
-          <MenuRow
-            key={id}
-            icon={at ? 'arrow-undo' : 'hourglass'}
-            tone={at ? 'primary' : 'warning'}
-            label={t(at ? 'invoices.detail.refunded' : 'invoices.detail.refundDue')}
-            detail={at ? describe(at, reference) : t(`invoices.refunds.causes.${cause}`)}
-            trailing={amount(-cents)}
-          />
-        ))}
+        {refunds.map((refund) =>
+          refund.refunded_at ? (
+            <MenuRow
+              key={refund.id}
+              icon="arrow-undo"
+              label={t('invoices.detail.refunded')}
+              detail={describe(refund.refunded_at, refund.reference)}
+              trailing={amount(-refund.amount_cents)}
+            />
+          ) : (
+            <MenuRow
+              key={refund.id}
+              icon="hourglass"
+              tone="warning"
+              label={t('invoices.detail.refundDue', { amount: refund.amount_cents })}
+              detail={t(`invoices.refunds.causes.${refund.cause}`)}
+            />
+          ),
+        )}
       </Menu>
     )
   );

@@ -40,7 +40,7 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
         />
       </Menu>
     ) : (
-      owed?.count > 0 && <OwedCard label={t('invoices.owed.staff')} owed={owed} />
+      owed?.count > 0 && <OwedCard label={t(`invoices.owed.staff.${filter}`)} owed={owed} />
     );
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ import TotalsBar from './TotalsBar';
 const InvoiceForm = ({ client = null, centre, today }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const body = useRef(null);
   const [checked, setChecked] = useState(null);
   const form = useSchemaForm(
     invoiceSchema(today),
@@ -33,6 +34,14 @@ const InvoiceForm = ({ client = null, centre, today }) => {
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
+  // A wrong line takes the focus; the client and the dates cannot, so they are scrolled to.
+  const showErrors = (errors) => {
+    if (errors.lines) return;
+    if (errors.client) body.current.scrollTo({ y: 0 });
+    else body.current.scrollToEnd();
+  };
+  const review = () => form.handleSubmit(setChecked, showErrors)();
+
   const showIssued = ({ id, number }) => {
     form.discardDraft();
     setChecked(null);
@@ -43,11 +52,9 @@ const InvoiceForm = ({ client = null, centre, today }) => {
   return (
     <Screen
       title={t('invoices.new.title')}
-      footer={
-        <TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={form.handleSubmit(setChecked)} />
-      }
+      footer={<TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={review} />}
     >
-      <ScrollBody>
+      <ScrollBody ref={body}>
         <ClientField form={form} name="client" />
         {fields.map(({ id }, index) => (
           <LineCard

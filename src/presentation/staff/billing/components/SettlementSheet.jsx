@@ -14,7 +14,6 @@ import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { useViewer } from '../../../../lib/home';
 import { optionalText, REQUIRED } from '../../../../utils/rules';
-import { METHOD_ICONS } from '../../../invoices/components/MoneyTrail';
 
 const schema = object({
   method: string().required(REQUIRED),
@@ -58,7 +57,6 @@ const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, o
         label={t('invoices.settle.method')}
         options={MANUAL_METHODS.map((value) => ({
           value,
-          icon: METHOD_ICONS[value],
           label: t(`invoices.methods.${value}`),
         }))}
       />
