@@ -1,8 +1,16 @@
+const preset = require('jest-expo/jest-preset');
+
+// nanoid, which the calendar library loads, ships only ES modules for React Native.
+const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(nanoid|'),
+);
+
 const phone = (platform, folders) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/test/${folders}/**/*.test.{js,jsx}`],
   testEnvironment: '<rootDir>/test/app/environment.cjs',
+  transformIgnorePatterns,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
 });
