@@ -22,13 +22,29 @@ const BOOKINGS = [
   ...[2, 9, 16].map((day) => ['yanis', 'varangue', 'AM', day, 4]),
 ];
 
+// The same, then how many days ago it was cancelled, and why when staff did it.
+const CANCELLED = [
+  ['client', 'vanille', 'AM', 10, 9, 2],
+  ['client', 'varangue', 'DAY', -11, 24, 13, 'Vigilance fortes pluies : la terrasse est fermée.'],
+];
+
 export default ({ people, rooms }) =>
-  BOOKINGS.map(([who, room, slot, day, daysAgo]) => ({
-    daysAgo,
-    run: async () =>
-      people[who].rpcOnce('book_room', {
+  [...BOOKINGS, ...CANCELLED].flatMap(([who, room, slot, day, daysAgo, cancelledAgo, reason]) => {
+    let booking;
+    const book = async () => {
+      booking = await people[who].rpcOnce('book_room', {
         p_room_id: rooms[room].id,
         p_slot: slot,
         p_date: await dayFromToday(day + daysAgo),
-      }),
-  }));
+      });
+    };
+    const cancel = () =>
+      people[reason ? 'staff' : who].rpc('cancel_booking', {
+        p_booking_id: booking.id,
+        p_reason: reason,
+      });
+    return [
+      { daysAgo, run: book },
+      ...(cancelledAgo ? [{ daysAgo: cancelledAgo, run: cancel }] : []),
+    ];
+  });

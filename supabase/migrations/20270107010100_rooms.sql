@@ -29,6 +29,18 @@ using (active and (select private.uid()) is not null or (select private.is_staff
 create policy "Staff read" on public.closures for select to authenticated
 using ((select private.is_staff()));
 
+create function private.require_active_room(p_room_id uuid) returns public.rooms
+language plpgsql set search_path = '' as $$
+declare
+  v_room public.rooms;
+begin
+  select * into v_room from public.rooms where id = p_room_id and active;
+  if not found then
+    perform private.refuse('room_unavailable', 'This room can no longer be booked', p_status => 404);
+  end if;
+  return v_room;
+end $$;
+
 create function private.is_closed(p_room_id uuid, p_date date) returns boolean
 language plpgsql stable set search_path = '' as $$
 begin

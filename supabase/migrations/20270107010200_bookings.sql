@@ -69,6 +69,7 @@ begin
       'starts_at', private.slot_start(b.date, b.slot), 'ends_at', private.slot_end(b.date, b.slot),
       'cancel_until', private.cancel_deadline(b.date, b.slot),
       'can_cancel', b.status = 'confirmed' and private.is_cancellable(b.date, b.slot),
+      'is_over', private.slot_end(b.date, b.slot) <= private.now(),
       'cancel_reason', b.cancel_reason,
       'room', jsonb_build_object('id', r.id, 'name', r.name, 'photo_url', r.photo_url),
       'invoice', private.invoice_summary(i))

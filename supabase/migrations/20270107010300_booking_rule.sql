@@ -9,15 +9,22 @@ language sql stable as $$
     case p_slot when 'AM' then 'matin' when 'PM' then 'après-midi' else 'journée' end)
 $$;
 
+create function private.require_slot_in_window(p_date date, p_slot public.slot) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if p_slot is null then perform private.refuse_invalid('slot'); end if;
+  if p_date is null or not private.booking_window() @> p_date then
+    perform private.refuse('date_out_of_window',
+      'Bookings are open from tomorrow up to 90 days ahead', jsonb_build_object('date', p_date), 400);
+  end if;
+end $$;
+
 create function private.require_bookable(p_room_id uuid, p_date date, p_slot public.slot)
 returns void language plpgsql set search_path = '' as $$
 declare
   v_details jsonb := jsonb_build_object('date', p_date);
 begin
-  if p_date is null or not private.booking_window() @> p_date then
-    perform private.refuse('date_out_of_window',
-      'Bookings are open from tomorrow up to 90 days ahead', v_details, 400);
-  end if;
+  perform private.require_slot_in_window(p_date, p_slot);
   if private.is_closed(p_room_id, p_date) then
     perform private.refuse('room_closed', 'The room is closed on this date', v_details);
   end if;
@@ -55,7 +62,6 @@ declare
   v_booking public.bookings;
   v_bookings jsonb := '[]';
 begin
-  if p_slot is null then perform private.refuse_invalid('slot'); end if;
   if coalesce(cardinality(p_dates), 0) not between 1 and 90 then
     perform private.refuse_invalid('dates');
   end if;
@@ -64,10 +70,8 @@ begin
   perform private.lock_profile(p_user_id);
   -- One lock orders this room's bookings, closures and price changes. The exclusion constraint
   -- alone would be right too, but rivals deadlock on it.
-  select * into v_room from public.rooms where id = p_room_id and active for no key update;
-  if not found then
-    perform private.refuse('room_unavailable', 'This room can no longer be booked', p_status => 404);
-  end if;
+  perform from public.rooms where id = p_room_id for no key update;
+  v_room := private.require_active_room(p_room_id);
 
   perform private.require_bookable(p_room_id, d, p_slot) from unnest(v_dates) d;
   v_price := private.slot_price_cents(v_room, p_slot);

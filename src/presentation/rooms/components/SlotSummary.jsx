@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Row from '../../../components/layout/Row';
+import Stack from '../../../components/layout/Stack';
+import Text from '../../../components/text/Text';
+import { radius, size } from '../../../constants/theme';
+import { useViewer } from '../../../lib/home';
+import { capitalize, formatDate } from '../../../utils/format';
+import { inReunion } from '../../../utils/time';
+import RoomPhoto from './RoomPhoto';
+
+/** When and where, beside the room's photo. Children go under the text. */
+const SlotSummary = ({ room, date, slot, trailing, children }) => {
+  const { t } = useTranslation();
+  const isThisYear = inReunion(date).isSame(inReunion(useViewer().data?.today), 'year');
+  return (
+    <Row>
+      <RoomPhoto room={room} style={styles.photo} />
+      <Stack gap="xxs" fill align="flex-start">
+        <Text variant="cardTitle">
+          {capitalize(formatDate(date, isThisYear ? 'longDay' : 'longDate'))}
+        </Text>
+        <Text variant="label" color="secondary" numberOfLines={2}>
+          {room.name}
+        </Text>
+        <Text variant="caption" color="hint">
+          {`${t(`common.slots.${slot}`)} · ${t(`common.slotHours.${slot}`)}`}
+        </Text>
+        {children}
+      </Stack>
+      {trailing}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  photo: { width: '24%', maxWidth: size.iconBadge.xl, aspectRatio: 1, borderRadius: radius.md },
+});
+
+export default SlotSummary;
