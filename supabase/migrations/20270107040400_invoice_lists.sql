@@ -1,6 +1,8 @@
 alter table public.invoices add search_text text not null generated always as (private.fold(
   number || ' ' || coalesce(buyer ->> 'name', '') || ' ' || coalesce(buyer ->> 'company_name', ''))) stored;
 create index on public.invoices using gin (search_text extensions.gin_trgm_ops);
+-- With coarser statistics, a rare number looks common and the planner walks the whole list for it.
+alter table public.invoices alter search_text set statistics 1000;
 create index invoices_by_due_date on public.invoices (due_date, position) include (total_ttc_cents)
 where status in ('unpaid', 'processing');
 

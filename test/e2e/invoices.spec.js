@@ -3,7 +3,7 @@ import { setClock } from '../../dev/lib/database.js';
 import { createPerson } from '../../dev/lib/people.js';
 import { startProcessor, TEST_CARDS } from '../../dev/processor/index.js';
 import { button, openApp, recordCalls, text } from '../support/browser.js';
-import { issueInvoice } from '../support/fixtures.js';
+import { bookRoom, issueInvoice } from '../support/fixtures.js';
 import { issueMany, statusOf, voidInvoice } from '../support/invoices.js';
 import { submitThroughFaults } from './support/faults.js';
 import { test as base, expect } from './support/test.js';
@@ -131,6 +131,14 @@ test('with no processor, Pay gives way to the bank details', async ({ page }) =>
   await openInvoice(page);
   await expect(text(page, 'FR76 3000 6000 0112 3456 7890 189')).toBeVisible();
   await expect(button(page, PAY)).toHaveCount(0);
+});
+
+test('a room’s invoice leads to its booking', async ({ page }) => {
+  const client = await createPerson();
+  const booking = await bookRoom(client);
+  await openApp(page, client, `/invoices/${booking.invoice.id}`);
+  await button(page, 'See the booking').click();
+  await expect(text(page, 'Room A')).toBeVisible();
 });
 
 test('each screen takes one request, and a credit note opens and saves as a PDF', async ({

@@ -34,7 +34,7 @@ const InvoiceScreen = ({ route }) => {
     >
       <QueryView query={query}>
         {() => (
-          <ScrollBody query={query}>
+          <ScrollBody query={query} tabIndex={0}>
             <InvoicePaper invoice={invoice} />
             {invoice.pay_by === 'transfer' && <BankDetails invoice={invoice} />}
             <MoneyTrail invoice={invoice} />
