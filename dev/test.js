@@ -1,5 +1,5 @@
 // `npm test` runs every step. `npm test -- api rooms` runs one step, with its runner's arguments.
-import { chromiumOptions } from './lib/chromium.js';
+import { chromiumOptions, playwright } from './lib/chromium.js';
 import { emptyCentre } from './lib/database.js';
 import { exportPhones, exportWeb } from './lib/expo.js';
 import { findProgram, run, stop } from './lib/shell.js';
@@ -21,14 +21,7 @@ const steps = {
   app: () => jest('ios', 'android'),
   e2e: async () => {
     await exportWeb();
-    await run([
-      'npx',
-      'playwright',
-      'test',
-      '--config=test/playwright.config.js',
-      '--project=e2e',
-      ...args,
-    ]);
+    await playwright('e2e', args);
   },
   bundles: async () => {
     await exportPhones();

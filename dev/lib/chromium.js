@@ -1,4 +1,4 @@
-import { findProgram, stop } from './shell.js';
+import { findProgram, run, stop } from './shell.js';
 
 export const chromiumOptions = () => ({
   executablePath:
@@ -7,3 +7,16 @@ export const chromiumOptions = () => ({
     stop('Install Chromium (Debian: apt-get install chromium), or set CHROMIUM_PATH to Chrome.'),
   args: ['--disable-gpu'],
 });
+
+export const playwright = (project, args, env) =>
+  run(
+    [
+      'npx',
+      'playwright',
+      'test',
+      '--config=test/playwright.config.js',
+      `--project=${project}`,
+      ...args,
+    ],
+    env,
+  );

@@ -1,10 +1,24 @@
+import { localStack } from '../../../dev/lib/stack.js';
+
 const answering = (rpc, change) => (page) =>
   page.route(`**/${rpc}`, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: change(await response.json()) });
   });
 
+// Blanking the inlined address gives the app as it is built without settings.
+const withoutSettings = (page) =>
+  page.route('**/index-*.js', async (route) => {
+    const response = await route.fetch();
+    const { apiUrl, publicKey } = localStack();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace(apiUrl, '').replace(publicKey, ''),
+    });
+  });
+
 export default [
+  { name: 'home-no-settings', path: '/', before: withoutSettings },
   { name: 'home', as: 'client', path: '/', states: true },
   { name: 'home-newcomer', as: 'newcomer', path: '/' },
   { name: 'home-long', as: 'longName', path: '/' },

@@ -10,7 +10,7 @@ import { formatCountdown } from '../../../utils/format';
 const KINDS = {
   hold: { route: 'ApplicationForm', icon: 'timer-outline', tone: 'accent' },
   overdue: { route: 'Invoice', icon: 'alarm-outline', tone: 'danger' },
-  contract: { route: 'Domiciliation', icon: 'create-outline', tone: 'lagoon' },
+  contract: { route: 'DomiciliationContract', icon: 'create-outline', tone: 'lagoon' },
   post: { route: 'Domiciliation', icon: 'mail-outline', tone: 'lagoon' },
 };
 

@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { LOGINS } from '../../dev/demo/logins.js';
+import { PASSWORD } from '../../dev/lib/people.js';
+import { localStack, secrets } from '../../dev/lib/stack.js';
+
+test.each(['ios', 'android'])(
+  'the %s bundle holds no secret, test login or test card',
+  (platform) => {
+    const folder = `dist/phones/_expo/static/js/${platform}`;
+    const bundle = Buffer.concat(
+      readdirSync(folder).map((file) => readFileSync(`${folder}/${file}`)),
+    );
+    const forbidden = [
+      localStack().secretKey,
+      ...Object.values(secrets),
+      ...Object.values(LOGINS).map(({ email }) => email),
+      PASSWORD,
+      '4242 4242',
+      '42424242',
+    ];
+    // Finding the public key shows that the search can see the bundle's strings.
+    expect(bundle.includes(localStack().publicKey)).toBe(true);
+    expect(forbidden.filter((text) => bundle.includes(text))).toEqual([]);
+  },
+);
+
+describe('the native projects', () => {
+  const config = JSON.parse(
+    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+      env: { ...process.env, EXPO_OFFLINE: '1' },
+    }),
+  );
+
+  test('Android keeps the session out of backups and asks for nothing needless', () => {
+    const { application, 'uses-permission': permissions } =
+      config._internal.modResults.android.manifest.manifest;
+    expect(application[0].$['android:allowBackup']).toBe('false');
+    expect(
+      permissions
+        .filter(({ $ }) => $['tools:node'] !== 'remove')
+        .map(({ $ }) => $['android:name'].split('.').pop())
+        .sort(),
+    ).toEqual(['INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  });
+
+  test.each(['fr', 'en'])('iOS explains each of its permissions in %s', (language) => {
+    const asked = Object.keys(config.ios.infoPlist).filter((key) =>
+      key.endsWith('UsageDescription'),
+    );
+    expect(Object.keys(JSON.parse(readFileSync(config.locales[language])).ios).sort()).toEqual(
+      asked.sort(),
+    );
+  });
+});
