@@ -17,7 +17,8 @@ const steps = {
     await run(['npx', 'prettier', '--check', '.']);
   },
   db: () => run(['supabase', ...supabaseArgs('test', 'db')]),
-  api: () => jest('api'),
+  // The SDK warns about Node 20 once in every file.
+  api: () => jest('api', '--silent'),
   app: () => jest('ios', 'android'),
   e2e: async () => {
     await exportWeb();

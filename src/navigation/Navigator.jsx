@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
 import { guardScreen } from './guardScreen';
-import { signedInLinks, signedOutLinks } from './links';
+import { signedInLinks, signedOutLinks, takeAwaitedLink } from './links';
 import { pushedRoutes, signedOutRoutes } from './routes';
 import Tabs from './Tabs';
 
@@ -29,10 +29,12 @@ const theme = {
 const Navigator = ({ userId }) => {
   const { t } = useTranslation();
   const [cache] = useState(() => createCache(userId));
+  const [awaitedLink] = useState(() => (userId ? takeAwaitedLink() : undefined));
   return (
     <PersistQueryClientProvider {...cache}>
       <NavigationContainer
         theme={theme}
+        initialState={awaitedLink}
         linking={userId ? signedInLinks : signedOutLinks}
         documentTitle={{ formatter: () => t('common.appName') }}
       >

@@ -129,7 +129,9 @@ begin
   if v_company is not null and v_address is null then
     perform private.refuse('address_required', 'A company needs a billing address', p_status => 400);
   end if;
-  if v_siren !~ '^[0-9]{9}$' then perform private.refuse_invalid('siren'); end if;
+  if length(v_siren) <> 9 or not private.is_registration(v_siren) then
+    perform private.refuse_invalid('siren');
+  end if;
   update public.profiles
   set company_name = v_company, billing_address = v_address, siren = v_siren
   where id = v_user;

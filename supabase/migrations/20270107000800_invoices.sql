@@ -159,8 +159,10 @@ begin
       'name', v_centre.name, 'legal_name', v_centre.legal_name, 'legal_form', v_centre.legal_form,
       'capital_cents', v_centre.capital_cents, 'siret', v_centre.siret, 'rcs_city', v_centre.rcs_city,
       'vat_number', v_centre.vat_number, 'address', v_centre.address, 'email', v_centre.email,
-      'phone', v_centre.phone, 'iban', v_centre.iban, 'bic', v_centre.bic,
-      'payment_terms', v_centre.payment_terms, 'mediator', v_centre.mediator),
+      'phone', v_centre.phone, 'payment_terms', v_centre.payment_terms, 'mediator', v_centre.mediator)
+    -- With a processor, only its notice settles an invoice, so none invites a transfer.
+    || case when private.has_processor() then '{"by_card": true}'
+      else jsonb_build_object('iban', v_centre.iban, 'bic', v_centre.bic) end,
     jsonb_build_object(
       'name', v_client.full_name, 'email', v_client.email, 'company_name', v_client.company_name,
       'address', v_client.billing_address, 'siren', v_client.siren) || p_buyer

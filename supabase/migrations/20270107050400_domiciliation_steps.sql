@@ -24,7 +24,7 @@ declare
   v_number text := regexp_replace(private.required_text(p_registration_no, 'registration_no', 30), '[\s.-]', '', 'g');
 begin
   if v_id is not null then return public.domiciliation_file(v_id); end if;
-  if v_number !~ '^([0-9]{9}|[0-9]{14})$' then perform private.refuse_invalid('registration_no'); end if;
+  if not private.is_registration(v_number) then perform private.refuse_invalid('registration_no'); end if;
   perform private.lock_profile(v_user);
   if p_file_id is not null then perform private.lock_own_domiciliation(p_file_id, v_user, 'edit'); end if;
   perform private.require_room_for_company(v_user, p_file_id, v_number);

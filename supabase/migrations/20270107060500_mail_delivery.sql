@@ -31,15 +31,14 @@ $$;
 
 -- p_outcome is one of:
 --   sent;
---   refused: for good;
---   deferred: tried again after 1, 2, 4... minutes, and given up after 12 tries (about 34 hours);
+--   deferred: tried again after 1, 2, 4... minutes, and given up after 12 tries (about 34 hours).
+--     Even a refusal said to be final is retried, since a badly set up relay gives those too;
 --   postponed: the server takes no mail at all, so this try does not count.
 create function public.settle_mail(p_id uuid, p_outcome text, p_error text default null) returns void
 language sql security definer set search_path = '' as $$
   update private.outbox set
     sent_at = case when p_outcome = 'sent' then private.now() end,
-    abandoned_at = case
-      when p_outcome = 'refused' or p_outcome = 'deferred' and attempts >= 12 then private.now() end,
+    abandoned_at = case when p_outcome = 'deferred' and attempts >= 12 then private.now() end,
     next_attempt_at = private.now()
       + case when p_outcome = 'deferred' then 2 ^ (least(attempts, 12) - 1) else 0 end * interval '1 minute',
     attempts = attempts - (p_outcome = 'postponed')::int,

@@ -49,12 +49,6 @@ begin
   return p_value;
 end $$;
 
-create function private.has_luhn_key(p_digits text) returns boolean
-language sql immutable strict set search_path = '' as $$
-  select sum(case when place % 2 = 0 then digit::int * 2 % 10 + digit::int / 5 else digit::int end) % 10 = 0
-  from string_to_table(reverse(p_digits), null) with ordinality d (digit, place)
-$$;
-
 -- ISO 13616: with its first four characters moved last and A read as 10, an IBAN is 1 modulo 97.
 create function private.has_iban_key(p_iban text) returns boolean
 language sql immutable strict set search_path = '' as $$
@@ -75,7 +69,7 @@ begin
   v := jsonb_populate_record(v, (
     select jsonb_object_agg(key, private.checked_setting(key, value)) from jsonb_each_text(p_changes)));
 
-  if not (private.has_luhn_key(v.siret) and private.has_luhn_key(left(v.siret, 9))) then
+  if not private.is_registration(v.siret) then
     perform private.refuse_invalid('siret');
   end if;
   if not private.has_iban_key(v.iban) then perform private.refuse_invalid('iban'); end if;

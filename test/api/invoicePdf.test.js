@@ -1,6 +1,7 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { one, setClock, sql } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { withProcessor } from '../../dev/processor/index.js';
 import { issueInvoice } from '../support/fixtures.js';
 import { invisibleWords, pdfPages } from '../support/pdf.js';
 import { download } from '../support/storage.js';
@@ -54,6 +55,14 @@ test('an invoice carries the French mentions, its amounts and a foreign name int
     expect(page).toContain(mention);
   }
 });
+
+test('while cards are taken, an invoice invites no transfer, which nobody could record', () =>
+  withProcessor(async () => {
+    const client = await createPerson();
+    const [page] = await pagesOf(client, await issueInvoice(client));
+    expect(page).toContain('Par carte bancaire');
+    expect(page).not.toContain('IBAN');
+  }));
 
 test('the longest invoice runs over pages that each bear its number, and loses no line', async () => {
   const client = await createPerson();

@@ -6,6 +6,7 @@ import { button, openApp, recordCalls, text } from '../support/browser.js';
 import { bookRoom, issueInvoice } from '../support/fixtures.js';
 import { issueMany, statusOf, voidInvoice } from '../support/invoices.js';
 import { submitThroughFaults } from './support/faults.js';
+import { payWith } from './support/payment.js';
 import { test as base, expect } from './support/test.js';
 
 const PAY = 'Pay €65.10';
@@ -20,14 +21,6 @@ const test = base.extend({
 });
 
 const sheetOf = (page) => page.frameLocator('iframe');
-
-const enterCard = async (page, number) => {
-  const sheet = sheetOf(page);
-  await sheet.getByLabel('Card number').fill(number);
-  await sheet.getByLabel('Expiry').fill('1299');
-  await sheet.getByLabel('Security code').fill('123');
-  await button(sheet, PAY).click();
-};
 
 const openInvoice = async (page) => {
   await setClock('2027-03-10T20:30:00Z');
@@ -44,13 +37,13 @@ test('acceptance 8: a declined card shows its reason, and a valid one shows Paid
 }) => {
   const { invoice } = await openInvoice(page);
   await button(page, PAY).click();
-  await enterCard(page, TEST_CARDS.decline);
+  await payWith(page, TEST_CARDS.decline);
   await expect(page.getByRole('alert')).toContainText('insufficient funds');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await statusOf(invoice)).toBe('unpaid');
 
   await button(page, PAY).click();
-  await enterCard(page, TEST_CARDS.success);
+  await payWith(page, TEST_CARDS.success);
   await expect(text(page, 'Paid on 11 Mar 2027')).toBeVisible();
   await expect(text(page, `Reference ${processor.books().charges[0].reference}`)).toBeVisible();
   await expect(button(page, PAY)).toHaveCount(0);
@@ -93,14 +86,14 @@ test('faults while starting, a silent bank and a closed sheet never leave an inv
   await submitThroughFaults(page, { request: 'payments', submit: button(page, PAY) });
   await button(sheetOf(page), PAY).click();
   await expect(text(sheetOf(page), 'Enter the card’s 16 digits.')).toBeVisible();
-  await enterCard(page, TEST_CARDS.timeout);
+  await payWith(page, TEST_CARDS.timeout);
   await expect(text(sheetOf(page), 'Your bank did not answer')).toBeVisible();
   await expect(text(page, 'Processing')).toBeVisible();
   await button(page, 'Close').click();
   await expect(text(page, 'Unpaid')).toBeVisible();
 
   await button(page, PAY).click();
-  await enterCard(page, TEST_CARDS.lateNotice);
+  await payWith(page, TEST_CARDS.lateNotice);
   await expect(text(sheetOf(page), 'Payment accepted')).toBeVisible();
   await button(page, 'Close').click();
   await expect(text(page, 'Paid on 11 Mar 2027')).toBeVisible();
@@ -119,7 +112,7 @@ test('paying on a second phone closes the first one’s sheet, and both show Pai
   await openApp(secondPhone, client, `/invoices/${invoice.id}`);
   await button(secondPhone, PAY).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await enterCard(secondPhone, TEST_CARDS.success);
+  await payWith(secondPhone, TEST_CARDS.success);
   for (const phone of [page, secondPhone]) {
     await expect(text(phone, 'Paid on 11 Mar 2027')).toBeVisible();
   }

@@ -29,6 +29,13 @@ export const text = (scope, words) =>
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+export const radio = (scope, name) => scope.getByRole('radio', { name });
+
+export const tab = (scope, name) => scope.getByRole('tab', { name });
+
+/** A card, tile or row, whose name goes on after `words`. */
+export const card = (scope, words) => scope.getByRole('button', { name: words });
+
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
 

@@ -1,4 +1,8 @@
 import { dayFromToday, insert, one } from '../../dev/lib/database.js';
+import { createAccount } from '../../dev/lib/people.js';
+
+export const createAccounts = (count) =>
+  Promise.all(Array.from({ length: count }, () => createAccount()));
 
 export const createRoom = (fields) =>
   insert('rooms', {

@@ -1,5 +1,16 @@
 import { execFileSync } from 'node:child_process';
 
+import { PDFDocument } from 'pdf-lib';
+
+/** A PDF whose trailer declares the standard password protection. */
+export const protectedPdf = async () => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  const { context } = pdf;
+  context.trailerInfo.Encrypt = context.register(context.obj({ Filter: 'Standard', V: 2, R: 3 }));
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+};
+
 /** The text of each page, with runs of white space as one space. */
 export const pdfPages = (bytes) =>
   execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes, encoding: 'utf8' })

@@ -101,7 +101,7 @@ const writeTerms = (writer, { seller, number, due_date: dueDate }) => {
         texts: [
           ['RÈGLEMENT', 'label'],
           [`À régler au plus tard le ${formatDate(dueDate)}, en rappelant la référence ${number}.`],
-          [bank, 'strong'],
+          [seller.by_card ? 'Par carte bancaire, dans l’application Varangue.' : bank, 'strong'],
         ],
       },
     ],

@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { button, field } from '../../support/browser.js';
+import { fillIn } from './forms.js';
+
 const SERVER_MESSAGE = /went wrong on our side/;
 const NETWORK_MESSAGE = /could not be reached/;
 
@@ -41,4 +44,15 @@ export const submitThroughFaults = async (page, { request, submit, kept }) => {
   }, NETWORK_MESSAGE);
 
   await submit.click();
+};
+
+/** Types `values` into the open sheet or dialog, and sends it through faults until it closes. */
+export const confirmThroughFaults = async (page, request, label, values = {}) => {
+  const kept = async () => {
+    for (const [name, value] of Object.entries(values))
+      await expect(field(page, name)).toHaveValue(value);
+  };
+  await fillIn(page, values);
+  await submitThroughFaults(page, { request, submit: button(page, label), kept });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 };

@@ -1,0 +1,104 @@
+import { one } from '../../dev/lib/database.js';
+import { payInvoice } from '../../dev/lib/payments.js';
+import { createPerson, createStaff, PASSWORD, signIn } from '../../dev/lib/people.js';
+import { button, card, field, openApp, radio, tab, text } from '../support/browser.js';
+import { countRows, issueInvoice } from '../support/fixtures.js';
+import { submitThroughFaults } from './support/faults.js';
+import { fillIn } from './support/forms.js';
+import { expect, test } from './support/test.js';
+
+const saveThroughFaults = async (page, request, kept) => {
+  await submitThroughFaults(page, { request, submit: button(page, 'Save'), kept });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+};
+
+test('name, phone, billing details and language are saved through faults', async ({ page }) => {
+  await openApp(page, await createPerson(), '/account');
+  await card(page, 'Name and phone').click();
+  await fillIn(page, { 'Full name': ' Zoé Técher ', Phone: '0692 12 34 56' });
+  await saveThroughFaults(page, 'update_profile', () =>
+    expect(field(page, 'Phone')).toHaveValue('0692 12 34 56'),
+  );
+
+  await card(page, 'Billing details').click();
+  await fillIn(page, { Company: 'Atelier Zoé', SIREN: '732 829 320 00074' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'A company needs a billing address.')).toBeVisible();
+  await field(page, 'Billing address').fill('1 rue des Lataniers');
+  await saveThroughFaults(page, 'update_billing', () =>
+    expect(field(page, 'Company')).toHaveValue('Atelier Zoé'),
+  );
+
+  await card(page, 'Language').click();
+  await radio(page, 'Français').click();
+  await saveThroughFaults(page, 'set_language');
+  await page.reload();
+  await expect(tab(page, 'Réservations')).toBeVisible();
+  expect(await one('select * from profiles')).toMatchObject({
+    full_name: 'Zoé Técher',
+    phone: '+262692123456',
+    company_name: 'Atelier Zoé',
+    siren: '732829320',
+    language: 'fr',
+  });
+});
+
+test('changing the password needs the current one, and ends the other sign-ins', async ({
+  page,
+}) => {
+  const client = await createPerson();
+  const otherPhone = await signIn(client.email);
+  await openApp(page, client, '/account');
+  await card(page, 'Change password').click();
+  await fillIn(page, { 'Current password': 'Not the one 1', 'New password': 'Tamarin97400' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is not your current password.')).toBeVisible();
+
+  await field(page, 'Current password').fill(PASSWORD);
+  await saveThroughFaults(page, 'user', () =>
+    expect(field(page, 'New password')).toHaveValue('Tamarin97400'),
+  );
+  await expect(otherPhone.rpc('home')).rejects.toMatchObject({ code: 'session_ended' });
+  expect((await signIn(client.email, 'Tamarin97400')).id).toBe(client.id);
+  await expect(tab(page, 'Home')).toBeVisible();
+});
+
+test('signing out leaves no cache and no draft on the phone', async ({ page }) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await openApp(page, await createPerson(), '/messages/new');
+  await field(page, 'Subject').fill('Private matter');
+  await expect.poll(stored).toMatch(/^(?=.*Private matter)(?=.*Camille Hoarau)/);
+
+  await page.goto('/account');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign me out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await stored()).not.toMatch(/Private matter|Camille|access_token/);
+});
+
+test('an unpaid invoice blocks deletion; once it is paid, the account goes through faults', async ({
+  page,
+}) => {
+  const client = await createPerson();
+  const invoice = await issueInvoice(client);
+  await openApp(page, client, '/account');
+  await card(page, 'Delete account').click();
+  await expect(page.getByText('1 invoice is still unpaid: €65.10.')).toBeVisible();
+  await expect(button(page, 'Delete my account')).toHaveCount(0);
+
+  await payInvoice(await createStaff(), invoice);
+  await page.reload();
+  await button(page, 'Delete my account').click();
+  await submitThroughFaults(page, { request: 'account', submit: button(page, 'Delete for good') });
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await countRows('profiles where id = $1', [client.id])).toBe(0);
+  expect(await countRows('invoices')).toBe(1);
+});
+
+test('the web link for deleting an account opens its page after signing in', async ({ page }) => {
+  const { email } = await createPerson();
+  await openApp(page, null, '/account/delete');
+  await fillIn(page, { 'E-mail': email, Password: PASSWORD });
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'Delete my account')).toBeVisible();
+});
