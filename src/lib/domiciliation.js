@@ -15,12 +15,17 @@ export const useMailNotices = (fileId) => usePagedRpc('domiciliation_mail', { p_
 export const useDomiciliationQueue = (queue, search) =>
   usePagedRpc('staff_domiciliations', { p_queue: queue, p_search: search || undefined });
 
-/** A `useAction` whose reply is the whole file, so that screens show it without a second wait. */
-export const useFileAction = (perform, onSuccess) => {
+/** Every write answers with the whole file. This shows it without a second wait. */
+export const useShowFile = () => {
   const queryClient = useQueryClient();
+  return (file) => queryClient.setQueryData(['domiciliation_file', { p_file_id: file.id }], file);
+};
+
+export const useFileAction = (perform, onSuccess) => {
+  const showFile = useShowFile();
   return useAction(perform, {
     onSuccess: (file) => {
-      queryClient.setQueryData(['domiciliation_file', { p_file_id: file.id }], file);
+      showFile(file);
       onSuccess?.(file);
     },
   });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import App from '../../App';
 import { emptyCentre } from '../../dev/lib/database.js';
@@ -12,10 +13,12 @@ beforeEach(emptyCentre);
 afterEach(() => act(signOut));
 afterAll(() => supabase.auth.stopAutoRefresh());
 
-/** Starts the whole app, signed in as `person` if there is one. */
-export const launch = async (person) => {
+/** Starts the whole app, signed in as `person` if there is one, as from a link to `path`. */
+export const launch = async (person, path) => {
+  Linking.getInitialURL.mockResolvedValue(path ? `varangue:/${path}` : null);
   if (person) await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(person.session));
-  render(<App />);
+  // A phone crashes on a string outside <Text>, which a browser shows without a word.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
 };
 
 export const tap = async (name, role = 'button') =>

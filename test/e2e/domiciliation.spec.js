@@ -18,6 +18,7 @@ import { expect, test } from './support/test.js';
 const COMPANY = {
   'Legal name': 'Vanille Bourbon',
   'Legal form': 'SAS',
+  Manager: 'Camille Hoarau',
   'SIREN or SIRET': '732 829 320 00074',
 };
 

@@ -128,7 +128,7 @@ test('a spot lost after 15 minutes refuses the form, which follows to another sp
   await button(page, 'Choose another spot').click();
   await applyFor(page, 'A1');
   await button(page, 'Submit application').click();
-  await expect(text(page, 'Zanana · Jams')).toBeVisible();
+  await expect(page.getByText('Zanana · Jams')).toBeVisible();
 });
 
 test('a hold or release that fails says so, and one whose reply is lost shows as done', async ({

@@ -31,6 +31,7 @@ test('a list keeps its first page, even after a refresh that failed', () => {
   expect(state).toMatchObject({
     status: 'success',
     error: null,
+    isInvalidated: true,
     data: { pages: [{ items: [1] }], pageParams: [null] },
   });
 });

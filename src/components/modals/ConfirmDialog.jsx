@@ -9,8 +9,9 @@ import Stack from '../layout/Stack';
 import IconBadge from '../pills/IconBadge';
 import Text from '../text/Text';
 import Overlay from './Overlay';
+import { useClosingAction } from './useClosingAction';
 
-/** Asks before `action` runs, and stays open with its error if it fails. */
+/** Asks before it calls `perform`, and stays open with its error if that fails. */
 const ConfirmDialog = ({
   icon,
   tone = 'danger',
@@ -18,11 +19,13 @@ const ConfirmDialog = ({
   text,
   confirmLabel,
   cancelLabel,
-  action,
+  perform,
   onClose,
   children,
+  ...outcome
 }) => {
   const { t } = useTranslation();
+  const action = useClosingAction(perform, { onClose, ...outcome });
   return (
     <Overlay label={title} justify="center" onClose={onClose}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>

@@ -23,6 +23,8 @@ export const serializeCache = (client) => {
         data: firstPageOnly(query.state.data),
         status: 'success',
         error: null,
+        // A saved copy is always refreshed, even if the phone's clock has since been put back.
+        isInvalidated: true,
       },
     }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)

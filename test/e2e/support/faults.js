@@ -16,11 +16,12 @@ export const submitThroughFaults = async (page, { request, submit, kept }) => {
     request instanceof RegExp ? request.test(url.pathname) : url.pathname.endsWith(`/${request}`);
 
   const failWith = async (fault, message) => {
-    let struck;
-    const strike = new Promise((resolve) => (struck = resolve));
-    await page.route(matches, (route) => fault(route).then(struck), { times: 1 });
+    let hasStruck = false;
+    await page.route(matches, (route) => fault(route).then(() => (hasStruck = true)), { times: 1 });
     await submit.click();
-    await strike;
+    await expect
+      .poll(() => hasStruck, { message: `${request} is sent`, intervals: [20] })
+      .toBe(true);
     await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
     await kept?.();
   };

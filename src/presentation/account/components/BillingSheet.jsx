@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import TextField from '../../../components/inputs/TextField';
+import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { saveBilling } from '../../../lib/account';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { formatRegistration } from '../../../utils/identifiers';
 import { message, optionalText, registrationRule } from '../../../utils/rules';
-import ProfileSheet from './ProfileSheet';
 
 const schema = object({
   company: optionalText(MAX_LENGTH.name),
@@ -30,11 +30,12 @@ const BillingSheet = ({ profile, onClose }) => {
   );
 
   return (
-    <ProfileSheet
+    <FormSheet
       title={t('account.billing.title')}
       subtitle={t('account.billing.subtitle')}
       form={form}
       perform={saveBilling}
+      done={t('common.saved')}
       onClose={onClose}
     >
       <TextField
@@ -62,7 +63,7 @@ const BillingSheet = ({ profile, onClose }) => {
         hint={t('account.billing.sirenHint')}
         optional
       />
-    </ProfileSheet>
+    </FormSheet>
   );
 };
 

@@ -5,17 +5,16 @@ import { showSuccess } from '../../../components/feedback/toast';
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
 import IconText from '../../../components/text/IconText';
 import { deleteAccount } from '../../../lib/account';
-import { useAction } from '../../../lib/core/useAction';
 import { lossesOf } from './lossesOf';
 
 const DeleteAccountDialog = ({ preview, onClose }) => {
   const { t } = useTranslation();
   const losses = lossesOf(preview);
-  // Success replaces the app with the sign-in screen, which would drop an `onSuccess`.
-  const remove = useAction(async () => {
+  // Success replaces the app with the sign-in screen, which would drop the dialog's own toast.
+  const remove = async () => {
     await deleteAccount();
     showSuccess(t('account.deletion.done'));
-  });
+  };
 
   return (
     <ConfirmDialog
@@ -24,7 +23,7 @@ const DeleteAccountDialog = ({ preview, onClose }) => {
       text={t('account.deletion.confirm.text')}
       confirmLabel={t('account.deletion.confirm.action')}
       cancelLabel={t('account.deletion.confirm.keep')}
-      action={remove}
+      perform={remove}
       onClose={onClose}
     >
       {losses.length > 0 && (

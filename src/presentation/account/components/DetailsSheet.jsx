@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import TextField from '../../../components/inputs/TextField';
+import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { saveDetails } from '../../../lib/account';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { formatPhone } from '../../../utils/identifiers';
 import { phoneRule, requiredText } from '../../../utils/rules';
 import NameField from '../../auth/components/NameField';
-import ProfileSheet from './ProfileSheet';
 
 const schema = object({ name: requiredText(MAX_LENGTH.name), phone: phoneRule() });
 
@@ -20,10 +20,11 @@ const DetailsSheet = ({ profile, onClose }) => {
     'personal-details',
   );
   return (
-    <ProfileSheet
+    <FormSheet
       title={t('account.details.title')}
       form={form}
       perform={saveDetails}
+      done={t('common.saved')}
       onClose={onClose}
     >
       <NameField form={form} />
@@ -35,7 +36,7 @@ const DetailsSheet = ({ profile, onClose }) => {
         hint={t('account.details.phoneHint')}
         optional
       />
-    </ProfileSheet>
+    </FormSheet>
   );
 };
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import ChoiceField from '../../../components/inputs/ChoiceField';
+import FormSheet from '../../../components/modals/FormSheet';
 import { LANGUAGES } from '../../../i18n';
 import { saveLanguage } from '../../../lib/account';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
-import ProfileSheet from './ProfileSheet';
 
 const schema = object({ language: string().oneOf(LANGUAGES) });
 
@@ -13,10 +13,11 @@ const LanguageSheet = ({ onClose }) => {
   const { t, i18n } = useTranslation();
   const form = useSchemaForm(schema, { language: i18n.language });
   return (
-    <ProfileSheet
+    <FormSheet
       title={t('account.language.title')}
       form={form}
       perform={saveLanguage}
+      done={t('common.saved')}
       onClose={onClose}
     >
       <ChoiceField
@@ -26,7 +27,7 @@ const LanguageSheet = ({ onClose }) => {
         hint={t('account.language.hint')}
         options={LANGUAGES.map((value) => ({ value, label: t(`account.language.names.${value}`) }))}
       />
-    </ProfileSheet>
+    </FormSheet>
   );
 };
 

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { mixed, object, string } from 'yup';
 
-import ActionButton from '../../../components/buttons/ActionButton';
-import { showSuccess } from '../../../components/feedback/toast';
 import FileField from '../../../components/files/FileField';
 import ChoiceField from '../../../components/inputs/ChoiceField';
 import DateField from '../../../components/inputs/DateField';
 import TextField from '../../../components/inputs/TextField';
-import Sheet from '../../../components/modals/Sheet';
+import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
-import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { DOCUMENT_TYPES, saveDocument } from '../../../lib/documents';
 import { message, requiredText } from '../../../utils/rules';
@@ -34,59 +31,54 @@ const DocumentSheet = ({ item, onSaved, onClose }) => {
     `document:${id ?? type}`,
   );
 
-  const save = useAction((values) => saveDocument({ id, ...values }), {
-    onSuccess: (saved) => {
-      form.discardDraft();
-      showSuccess(t(id ? 'documents.updated' : 'documents.added'));
-      onSaved?.(saved);
-      onClose();
-    },
-  });
-
   const suggestName = (file) => {
     if (!form.getValues('name')) form.setValue('name', file.name, { shouldValidate: true });
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(id ? 'documents.form.editTitle' : 'documents.add')}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={save}
-          label={t('common.save')}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
+      form={form}
+      perform={(values) => saveDocument({ id, ...values })}
+      done={t(id ? 'documents.updated' : 'documents.added')}
+      onDone={onSaved}
     >
-      {!id && (
-        <FileField
-          form={form}
-          name="file"
-          label={t('documents.form.file')}
-          uploading={save.busy}
-          onPick={suggestName}
-        />
+      {(save) => (
+        <>
+          {!id && (
+            <FileField
+              form={form}
+              name="file"
+              label={t('documents.form.file')}
+              uploading={save.busy}
+              onPick={suggestName}
+            />
+          )}
+          <ChoiceField
+            form={form}
+            name="type"
+            label={t('documents.form.type')}
+            options={DOCUMENT_TYPES.map((value) => ({
+              value,
+              label: t(`documents.types.${value}`),
+            }))}
+          />
+          <TextField form={form} name="name" label={t('documents.form.name')} />
+          <DateField form={form} name="expiresOn" label={t('documents.form.expiresOn')} optional />
+          {Boolean(id) && (
+            <FileField
+              form={form}
+              name="file"
+              label={t('documents.form.replace')}
+              hint={t('documents.form.replaceHint')}
+              uploading={save.busy}
+              optional
+            />
+          )}
+        </>
       )}
-      <ChoiceField
-        form={form}
-        name="type"
-        label={t('documents.form.type')}
-        options={DOCUMENT_TYPES.map((value) => ({ value, label: t(`documents.types.${value}`) }))}
-      />
-      <TextField form={form} name="name" label={t('documents.form.name')} />
-      <DateField form={form} name="expiresOn" label={t('documents.form.expiresOn')} optional />
-      {Boolean(id) && (
-        <FileField
-          form={form}
-          name="file"
-          label={t('documents.form.replace')}
-          hint={t('documents.form.replaceHint')}
-          uploading={save.busy}
-          optional
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showSuccess } from '../../../components/feedback/toast';
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
-import { giveNotice, useFileAction, withdrawNotice } from '../../../lib/domiciliation';
+import { giveNotice, useShowFile, withdrawNotice } from '../../../lib/domiciliation';
 
 const CHANGES = {
   give: { perform: giveNotice, icon: 'exit-outline', tone: 'danger' },
@@ -11,21 +11,19 @@ const CHANGES = {
 
 const NoticeDialog = ({ file, change, onClose }) => {
   const { t } = useTranslation();
+  const showFile = useShowFile();
   const { perform, ...look } = CHANGES[change];
-  const action = useFileAction(
-    () => perform(file.id),
-    ({ ends_on: day }) => {
-      showSuccess(t(`domiciliation.notice.${change}.done`, { day }));
-      onClose();
-    },
-  );
   return (
     <ConfirmDialog
       {...look}
       title={t(`domiciliation.notice.${change}.title`)}
       text={t(`domiciliation.notice.${change}.text`, { day: file.notice_ends_on })}
       confirmLabel={t(`domiciliation.notice.${change}.confirm`)}
-      action={action}
+      perform={() => perform(file.id)}
+      onDone={(changed) => {
+        showFile(changed);
+        showSuccess(t(`domiciliation.notice.${change}.done`, { day: changed.ends_on }));
+      }}
       onClose={onClose}
     />
   );

@@ -22,14 +22,16 @@ const DocumentsField = ({ form, name }) => {
   const { getValues, setValue } = form;
   const items = documents.data?.items;
 
-  // A draft or an earlier application may name a document that has since been deleted.
+  // A draft or an earlier application may name a document that has since been deleted. Only a
+  // fresh list can tell: a saved one may lack a document that was added after it.
+  const freshItems = documents.isStale ? undefined : items;
   useEffect(() => {
-    if (!items) return;
+    if (!freshItems) return;
     setValue(
       name,
-      getValues(name).filter((id) => items.some((item) => item.id === id)),
+      getValues(name).filter((id) => freshItems.some((item) => item.id === id)),
     );
-  }, [items, name, getValues, setValue]);
+  }, [freshItems, name, getValues, setValue]);
 
   const attach = ({ id }, isAttached) => {
     const others = getValues(name).filter((other) => other !== id);

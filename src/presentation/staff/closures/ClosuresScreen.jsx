@@ -26,7 +26,6 @@ const ClosuresScreen = ({ navigation }) => {
   const close = () => setSheet(null);
   const review = (closureId) => navigation.navigate('StaffBookingsHit', closureId && { closureId });
   const afterClosing = ({ id, bookings_hit: hit }) => {
-    close();
     showSuccess(t('common.saved'), hit === 0 ? t('centre.closures.noneHit') : undefined);
     if (hit > 0) review(id);
   };

@@ -48,7 +48,7 @@ const StaffEventsScreen = ({ navigation }) => {
           action: add,
         }}
       />
-      {adding && <EventSheet onSaved={open} onClose={() => setAdding(false)} />}
+      {adding && <EventSheet onDone={open} onClose={() => setAdding(false)} />}
     </Screen>
   );
 };

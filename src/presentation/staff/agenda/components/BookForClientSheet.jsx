@@ -2,20 +2,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object, string } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
 import Card from '../../../../components/cards/Card';
 import PriceRows from '../../../../components/cards/PriceRows';
 import { showSuccess } from '../../../../components/feedback/toast';
 import ChoiceField from '../../../../components/inputs/ChoiceField';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import IconText from '../../../../components/text/IconText';
 import { bookForClient } from '../../../../lib/agenda';
-import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { slotPrice, SLOTS } from '../../../../lib/rooms';
 import { message } from '../../../../utils/rules';
 import ClientField from '../../clients/components/ClientField';
-
-const SLOTS = ['AM', 'PM', 'DAY'];
 
 const schema = object({
   client: mixed().required(message('centre.agenda.clientRequired')),
@@ -30,27 +27,18 @@ const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
     `staff-booking:${room.id}:${date}:${tappedSlot}`,
   );
   const slot = useWatch({ control: form.control, name: 'slot' });
-  const price = slot === 'DAY' ? room.day_price : room.half_day_price;
-
-  const book = useAction((values) => bookForClient({ ...values, room, date, price }), {
-    onSuccess: (_booking, { client }) => {
-      form.discardDraft();
-      showSuccess(t('centre.agenda.booked', { name: client.full_name }));
-      onClose();
-    },
-  });
+  const price = slotPrice(room, slot);
 
   return (
-    <Sheet
+    <FormSheet
       title={t('centre.agenda.bookFor')}
       subtitle={t('centre.agenda.roomOnDay', { room: room.name, date })}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={book}
-          label={t('centre.agenda.confirm', { amount: price.ttc_cents })}
-          onPress={form.handleSubmit(book.run)}
-        />
+      form={form}
+      perform={(values) => bookForClient({ ...values, room, date, price })}
+      submitLabel={t('centre.agenda.confirm', { amount: price.ttc_cents })}
+      onDone={(_booking, { client }) =>
+        showSuccess(t('centre.agenda.booked', { name: client.full_name }))
       }
     >
       <ClientField form={form} name="client" />
@@ -71,7 +59,7 @@ const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
       <IconText icon="mail-outline" color="hint">
         {t('centre.agenda.bookHint')}
       </IconText>
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -3,16 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { showSuccess } from '../../../../components/feedback/toast';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { refundToCard } from '../../../../lib/billing';
-import { useAction } from '../../../../lib/core/useAction';
 
 const CardRefundDialog = ({ refund, onClose }) => {
   const { t } = useTranslation();
-  const action = useAction(() => refundToCard(refund.id), {
-    onSuccess: ({ reference }) => {
-      onClose();
-      showSuccess(t('invoices.refunds.sent'), t('invoices.detail.reference', { reference }));
-    },
-  });
   return (
     <ConfirmDialog
       icon="arrow-undo"
@@ -20,7 +13,10 @@ const CardRefundDialog = ({ refund, onClose }) => {
       title={t('invoices.refunds.confirm.title', { amount: refund.amount_cents })}
       text={t('invoices.refunds.confirm.text', { name: refund.buyer_name })}
       confirmLabel={t('invoices.refunds.confirm.action')}
-      action={action}
+      perform={() => refundToCard(refund.id)}
+      onDone={({ reference }) =>
+        showSuccess(t('invoices.refunds.sent'), t('invoices.detail.reference', { reference }))
+      }
       onClose={onClose}
     />
   );

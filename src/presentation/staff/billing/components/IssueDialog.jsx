@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import PriceRows from '../../../../components/cards/PriceRows';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { issueInvoice } from '../../../../lib/billing';
-import { useAction } from '../../../../lib/core/useAction';
 import { previewPrice } from '../../../../utils/invoicePreview';
 
 const IssueDialog = ({ draft, rate, onIssued, onClose }) => {
   const { t } = useTranslation();
-  const issue = useAction(() => issueInvoice(draft), { onSuccess: onIssued });
   const { client, lines, dueDate } = draft;
 
   return (
@@ -19,7 +17,8 @@ const IssueDialog = ({ draft, rate, onIssued, onClose }) => {
       text={t('invoices.new.confirm.text', { day: dueDate })}
       confirmLabel={t('invoices.new.confirm.action')}
       cancelLabel={t('common.edit')}
-      action={issue}
+      perform={() => issueInvoice(draft)}
+      onDone={onIssued}
       onClose={onClose}
     >
       <PriceRows price={previewPrice(lines, rate)} />

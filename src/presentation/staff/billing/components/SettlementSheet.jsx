@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
 import Notice from '../../../../components/feedback/Notice';
-import { showSuccess } from '../../../../components/feedback/toast';
 import ChoiceField from '../../../../components/inputs/ChoiceField';
 import DateField from '../../../../components/inputs/DateField';
 import TextField from '../../../../components/inputs/TextField';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { MANUAL_METHODS } from '../../../../lib/billing';
-import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { useViewer } from '../../../../lib/home';
 import { optionalText, REQUIRED } from '../../../../utils/rules';
@@ -30,26 +27,16 @@ const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, o
     { method: 'transfer', day: today, reference: '' },
     `settlement:${id}`,
   );
-  const record = useAction((settlement) => perform(id, settlement), {
-    onSuccess: () => {
-      form.discardDraft();
-      onClose();
-      showSuccess(t(`invoices.settle.${kind}.done`));
-    },
-  });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`invoices.settle.${kind}.title`)}
       subtitle={invoiceNumber}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={record}
-          label={t('invoices.settle.confirm', { amount })}
-          onPress={form.handleSubmit(record.run)}
-        />
-      }
+      form={form}
+      perform={(settlement) => perform(id, settlement)}
+      submitLabel={t('invoices.settle.confirm', { amount })}
+      done={t(`invoices.settle.${kind}.done`)}
     >
       <ChoiceField
         form={form}
@@ -77,7 +64,7 @@ const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, o
         optional
       />
       <Notice tone="warning" text={t('invoices.settle.final')} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
-import { showSuccess } from '../../../../components/feedback/toast';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { setStaff } from '../../../../lib/clients';
 import { currentUserId } from '../../../../lib/core/session';
-import { useAction } from '../../../../lib/core/useAction';
 
 const CHANGES = {
   grant: { icon: 'shield-checkmark-outline', tone: 'primary' },
@@ -22,22 +20,18 @@ const StaffAccess = ({ client }) => {
   // Kept apart from `offered`, which a refresh may flip while the question is open.
   const [asked, setAsked] = useState(null);
 
-  const change = useAction(() => setStaff(client.id, asked === 'grant'), {
-    onSuccess: ({ is_staff: isStaff }) => {
-      setAsked(null);
-      showSuccess(t(isStaff ? 'centre.access.grant.done' : 'centre.access.remove.done'));
-      if (!isStaff && client.id === currentUserId()) navigation.popTo('Tabs', { screen: 'Home' });
-    },
-  });
-  const ask = () => {
-    change.reset();
-    setAsked(offered);
+  const leaveIfSteppedDown = ({ is_staff: isStaff }) => {
+    if (!isStaff && client.id === currentUserId()) navigation.popTo('Tabs', { screen: 'Home' });
   };
 
   return (
     <>
       <Menu title={t('common.roles.staff')}>
-        <MenuRow {...CHANGES[offered]} label={t(`centre.access.${offered}.title`)} onPress={ask} />
+        <MenuRow
+          {...CHANGES[offered]}
+          label={t(`centre.access.${offered}.title`)}
+          onPress={() => setAsked(offered)}
+        />
       </Menu>
       {asked && (
         <ConfirmDialog
@@ -45,7 +39,9 @@ const StaffAccess = ({ client }) => {
           title={t(`centre.access.${asked}.title`)}
           text={t(`centre.access.${asked}.text`, { name: client.full_name, email: client.email })}
           confirmLabel={t(`centre.access.${asked}.confirm`)}
-          action={change}
+          perform={() => setStaff(client.id, asked === 'grant')}
+          done={t(`centre.access.${asked}.done`)}
+          onDone={leaveIfSteppedDown}
           onClose={() => setAsked(null)}
         />
       )}

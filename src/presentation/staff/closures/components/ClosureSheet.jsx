@@ -2,15 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
 import Notice from '../../../../components/feedback/Notice';
 import ChoiceField from '../../../../components/inputs/ChoiceField';
 import DateField from '../../../../components/inputs/DateField';
 import TextField from '../../../../components/inputs/TextField';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { addClosure } from '../../../../lib/closures';
-import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { message, REQUIRED, requiredText } from '../../../../utils/rules';
 
@@ -36,26 +34,17 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
   const { t } = useTranslation();
   const form = useSchemaForm(schemaFrom(today), BLANK, 'closure');
   const startDate = useWatch({ control: form.control, name: 'startDate' });
-  const save = useAction(addClosure, {
-    onSuccess: (closure) => {
-      form.discardDraft();
-      onSaved(closure);
-    },
-  });
 
   const field = (name) => ({ form, name, label: t(`centre.closures.form.${name}`) });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('centre.closures.add')}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={save}
-          label={t('centre.closures.form.submit')}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
+      form={form}
+      perform={addClosure}
+      submitLabel={t('centre.closures.form.submit')}
+      onDone={onSaved}
     >
       <ChoiceField
         {...field('roomId')}
@@ -77,7 +66,7 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
         hint={t('centre.closures.form.reasonHint')}
       />
       <Notice text={t('centre.closures.nothingCancelled')} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -2,13 +2,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { array, object } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
 import Menu from '../../../../components/cards/Menu';
 import CheckRow from '../../../../components/inputs/CheckRow';
 import Field from '../../../../components/inputs/Field';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { setOpenWeekdays } from '../../../../lib/closures';
-import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { message } from '../../../../utils/rules';
 import { toggled } from '../../../../utils/toggled';
@@ -23,20 +21,15 @@ const WeekdaysSheet = ({ weekdays, onSaved, onClose }) => {
     field: { value: open, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'weekdays' });
-  const save = useAction(setOpenWeekdays, { onSuccess: onSaved });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('centre.closures.weekdays')}
       subtitle={t('centre.closures.weekdaysHint')}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={save}
-          label={t('common.save')}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
+      form={form}
+      perform={setOpenWeekdays}
+      onDone={onSaved}
     >
       <Field error={error?.message} hint={t('centre.closures.nothingCancelled')}>
         <Menu>
@@ -50,7 +43,7 @@ const WeekdaysSheet = ({ weekdays, onSaved, onClose }) => {
           ))}
         </Menu>
       </Field>
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,19 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import PriceRows from '../../../../components/cards/PriceRows';
-import { showSuccess } from '../../../../components/feedback/toast';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { activateFile, useFileAction } from '../../../../lib/domiciliation';
+import { activateFile, useShowFile } from '../../../../lib/domiciliation';
 
 const ActivateDialog = ({ file, onClose }) => {
   const { t } = useTranslation();
-  const activate = useFileAction(
-    () => activateFile(file.id),
-    () => {
-      showSuccess(t('domiciliation.activate.done'));
-      onClose();
-    },
-  );
+  const showFile = useShowFile();
   return (
     <ConfirmDialog
       icon="flash-outline"
@@ -21,7 +14,9 @@ const ActivateDialog = ({ file, onClose }) => {
       title={t('domiciliation.activate.title')}
       text={t('domiciliation.activate.text')}
       confirmLabel={t('domiciliation.activate.confirm')}
-      action={activate}
+      perform={() => activateFile(file.id)}
+      done={t('domiciliation.activate.done')}
+      onDone={showFile}
       onClose={onClose}
     >
       <PriceRows price={file.price} />

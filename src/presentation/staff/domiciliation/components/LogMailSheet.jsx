@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
-import { showSuccess } from '../../../../components/feedback/toast';
 import TextField from '../../../../components/inputs/TextField';
 import Stack from '../../../../components/layout/Stack';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { logMail, useFileAction } from '../../../../lib/domiciliation';
+import { logMail, useShowFile } from '../../../../lib/domiciliation';
 import { optionalText, requiredText } from '../../../../utils/rules';
 import Suggestions from '../../../domiciliation/components/Suggestions';
 
@@ -21,28 +19,19 @@ const schema = object({
 
 const LogMailSheet = ({ file, onClose }) => {
   const { t } = useTranslation();
+  const showFile = useShowFile();
   const form = useSchemaForm(schema, { sender: '', note: '' }, `domiciliation-mail:${file.id}`);
-  const log = useFileAction(
-    (notice) => logMail(file.id, notice),
-    () => {
-      form.discardDraft();
-      showSuccess(t('domiciliation.logging.done'));
-      onClose();
-    },
-  );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('domiciliation.logging.title')}
       subtitle={file.legal_name}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={log}
-          label={t('domiciliation.logging.confirm')}
-          onPress={form.handleSubmit(log.run)}
-        />
-      }
+      form={form}
+      perform={(notice) => logMail(file.id, notice)}
+      submitLabel={t('domiciliation.logging.confirm')}
+      done={t('domiciliation.logging.done')}
+      onDone={showFile}
     >
       <Stack gap="sm">
         <TextField form={form} name="sender" label={t('domiciliation.logging.sender')} />
@@ -60,7 +49,7 @@ const LogMailSheet = ({ file, onClose }) => {
         optional
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

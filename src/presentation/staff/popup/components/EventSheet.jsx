@@ -4,12 +4,12 @@ import { object, string } from 'yup';
 
 import DateField from '../../../../components/inputs/DateField';
 import TextField from '../../../../components/inputs/TextField';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { EVENT_LIMITS, saveEvent } from '../../../../lib/popupStaff';
 import { message, optionalText, REQUIRED, requiredText } from '../../../../utils/rules';
 import { inReunion, toDay } from '../../../../utils/time';
-import FormSheet from './FormSheet';
 
 const chosen = () => string().required(REQUIRED);
 const inOrder = (first, last) => !first || !last || first <= last;
@@ -60,6 +60,7 @@ const EventSheet = ({ event, ...props }) => {
     <FormSheet
       title={t(event ? 'popup.manage.edit' : 'popup.manage.add')}
       form={form}
+      done={t('common.saved')}
       perform={(values) => saveEvent(event?.id, values)}
       {...props}
     >

@@ -3,10 +3,10 @@ import { object } from 'yup';
 
 import TextField from '../../../../components/inputs/TextField';
 import Row from '../../../../components/layout/Row';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { EVENT_LIMITS, generateSpots } from '../../../../lib/popupStaff';
 import { integerRule, message, REQUIRED } from '../../../../utils/rules';
-import FormSheet from './FormSheet';
 import ReplaceWarning from './ReplaceWarning';
 import TermsFields, { TERMS_RULES } from './TermsFields';
 

@@ -4,12 +4,12 @@ import { object } from 'yup';
 import ActionButton from '../../../../components/buttons/ActionButton';
 import { showSuccess } from '../../../../components/feedback/toast';
 import TextField from '../../../../components/inputs/TextField';
+import FormSheet from '../../../../components/modals/FormSheet';
 import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/popupStaff';
 import { formatMoneyInput, formatNumber } from '../../../../utils/format';
 import { requiredText } from '../../../../utils/rules';
-import FormSheet from './FormSheet';
 import TermsFields, { TERMS_RULES } from './TermsFields';
 
 const schema = object({ label: requiredText(EVENT_LIMITS.label), ...TERMS_RULES });
@@ -40,6 +40,7 @@ const SpotSheet = ({ eventId, spot, onClose }) => {
     <FormSheet
       title={id ? t('popup.spot.named', { label }) : t('popup.editor.newSpot')}
       form={form}
+      done={t('common.saved')}
       perform={(values) => saveSpot(eventId, spot, values)}
       onClose={onClose}
     >

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import ActionButton from '../../../../components/buttons/ActionButton';
-import { showSuccess } from '../../../../components/feedback/toast';
 import TextField from '../../../../components/inputs/TextField';
-import Sheet from '../../../../components/modals/Sheet';
+import FormSheet from '../../../../components/modals/FormSheet';
 import Text from '../../../../components/text/Text';
 import { updateCentre } from '../../../../lib/centre';
-import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { SECTIONS } from '../sections';
 
@@ -23,26 +20,15 @@ const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
     byName(({ show = String }, stored) => (stored === null ? '' : show(stored))),
     `centre:${section}`,
   );
-  const save = useAction(updateCentre, {
-    onSuccess: () => {
-      form.discardDraft();
-      showSuccess(t('common.saved'));
-      onSaved?.();
-      onClose();
-    },
-  });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`centre.settings.sections.${section}.title`)}
       onClose={onClose}
-      footer={
-        <ActionButton
-          action={save}
-          label={t('common.save')}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }
+      form={form}
+      perform={updateCentre}
+      done={t('common.saved')}
+      onDone={onSaved}
     >
       <Text color="secondary">{t(`centre.settings.sections.${section}.text`)}</Text>
       {fields.map(([name, { rule, show, unit, ...input }]) => (
@@ -57,7 +43,7 @@ const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
           {...input}
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,0 +1,41 @@
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { loadDemo } from '../../dev/demo/index.js';
+import { LOGINS } from '../../dev/demo/logins.js';
+import { signIn } from '../../dev/lib/people.js';
+import { signOut } from '../../src/lib/core/session';
+import { signedInLinks } from '../../src/navigation/links';
+import { pushedRoutes, tabRoutes } from '../../src/navigation/routes';
+import scenes from '../screens/scenes/index.js';
+import { launch } from './launch';
+
+const firstSceneByRoute = async () => {
+  const found = {};
+  for (const { as, path, before } of scenes) {
+    if (!as || before) continue;
+    const link = typeof path === 'function' ? await path() : path;
+    const state = getStateFromPath(link, signedInLinks.config);
+    found[findFocusedRoute(state).name] ??= { as, link };
+  }
+  return found;
+};
+
+test('every screen of the demo centre opens from its link on a phone', async () => {
+  const found = await loadDemo().then(firstSceneByRoute);
+  expect(Object.keys(found).sort()).toEqual(
+    [...tabRoutes, ...pushedRoutes].map(({ name }) => name).sort(),
+  );
+
+  for (const [name, { as, link }] of Object.entries(found)) {
+    await launch(await signIn(LOGINS[as].email), link);
+    await screen.findAllByRole('heading');
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+    expect([name, screen.queryAllByText(/went wrong|could not be loaded/).length]).toEqual([
+      name,
+      0,
+    ]);
+    await act(signOut);
+    screen.unmount();
+  }
+}, 300_000);
