@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: { command: 'node test/support/serveWeb.js', cwd: '..', port: ports.web },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screens', testDir: 'screens', fullyParallel: true },
+    { name: 'screens', testDir: 'screens' },
     { name: 'bench', testDir: 'bench' },
   ],
 });

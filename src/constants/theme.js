@@ -20,7 +20,6 @@ export const colors = {
   danger: '#BF261D',
   accent: '#7B2CBF',
   lagoon: '#0A6C74',
-  glass: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(15, 23, 42, 0.55)',
   clear: 'transparent',
 };
@@ -39,6 +38,9 @@ export const tones = {
 /** The market as the stall map and the event covers draw it. */
 export const scenery = {
   lawn: '#DDEFD9',
+  hill: '#8FC1B5',
+  shallows: '#BDE8E6',
+  sea: '#94D5DD',
   leaf: '#4E9F63',
   leafDark: '#2F7D4B',
   paving: '#F1E7D6',

@@ -21,6 +21,12 @@ const firstSceneByRoute = async () => {
   return found;
 };
 
+// A phone refuses a string outside <Text>, which a browser shows without a word.
+const strayText = () =>
+  screen.UNSAFE_root.findAll(({ type }) => ['View', 'RCTScrollView', 'Modal'].includes(type))
+    .flatMap(({ children }) => children)
+    .filter((child) => typeof child === 'string');
+
 test('every screen of the demo centre opens from its link on a phone', async () => {
   const found = await loadDemo().then(firstSceneByRoute);
   expect(Object.keys(found).sort()).toEqual(
@@ -31,10 +37,8 @@ test('every screen of the demo centre opens from its link on a phone', async () 
     await launch(await signIn(LOGINS[as].email), link);
     await screen.findAllByRole('heading');
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-    expect([name, screen.queryAllByText(/went wrong|could not be loaded/).length]).toEqual([
-      name,
-      0,
-    ]);
+    const faults = screen.queryAllByText(/went wrong|could not be loaded/).length;
+    expect({ name, faults, stray: strayText() }).toEqual({ name, faults: 0, stray: [] });
     await act(signOut);
     screen.unmount();
   }

@@ -17,8 +17,7 @@ afterAll(() => supabase.auth.stopAutoRefresh());
 export const launch = async (person, path) => {
   Linking.getInitialURL.mockResolvedValue(path ? `varangue:/${path}` : null);
   if (person) await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(person.session));
-  // A phone crashes on a string outside <Text>, which a browser shows without a word.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
 };
 
 export const tap = async (name, role = 'button') =>

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { size } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
 import Button from '../buttons/Button';
 import Touchable from '../buttons/Touchable';
-import Text from '../text/Text';
+import DateText, { dateInWords } from './DateText';
 import InputFrame from './InputFrame';
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -30,19 +29,16 @@ const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trai
   };
 
   const isInline = Platform.OS === 'ios';
-  const shown = value && (mode === 'time' ? value : formatDate(value));
   return (
     <>
       <InputFrame icon={icon} focused={Boolean(picking)} invalid={invalid}>
         <Touchable
           aria-label={label}
-          aria-valuetext={shown ?? undefined}
+          aria-valuetext={dateInWords(mode, value)}
           onPress={open}
           style={styles.value}
         >
-          <Text variant="input" color={shown ? 'text' : 'hint'}>
-            {shown ?? t('common.choose')}
-          </Text>
+          <DateText mode={mode} value={value} />
         </Touchable>
         {trailing}
       </InputFrame>

@@ -43,11 +43,12 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.touch,
     paddingVertical: space.md,
+    paddingRight: space.sm,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: size.touch * 2, paddingRight: space.sm, textAlignVertical: 'top' },
+  multiline: { minHeight: size.touch * 2, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingRight: space.sm },
 });
 

@@ -1,17 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme';
 import Text from '../text/Text';
-import Row from './Row';
 import Stack from './Stack';
 
-const Section = ({ title, action, children }) => (
-  <Stack>
-    <Row justify="space-between">
-      <Text variant="section" role="heading">
+const Section = ({ title, children }) => (
+  <Stack gap="sm">
+    {Boolean(title) && (
+      <Text variant="overline" color="hint" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action}
-    </Row>
+    )}
     {children}
   </Stack>
 );
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.xs },
+});
 
 export default Section;

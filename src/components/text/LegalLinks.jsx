@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
-import Button from '../buttons/Button';
+import { size, space } from '../../constants/theme';
+import Touchable from '../buttons/Touchable';
 import Row from '../layout/Row';
+import Text from './Text';
 
 const PAGES = ['terms_url', 'privacy_url'];
 
@@ -14,17 +16,24 @@ const LegalLinks = ({ centre }) => {
     pages.length > 0 && (
       <Row wrap gap="xxs" justify="center">
         {pages.map((page) => (
-          <Button
+          <Touchable
             key={page}
             role="link"
-            variant="link"
-            label={t(`account.legal.${page}`)}
             onPress={() => Linking.openURL(centre[page])}
-          />
+            style={styles.link}
+          >
+            <Text variant="caption" color="primary">
+              {t(`account.legal.${page}`)}
+            </Text>
+          </Touchable>
         ))}
       </Row>
     )
   );
 };
+
+const styles = StyleSheet.create({
+  link: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm },
+});
 
 export default LegalLinks;

@@ -82,6 +82,7 @@ const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
           hint={t('popup.form.descriptionHint')}
           counter={MAX_LENGTH.description}
           multiline
+          rows={5}
         />
         <DocumentsField form={form} name="documentIds" />
         <IconText icon="receipt-outline">{t('popup.form.nothingToPay')}</IconText>

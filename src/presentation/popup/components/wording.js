@@ -1,10 +1,13 @@
 import i18n from '../../../i18n';
 import { capitalize, formatDate, formatMoney } from '../../../utils/format';
+import { inReunion } from '../../../utils/time';
+
+const isOneMonth = (start, end) => inReunion(start).isSame(inReunion(end), 'month');
 
 export const formatEventDates = ({ start_date: start, end_date: end }) =>
   start === end
     ? capitalize(formatDate(start, 'longDate'))
-    : i18n.t('popup.event.dates', { start, end });
+    : i18n.t(isOneMonth(start, end) ? 'popup.event.days' : 'popup.event.dates', { start, end });
 
 export const formatSize = (spot) =>
   i18n.t('popup.spot.size', { width: spot.width_m, depth: spot.depth_m });

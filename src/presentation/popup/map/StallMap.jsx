@@ -12,6 +12,7 @@ import Ground from './Ground';
 import MapBar from './MapBar';
 import { layOut } from './plan';
 import Spot from './Spot';
+import Surroundings from './Surroundings';
 import { useCamera } from './useCamera';
 
 // A new function on each render would redraw every spot.
@@ -59,6 +60,7 @@ const StallMap = ({ spots, chosenId, chosenLook, canPick = () => true, onPick })
           style={styles.frame}
           {...frameHandlers(camera.moveBy)}
         >
+          {camera.sight && <Surroundings depth={showingAll(stage).y} />}
           <Animated.View style={[styles.plan, { width, height }, camera.placement]}>
             {camera.sight && <Ground width={width} height={height} aisles={aisles} />}
             {camera.sight &&

@@ -25,6 +25,7 @@ export const LOOKS = {
     wall: colors.card,
     ink: colors.text,
     counter: tones.success,
+    outline: { stroke: colors.success, strokeOpacity: 0.45 },
   },
   held: {
     awning: colors.sun,

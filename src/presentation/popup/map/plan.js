@@ -1,6 +1,6 @@
 /** The room that one stall takes, in the plan's units. At zoom 1 a unit is a point. */
 export const CELL = { width: 80, height: 92 };
-export const MARGIN = { x: 16, y: 40 };
+const MARGIN = { x: 16, y: 40 };
 export const AISLE = 30;
 
 // Rows or columns may start from any number. However many are empty, they make one aisle.
