@@ -1,4 +1,4 @@
-import { restoreClock, shiftClock, sql } from '../lib/database.js';
+import { dayFromToday, restoreClock, shiftClock, sql } from '../lib/database.js';
 import { createPerson } from '../lib/people.js';
 import bookings from './bookings.js';
 import { setUpCentre } from './centre.js';
@@ -19,7 +19,11 @@ export const loadDemo = async () => {
   await setUpCentre();
   const people = {};
   for (const [who, profile] of Object.entries(LOGINS)) {
-    people[who] = await createPerson({ language: 'fr', ...profile });
+    people[who] = await createPerson({
+      language: 'fr',
+      created_at: await dayFromToday(-180),
+      ...profile,
+    });
   }
   const demo = { people, rooms: await createRooms(people.staff), documents: {} };
 

@@ -95,6 +95,10 @@ language sql immutable set search_path = '' as $$
   select lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text))
 $$;
 
+-- The LIKE pattern that finds p_text anywhere, its own % and _ taken literally.
+create function private.containing(p_text text) returns text
+language sql immutable as $$ select '%' || regexp_replace(p_text, '[\\%_]', '\\\&', 'g') || '%' $$;
+
 -- A list reads one row more than it shows, to learn whether another page follows.
 create function private.page_limit() returns int language sql immutable as $$ select 31 $$;
 

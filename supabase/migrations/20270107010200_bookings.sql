@@ -43,7 +43,7 @@ create table public.bookings (
   constraint no_overlap exclude using gist (room_id with =, date with =, halves with &&)
     where (status = 'confirmed')
 );
-create index on public.bookings (user_id, date, id);
+create index on public.bookings (user_id, date, lower(halves), id);
 create index on public.bookings (date, room_id) where status = 'confirmed';
 
 alter table public.bookings enable row level security;

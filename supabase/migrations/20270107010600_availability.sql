@@ -29,8 +29,18 @@ end $$;
 -- The first p_count of p_dates, in the order given, on which the slot is free.
 create function private.first_free_dates(p_room_id uuid, p_dates date[], p_slot public.slot, p_count int)
 returns setof date language plpgsql stable rows 1 set search_path = '' as $$
+declare
+  v_first date := (select min(d) from unnest(p_dates) d);
+  v_last date := (select max(d) from unnest(p_dates) d);
+  -- One read rules out a busy room's dates, so that few are left to judge one by one.
+  v_taken date[] := array(
+    select date from public.bookings
+    where room_id = p_room_id and date between v_first and v_last and status = 'confirmed'
+      and p_slot is not null and halves && private.slot_halves(p_slot));
 begin
-  return query select d from unnest(p_dates) d where private.is_free(p_room_id, d, p_slot) limit p_count;
+  return query
+    select d from unnest(p_dates) d
+    where d <> all (v_taken) and private.is_free(p_room_id, d, p_slot) limit p_count;
 end $$;
 
 create function private.bookable_dates() returns date[]

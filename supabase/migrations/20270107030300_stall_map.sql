@@ -13,18 +13,30 @@ language sql stable as $$
     else s.status end
 $$;
 
--- In reading order, and with nothing about who holds what.
-create function private.spots_json(p_event_id uuid) returns jsonb
+-- In reading order, and with nothing about who holds what. Plain json is far quicker to build than
+-- jsonb, which counts with 400 spots.
+create function private.spots_json(p_event_id uuid) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   v_rate int := (select vat_rate_bp from public.centre);
 begin
   return (
-    select coalesce(jsonb_agg(spot), '[]') from (
+    select coalesce(json_agg(spot), '[]') from (
       select id, label, "row", col, width_m, depth_m, price_cents,
         price_cents + private.vat_cents(price_cents, v_rate) as ttc_cents,
         private.current_spot_status(s) as status
       from public.spots s where event_id = p_event_id order by "row", col) spot);
+end $$;
+
+-- Changes whenever spots_json would: xmin names the transaction that last wrote a row.
+create function private.spots_version(p_event_id uuid) returns text
+language plpgsql stable set search_path = '' as $$
+begin
+  return (
+    select md5(concat(
+      (select vat_rate_bp from public.centre),
+      string_agg(':' || xmin::text || private.current_spot_status(s), '' order by "row", col)))
+    from public.spots s where event_id = p_event_id);
 end $$;
 
 -- How an event appears in a list. The lowest price is that of the spots still free.
@@ -73,20 +85,22 @@ begin
 end $$;
 
 -- The app asks every 2 seconds, so `spots` is null when it already has this version of them.
-create function public.event_map(p_event_id uuid, p_known_version text default null) returns jsonb
+create function public.event_map(p_event_id uuid, p_known_version text default null) returns json
 language plpgsql stable security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
   v_event jsonb := (select private.event_summary(e) from public.popup_events e where id = p_event_id);
-  v_spots jsonb := private.spots_json(p_event_id);
-  v_version text := md5(v_spots::text);
+  v_stake jsonb := private.stake_in_event(p_event_id, v_user);
+  v_version text := private.spots_version(p_event_id);
 begin
   if v_event is null then perform private.refuse_not_found(); end if;
-  return private.stake_in_event(p_event_id, v_user) || jsonb_build_object(
+  return json_build_object(
     'now', private.now(),
     'event', v_event,
+    'hold', v_stake -> 'hold',
+    'application', v_stake -> 'application',
     'version', v_version,
-    'spots', case when p_known_version is distinct from v_version then v_spots end,
+    'spots', case when p_known_version is distinct from v_version then private.spots_json(p_event_id) end,
     'last_details', (
       select jsonb_build_object(
         'brand_name', brand_name, 'category', category, 'description', description,

@@ -40,7 +40,7 @@ begin
 end $$;
 
 -- Picking another spot moves the hold; picking the same one again does not extend it.
-create function public.hold_spot(p_spot_id uuid) returns jsonb
+create function public.hold_spot(p_spot_id uuid) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
@@ -56,7 +56,7 @@ begin
   return public.event_map(v_spot.event_id);
 end $$;
 
-create function public.release_spot(p_event_id uuid) returns jsonb
+create function public.release_spot(p_event_id uuid) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();

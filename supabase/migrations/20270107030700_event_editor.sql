@@ -36,7 +36,7 @@ create function public.staff_event(p_event_id uuid, p_known_version text default
 language plpgsql stable security definer set search_path = '' as $$
 begin
   perform private.require_staff();
-  return public.event_map(p_event_id, p_known_version) || jsonb_build_object(
+  return public.event_map(p_event_id, p_known_version)::jsonb || jsonb_build_object(
     'pending_applications', private.pending_applications(p_event_id),
     'can_delete', not exists (select from public.applications where event_id = p_event_id),
     'applications_by_spot', (

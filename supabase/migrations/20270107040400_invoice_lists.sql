@@ -15,7 +15,7 @@ declare
   v_today date := private.today();
   v_due date := p_after ->> 0;
   v_position bigint := p_after ->> 1;
-  v_pattern text := '%' || regexp_replace(private.fold(p_search), '[%_\\]', '\\\&', 'g') || '%';
+  v_pattern text := private.containing(private.fold(p_search));
   v_rows public.invoices[];
   v_owed jsonb;
 begin

@@ -139,7 +139,7 @@ declare
   v_search text := private.fold(private.optional_text(p_search, 'search', 120));
   -- A number is typed in groups but stored whole.
   v_words text := case when v_search ~ '^[0-9 ]+$' then replace(v_search, ' ', '') else v_search end;
-  v_pattern text := '%' || regexp_replace(v_words, '[\\%_]', '\\\&', 'g') || '%';
+  v_pattern text := private.containing(v_words);
   v_rank text := coalesce(p_after ->> 0, '');
   v_id uuid := p_after ->> 1;
 begin

@@ -10,8 +10,8 @@ begin
   return query
     select 'deletion_refund_owed', 'A refund is still owed',
       jsonb_build_object('total_cents', sum(r.amount_cents))
-    from public.refunds r join public.invoices i on i.id = r.invoice_id
-    where i.user_id = p_user_id and r.refunded_at is null
+    from public.refunds r
+    where r.refunded_at is null and (select user_id from public.invoices where id = r.invoice_id) = p_user_id
     having count(*) > 0;
   begin
     perform private.require_other_staff(p_user_id);

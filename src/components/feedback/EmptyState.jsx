@@ -6,6 +6,8 @@ import Stack from '../layout/Stack';
 import IconBadge from '../pills/IconBadge';
 import Text from '../text/Text';
 
+const ACTION_WIDTH = 220;
+
 /** `action` holds the props of the button that says what to do next. */
 const EmptyState = ({ icon, tone, title, text, action, children }) => (
   <Stack align="center" gap="lg" style={styles.empty}>
@@ -19,7 +21,7 @@ const EmptyState = ({ icon, tone, title, text, action, children }) => (
       </Text>
     </Stack>
     {children}
-    {Boolean(action) && <Button {...action} />}
+    {Boolean(action) && <Button style={styles.action} {...action} />}
   </Stack>
 );
 
@@ -30,6 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
+  action: { minWidth: ACTION_WIDTH },
   texts: { alignSelf: 'stretch' },
 });
 

@@ -36,7 +36,7 @@ const StaffApplicationsScreen = ({ route, navigation }) => {
             application={application}
             title={application.brand_name}
             lines={[
-              `${application.category} · ${application.client.full_name}`,
+              `${application.category} · ${application.client_name}`,
               application.event.title,
             ]}
             onPress={() =>
