@@ -7,7 +7,10 @@ export const drawOn = async (pad) => {
   await mouse.down();
   for (let step = 1; step <= 30; step += 1) {
     const turn = step * 0.7;
-    await mouse.move(x + 50 + step * 6 + 20 * Math.cos(turn), y + 90 - (55 - step) * Math.sin(turn));
+    await mouse.move(
+      x + 50 + step * 6 + 20 * Math.cos(turn),
+      y + 90 - (55 - step) * Math.sin(turn),
+    );
   }
   await mouse.up();
 };
