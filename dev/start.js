@@ -2,6 +2,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
+import { EXPO_SETTINGS } from './lib/expo.js';
 import { run } from './lib/shell.js';
 import { startLocalCentre } from './localCentre.js';
 
@@ -24,8 +25,7 @@ await run(
     ...args.filter((arg) => arg !== '--phone'),
   ],
   {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
+    ...EXPO_SETTINGS,
     // Without a terminal there is nobody to use Expo's desktop debugger.
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
     ...(!ownSupabase && (await startLocalCentre({ forPhone }))),

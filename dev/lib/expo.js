@@ -1,11 +1,17 @@
 import { run } from './shell.js';
 import { appSettings } from './stack.js';
 
+export const EXPO_SETTINGS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // The Edge Functions' entry files would make Expo take this for a TypeScript project.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
 const exportApp = (folder, ...args) =>
   run(['npx', 'expo', 'export', '--output-dir', folder, ...args], {
     ...appSettings(),
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
+    ...EXPO_SETTINGS,
   });
 
 export const exportWeb = () => exportApp('dist/web', '--platform', 'web');
