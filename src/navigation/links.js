@@ -17,20 +17,23 @@ export const signedInLinks = {
   },
 };
 
-let awaitingSignIn;
+const launch = { link: undefined, hasSignedIn: false };
 
 export const signedOutLinks = {
   prefixes,
   config: { initialRouteName: 'SignIn', screens: pathsOf(signedOutRoutes) },
   getStateFromPath: (path, config) => {
-    awaitingSignIn = getStateFromPath(path, signedInLinks.config) ?? awaitingSignIn;
+    launch.link = getStateFromPath(path, signedInLinks.config) ?? launch.link;
     return getStateFromPath(path, config);
   },
 };
 
-/** The screen of a link followed while signed out. Only the next sign-in opens it. */
+/**
+ * The screen of a link followed before signing in. Only the first sign-in opens it: after a
+ * sign-out, a browser's address is still that of the person who left.
+ */
 export const takeAwaitedLink = () => {
-  const state = awaitingSignIn;
-  awaitingSignIn = undefined;
-  return state;
+  const link = launch.hasSignedIn ? undefined : launch.link;
+  launch.hasSignedIn = true;
+  return link;
 };

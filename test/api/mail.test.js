@@ -11,6 +11,7 @@ import fr from '../../supabase/functions/jobs/mail/fr.js';
 import letters from '../../supabase/functions/jobs/mail/letters.js';
 import { startOnMonday } from '../support/centre.js';
 import { bookRoom, countRows, createRoom, issueInvoice } from '../support/fixtures.js';
+import { issueMany } from '../support/invoices.js';
 import { accept, apply } from '../support/popup.js';
 
 const CENTRE = 'accueil@varangue.test';
@@ -39,7 +40,7 @@ test('a weekly series is one mail, in the client’s language and Réunion time'
   const client = await createPerson({ language: 'fr' });
   await client.rpcOnce('book_room_dates', {
     p_room_id: (await createRoom()).id,
-    p_dates: ['2040-03-06', '2040-03-13', '2040-03-20'],
+    p_dates: ['2040-03-06', '2040-03-13', '2040-04-03'],
     p_slot: 'PM',
   });
 
@@ -48,7 +49,7 @@ test('a weekly series is one mail, in the client’s language and Réunion time'
   const text = mails[0].text.replace(/\s+/g, ' ');
   expect(text).toContain('Le mardi 6 mars 2040, 13:30–18:00 Room A Facture F-2040-00001 : 65,10 €');
   expect(text).toContain('non annulable');
-  expect(text).toContain('F-2040-00003 : 65,10 € TTC Annulation gratuite jusqu’au 18 mars 2040');
+  expect(text).toContain('F-2040-00003 : 65,10 € TTC Annulation gratuite jusqu’au 1er avril 2040');
   expect(mails[0].from.value).toEqual([
     { name: 'Centre d’affaires du Barachois', address: CENTRE },
   ]);
@@ -141,6 +142,15 @@ test('jobs running together send each mail once', async () => {
   const mails = await delivered({ work: () => Promise.all([runJobs(), runJobs(), runJobs()]) });
   expect(mails).toHaveLength(12);
   expect(new Set(mails.map(({ messageId }) => messageId)).size).toBe(12);
+});
+
+test('of 40 claims at the same moment, no two lease the same mail', async () => {
+  await issueMany(await createPerson(), 40);
+  const together = (query) => Promise.all(Array.from({ length: 40 }, () => one(query)));
+  // Opens the connections, so that the claims really start together.
+  await together('select pg_sleep(0.05)');
+  const claims = await together(`select claim_mail() ->> 'id' as id`);
+  expect(new Set(claims.map(({ id }) => id)).size).toBe(40);
 });
 
 test('a refused address holds up nobody, and is given up after 12 tries', async () => {

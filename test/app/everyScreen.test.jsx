@@ -27,6 +27,9 @@ const strayText = () =>
     .flatMap(({ children }) => children)
     .filter((child) => typeof child === 'string');
 
+// A PDF's spinner is left out: the stand-in WebView never loads.
+const skeletons = () => screen.queryAllByLabelText('Loading').filter(({ type }) => type === 'View');
+
 test('every screen of the demo centre opens from its link on a phone', async () => {
   const found = await loadDemo().then(firstSceneByRoute);
   expect(Object.keys(found).sort()).toEqual(
@@ -36,9 +39,11 @@ test('every screen of the demo centre opens from its link on a phone', async () 
   for (const [name, { as, link }] of Object.entries(found)) {
     await launch(await signIn(LOGINS[as].email), link);
     await screen.findAllByRole('heading');
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-    const faults = screen.queryAllByText(/went wrong|could not be loaded/).length;
-    expect({ name, faults, stray: strayText() }).toEqual({ name, faults: 0, stray: [] });
+    await waitFor(() => expect(skeletons().length).toBe(0));
+    const faults = screen
+      .queryAllByText(/went wrong|could not be loaded/)
+      .map(({ props }) => props.children);
+    expect({ name, faults, stray: strayText() }).toEqual({ name, faults: [], stray: [] });
     await act(signOut);
     screen.unmount();
   }

@@ -76,7 +76,8 @@ test('every place on Staff home opens, with no error, on an empty centre', async
 
   const places = page.getByRole('button').filter({ hasText: /\w/ });
   await expect(places).toHaveCount(17);
-  for (const place of await places.all()) {
+  // The first three are sheets of the set-up, which the first day's journey fills in.
+  for (const place of (await places.all()).slice(3)) {
     await place.click();
     await expect(text(page, 'Open your centre')).toBeHidden();
     await expect(page.getByRole('progressbar')).toHaveCount(0);

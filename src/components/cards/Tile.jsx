@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { opacity, radius, size, space, tones } from '../../constants/theme';
 import Touchable from '../buttons/Touchable';
@@ -7,32 +7,37 @@ import CountBadge from '../pills/CountBadge';
 import IconBadge from '../pills/IconBadge';
 import Text from '../text/Text';
 
-/** A tinted shortcut. Tiles sit two to a line in a wrapping Row. */
-const Tile = ({ icon, tone, label, detail, count, onPress }) => (
-  <Touchable
-    aria-label={`${label}, ${detail}`}
-    onPress={onPress}
-    style={[styles.tile, { backgroundColor: tones[tone].tint }]}
-  >
-    <View style={[styles.sun, { backgroundColor: tones[tone].color }]} />
-    <Row align="flex-start" justify="space-between">
-      <IconBadge solid icon={icon} tone={tone} size="sm" />
-      <CountBadge count={count} />
-    </Row>
-    <View>
-      <Text variant="cardTitle">{label}</Text>
-      <Text variant="caption" color="secondary">
-        {detail}
-      </Text>
-    </View>
-  </Touchable>
-);
+// What the longest label needs at the normal text size.
+const LABEL_WIDTH = 104;
+
+/** A tinted shortcut. Tiles sit two to a line in a wrapping Row, or one when text is large. */
+const Tile = ({ icon, tone, label, detail, count, onPress }) => {
+  const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale + 2 * space.md;
+  return (
+    <Touchable
+      aria-label={`${label}, ${detail}`}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis, backgroundColor: tones[tone].tint }]}
+    >
+      <View style={[styles.sun, { backgroundColor: tones[tone].color }]} />
+      <Row align="flex-start" justify="space-between">
+        <IconBadge solid icon={icon} tone={tone} size="sm" />
+        <CountBadge count={count} />
+      </Row>
+      <View>
+        <Text variant="cardTitle">{label}</Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '47%',
-    flexBasis: 0,
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.tile,

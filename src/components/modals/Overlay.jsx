@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +24,7 @@ const Overlay = ({ label, justify, onClose, children }) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      aria-hidden={isCovered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>

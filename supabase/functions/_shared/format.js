@@ -14,8 +14,10 @@ export const formatRate = (basisPoints) =>
   (basisPoints / 10_000).toLocaleString(LOCALES.fr, { style: 'percent', maximumFractionDigits: 2 });
 
 /** An instant or a plain day. A plain day reads as midnight UTC, still that day on Réunion. */
-export const formatDate = (value, language = 'fr', dateStyle = 'long') =>
-  new Date(value).toLocaleDateString(LOCALES[language], { dateStyle, timeZone });
+export const formatDate = (value, language = 'fr', dateStyle = 'long') => {
+  const words = new Date(value).toLocaleDateString(LOCALES[language], { dateStyle, timeZone });
+  return language === 'fr' ? words.replace(/\b1 /, '1er ') : words;
+};
 
 export const formatTime = (value, language = 'fr') =>
   new Date(value).toLocaleTimeString(LOCALES[language], { timeStyle: 'short', timeZone });

@@ -1,6 +1,9 @@
 import { one } from '../../../dev/lib/database.js';
-import { PASSWORD } from '../../../dev/lib/people.js';
+import { createStaff, PASSWORD } from '../../../dev/lib/people.js';
 import { EVERYONE, SERVER_ONLY, SIGNED_IN } from './callers.js';
+
+// The last staff account cannot leave.
+const withColleague = () => createStaff().then(() => ({}));
 
 export default {
   'table login_attempts': {
@@ -15,8 +18,8 @@ export default {
   'rpc update_profile': { allow: SIGNED_IN, prepare: () => ({ p_full_name: 'Camille' }) },
   'rpc set_language': { allow: SIGNED_IN, prepare: () => ({ p_language: 'fr' }) },
   'rpc deletion_preview': { allow: SIGNED_IN },
-  'rpc delete_account': { allow: SIGNED_IN },
-  'function account delete': { allow: SIGNED_IN },
+  'rpc delete_account': { allow: SIGNED_IN, prepare: withColleague },
+  'function account delete': { allow: SIGNED_IN, prepare: withColleague },
   'function account sign-in': {
     allow: EVERYONE,
     prepare: ({ owner }) => ({ email: owner.email, password: PASSWORD }),
