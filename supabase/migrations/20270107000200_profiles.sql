@@ -96,13 +96,16 @@ language sql set search_path = '' as $$
 $$;
 
 -- How a client appears on staff screens.
+create function private.client_json(p public.profiles) returns jsonb
+language sql stable as $$
+  select jsonb_build_object(
+    'id', p.id, 'full_name', p.full_name, 'company_name', p.company_name, 'email', p.email, 'phone', p.phone)
+$$;
+
 create function private.client_summary(p_user_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
-  return (
-    select jsonb_build_object(
-      'id', id, 'full_name', full_name, 'company_name', company_name, 'email', email, 'phone', phone)
-    from public.profiles where id = p_user_id);
+  return (select private.client_json(p) from public.profiles p where id = p_user_id);
 end $$;
 
 alter table public.profiles enable row level security;

@@ -15,9 +15,9 @@ begin
   return array(
     select p from public.profiles p
     where email_verified and search_text like all (p_patterns)
-      -- The trigram index takes one pattern: the longest word is likely the rarest.
-      and search_text like coalesce(p_patterns[1], '%')
-      and search_text >= coalesce(p_after ->> 0, '')
+      -- The trigram index cannot use LIKE ALL. The longest words are likely the rarest.
+      and (p_patterns[1] is null or search_text like p_patterns[1])
+      and (p_patterns[2] is null or search_text like p_patterns[2])
       and (p_after is null or (search_text, id) > (p_after ->> 0, (p_after ->> 1)::uuid))
     order by search_text, id limit private.page_limit());
 end $$;
@@ -34,9 +34,9 @@ begin
     order by length(word) desc), p_after);
   return (
     select private.page(
-      jsonb_agg(private.client_summary(id) || jsonb_build_object('is_staff', is_staff)),
+      jsonb_agg(private.client_json(p) || jsonb_build_object('is_staff', is_staff)),
       jsonb_agg(jsonb_build_array(search_text, id)))
-    from unnest(v_found));
+    from unnest(v_found) p);
 end $$;
 
 grant execute on function public.search_clients to authenticated;
