@@ -6,7 +6,8 @@ import IconBadge from '../pills/IconBadge';
 import Icon from '../text/Icon';
 import Text from '../text/Text';
 
-const MenuRow = ({ icon, tone, label, detail, trailing, ...props }) => {
+/** A `pill` goes under the text, where it leaves a long label its width; `trailing` goes beside it. */
+const MenuRow = ({ icon, tone, label, detail, pill, trailing, ...props }) => {
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface style={[styles.row, props.disabled && styles.disabled]} {...props}>
@@ -18,6 +19,7 @@ const MenuRow = ({ icon, tone, label, detail, trailing, ...props }) => {
             {detail}
           </Text>
         )}
+        {Boolean(pill) && <View style={styles.pill}>{pill}</View>}
       </View>
       {trailing}
       {Boolean(props.onPress) && <Icon name="chevron-forward" size="sm" color="outline" />}
@@ -34,6 +36,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   texts: { flex: 1 },
+  pill: { alignItems: 'flex-start', paddingTop: space.xs },
   disabled: { opacity: opacity.disabled },
 });
 

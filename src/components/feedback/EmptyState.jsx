@@ -9,7 +9,7 @@ import Text from '../text/Text';
 const ACTION_WIDTH = 220;
 
 /** `action` holds the props of the button that says what to do next. */
-const EmptyState = ({ icon, tone, title, text, action, children }) => (
+const EmptyState = ({ icon, tone, title, text, action, alternative, children }) => (
   <Stack align="center" gap="lg" style={styles.empty}>
     <IconBadge icon={icon} tone={tone} size="xl" />
     <Stack gap="xs" align="center" style={styles.texts}>
@@ -22,6 +22,7 @@ const EmptyState = ({ icon, tone, title, text, action, children }) => (
     </Stack>
     {children}
     {Boolean(action) && <Button style={styles.action} {...action} />}
+    {Boolean(alternative) && <Button style={styles.action} {...alternative} />}
   </Stack>
 );
 

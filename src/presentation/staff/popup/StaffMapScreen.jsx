@@ -47,10 +47,9 @@ const StaffMapScreen = ({ route }) => {
                 tone="accent"
                 title={t('popup.map.empty.title')}
                 text={t('popup.editor.emptyText')}
-                action={copy}
-              >
-                <Button {...generate} />
-              </EmptyState>
+                action={generate}
+                alternative={copy}
+              />
             </ScrollBody>
           ) : (
             <>

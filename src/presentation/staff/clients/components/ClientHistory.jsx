@@ -43,7 +43,7 @@ const ClientHistory = ({ client }) => {
         tone="accent"
         label={application.event.title}
         detail={`${application.spot.label} · ${application.brand_name}`}
-        trailing={<ApplicationPill application={application} />}
+        pill={<ApplicationPill application={application} />}
         onPress={() => navigate('StaffApplication', { applicationId: application.id })}
       />
     ),
@@ -54,7 +54,7 @@ const ClientHistory = ({ client }) => {
         tone="lagoon"
         label={file.legal_name}
         detail={formatDate(file.status_at)}
-        trailing={<FilePill status={file.status} />}
+        pill={<FilePill status={file.status} />}
         onPress={() => navigate('StaffDomiciliation', { fileId: file.id })}
       />
     ),
@@ -64,7 +64,7 @@ const ClientHistory = ({ client }) => {
         {...TYPE_LOOKS[thread.type]}
         label={thread.subject}
         detail={formatDate(thread.last_message_at)}
-        trailing={<ThreadPill status={thread.status} />}
+        pill={<ThreadPill status={thread.status} />}
         onPress={() => navigate('Thread', { threadId: thread.id })}
       />
     ),

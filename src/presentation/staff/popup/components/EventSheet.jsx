@@ -74,6 +74,7 @@ const EventSheet = ({ event, ...props }) => {
         hint={t('popup.details.descriptionHint')}
         counter={EVENT_LIMITS.description}
         multiline
+        rows={6}
       />
     </FormSheet>
   );
