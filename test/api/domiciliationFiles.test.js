@@ -95,6 +95,12 @@ test('one account files several companies, each once', async () => {
   expect((await client.rpc('my_domiciliations')).items).toHaveLength(2);
 });
 
+test('a La Poste SIRET is checked by its own key', async () => {
+  const draft = (number) => draftFile(client, { number, documents: [] });
+  await expect(draft('35600000009076')).rejects.toMatchObject({ code: 'invalid_input' });
+  expect((await draft('35600000009075')).registration_no).toBe('35600000009075');
+});
+
 test('staff find a submitted file by name or number, and never a draft', async () => {
   await createFile('submitted', { client }, { name: 'Épices 100% péi' });
   await createFile('submitted', { client }, { name: 'Letchi 1000', number: '912345675' });
