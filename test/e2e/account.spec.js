@@ -3,35 +3,31 @@ import { payInvoice } from '../../dev/lib/payments.js';
 import { createPerson, createStaff, PASSWORD, signIn } from '../../dev/lib/people.js';
 import { button, card, field, openApp, radio, tab, text } from '../support/browser.js';
 import { countRows, issueInvoice } from '../support/fixtures.js';
-import { submitThroughFaults } from './support/faults.js';
+import { confirmThroughFaults, submitThroughFaults } from './support/faults.js';
 import { fillIn } from './support/forms.js';
 import { expect, test } from './support/test.js';
-
-const saveThroughFaults = async (page, request, kept) => {
-  await submitThroughFaults(page, { request, submit: button(page, 'Save'), kept });
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-};
 
 test('name, phone, billing details and language are saved through faults', async ({ page }) => {
   await openApp(page, await createPerson(), '/account');
   await card(page, 'Name and phone').click();
-  await fillIn(page, { 'Full name': ' Zoé Técher ', Phone: '0692 12 34 56' });
-  await saveThroughFaults(page, 'update_profile', () =>
-    expect(field(page, 'Phone')).toHaveValue('0692 12 34 56'),
-  );
+  await confirmThroughFaults(page, 'update_profile', 'Save', {
+    'Full name': ' Zoé Técher ',
+    Phone: '0692 12 34 56',
+  });
 
   await card(page, 'Billing details').click();
   await fillIn(page, { Company: 'Atelier Zoé', SIREN: '732 829 320 00074' });
   await button(page, 'Save').click();
   await expect(text(page, 'A company needs a billing address.')).toBeVisible();
-  await field(page, 'Billing address').fill('1 rue des Lataniers');
-  await saveThroughFaults(page, 'update_billing', () =>
-    expect(field(page, 'Company')).toHaveValue('Atelier Zoé'),
-  );
+  await confirmThroughFaults(page, 'update_billing', 'Save', {
+    Company: 'Atelier Zoé',
+    'Billing address': '1 rue des Lataniers',
+  });
 
   await card(page, 'Language').click();
   await radio(page, 'Français').click();
-  await saveThroughFaults(page, 'set_language');
+  await confirmThroughFaults(page, 'set_language', 'Save');
+  await expect(text(page, 'Enregistré')).toBeVisible();
   await page.reload();
   await expect(tab(page, 'Réservations')).toBeVisible();
   expect(await one('select * from profiles')).toMatchObject({
@@ -54,10 +50,10 @@ test('changing the password needs the current one, and ends the other sign-ins',
   await button(page, 'Save').click();
   await expect(text(page, 'This is not your current password.')).toBeVisible();
 
-  await field(page, 'Current password').fill(PASSWORD);
-  await saveThroughFaults(page, 'user', () =>
-    expect(field(page, 'New password')).toHaveValue('Tamarin97400'),
-  );
+  await confirmThroughFaults(page, 'user', 'Save', {
+    'Current password': PASSWORD,
+    'New password': 'Tamarin97400',
+  });
   await expect(otherPhone.rpc('home')).rejects.toMatchObject({ code: 'session_ended' });
   expect((await signIn(client.email, 'Tamarin97400')).id).toBe(client.id);
   await expect(tab(page, 'Home')).toBeVisible();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
+import { showSuccess } from '../../../components/feedback/toast';
 import ChoiceField from '../../../components/inputs/ChoiceField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { LANGUAGES } from '../../../i18n';
@@ -17,7 +18,8 @@ const LanguageSheet = ({ onClose }) => {
       title={t('account.language.title')}
       form={form}
       perform={saveLanguage}
-      done={t('common.saved')}
+      // Worded after the change, so in the new language.
+      onDone={() => showSuccess(i18n.t('common.saved'))}
       onClose={onClose}
     >
       <ChoiceField
