@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { setClock, sql } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
-import { button, card, field, openApp, radio, text } from '../support/browser.js';
+import { button, card, openApp, radio, text } from '../support/browser.js';
 import { startOnMonday } from '../support/centre.js';
 import { bookRoom, countRows } from '../support/fixtures.js';
-import { submitThroughFaults } from './support/faults.js';
+import { confirmThroughFaults, submitThroughFaults } from './support/faults.js';
 import { expect, test } from './support/test.js';
 
 test('acceptance 5: no Cancel at 24 hours; at 72 hours it cancels and voids the invoice', async ({
@@ -61,12 +61,7 @@ test('staff cancel tomorrow’s booking with a reason, once through faults', asy
   const { id } = await bookRoom(await createPerson(), { date: '2040-03-06' });
   await openApp(page, await createStaff(), `/bookings/${id}`);
   await button(page, 'Cancel this booking').click();
-  await field(page, 'Reason').fill('Water leak');
-  await submitThroughFaults(page, {
-    request: 'cancellations',
-    submit: button(page, 'Cancel the booking'),
-    kept: () => expect(field(page, 'Reason')).toHaveValue('Water leak'),
-  });
+  await confirmThroughFaults(page, 'cancellations', 'Cancel the booking', { Reason: 'Water leak' });
 
   await expect(page.getByText('Credit note A-2040-00001 cancels its invoice.')).toBeVisible();
   expect(await sql('select reason from credit_notes')).toEqual([{ reason: 'Water leak' }]);

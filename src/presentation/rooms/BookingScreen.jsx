@@ -5,7 +5,6 @@ import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import Menu from '../../components/cards/Menu';
 import PriceRows from '../../components/cards/PriceRows';
-import { showSuccess } from '../../components/feedback/toast';
 import Divider from '../../components/layout/Divider';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -61,7 +60,7 @@ const BookingScreen = ({ route }) => {
           confirmLabel={t('rooms.cancel.confirm')}
           draftKey={`cancel-booking:${cancelling.id}`}
           perform={(reason) => cancelBooking(cancelling.id, reason)}
-          onDone={() => showSuccess(t('rooms.cancel.done'))}
+          done={t('rooms.cancel.done')}
           onClose={close}
         />
       )}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/buttons/Button';
-import { showSuccess } from '../../../../components/feedback/toast';
 import ReasonSheet from '../../../../components/modals/ReasonSheet';
 import { voidInvoice } from '../../../../lib/billing';
 
@@ -27,7 +26,7 @@ const VoidButton = ({ invoice }) => {
           confirmLabel={t('invoices.void.confirm')}
           draftKey={`void-invoice:${invoice.id}`}
           perform={(reason) => voidInvoice(invoice.id, reason)}
-          onDone={() => showSuccess(t('invoices.void.done'))}
+          done={t('invoices.void.done')}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { showSuccess } from '../../../../components/feedback/toast';
 import ReasonSheet from '../../../../components/modals/ReasonSheet';
 import { endFile, rejectFile } from '../../../../lib/domiciliation';
 
@@ -17,7 +16,7 @@ const StopSheet = ({ file, task, onClose }) => {
       confirmLabel={t(`domiciliation.${task}.confirm`)}
       draftKey={`domiciliation-${task}:${file.id}`}
       perform={(reason) => TASKS[task](file.id, reason)}
-      onDone={() => showSuccess(t(`domiciliation.${task}.done`))}
+      done={t(`domiciliation.${task}.done`)}
       onClose={onClose}
     />
   );

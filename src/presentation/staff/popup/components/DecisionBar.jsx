@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/buttons/Button';
-import { showSuccess } from '../../../../components/feedback/toast';
 import BottomBar from '../../../../components/layout/BottomBar';
 import Row from '../../../../components/layout/Row';
 import ReasonSheet from '../../../../components/modals/ReasonSheet';
@@ -52,7 +51,7 @@ const DecisionBar = ({ application }) => {
           confirmLabel={t(`popup.${decision}.confirm`)}
           draftKey={`${decision}-application:${id}`}
           perform={(reason) => WITH_REASON[decision](id, reason)}
-          onDone={() => showSuccess(t(`popup.${decision}.done`))}
+          done={t(`popup.${decision}.done`)}
           onClose={close}
         />
       )}

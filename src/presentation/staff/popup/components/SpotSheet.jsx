@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import ActionButton from '../../../../components/buttons/ActionButton';
-import { showSuccess } from '../../../../components/feedback/toast';
 import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
-import { useAction } from '../../../../lib/core/useAction';
+import { useClosingAction } from '../../../../components/modals/useClosingAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/popupStaff';
 import { formatMoneyInput, formatNumber } from '../../../../utils/format';
@@ -28,12 +27,10 @@ const SpotSheet = ({ eventId, spot, onClose }) => {
     },
     `spot:${id ?? [eventId, spot.row, spot.col]}`,
   );
-  const remove = useAction(() => removeSpot(id), {
-    onSuccess: () => {
-      form.discardDraft();
-      showSuccess(t('popup.editor.removed', { label }));
-      onClose();
-    },
+  const remove = useClosingAction(() => removeSpot(id), {
+    done: t('popup.editor.removed', { label }),
+    onDone: form.discardDraft,
+    onClose,
   });
 
   return (
