@@ -60,7 +60,10 @@ const writeFunctionSettings = () => {
   writeFileSync('supabase/functions/.env', lines.join(''));
 };
 
-const isRunning = () => spawnSync('supabase', supabaseArgs('status')).status === 0;
+const hasStatus = () => spawnSync('supabase', supabaseArgs('status')).status === 0;
+
+export const isRunning = async () =>
+  hasStatus() && fetch(localStack().apiUrl).then(Boolean, () => false);
 
 // Their first start downloads their packages.
 const untilFunctionsAnswer = async () => {
@@ -81,7 +84,7 @@ export const startStack = async ({ reset = false } = {}) => {
   writeFunctionSettings();
   console.log('Starting the local Supabase…');
   // A reset restarts a running stack by itself.
-  if (!reset || !isRunning()) supabaseCli('start');
+  if (!reset || !hasStatus()) supabaseCli('start');
   supabaseCli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
   await untilFunctionsAnswer();
 };

@@ -16,6 +16,14 @@ create schema private;
 grant usage on schema private to authenticated, service_role;
 alter default privileges in schema private grant execute on functions to service_role;
 
+-- Hosted Storage creates its policies as this role, and ours call into `private`.
+do $$
+begin
+  if exists (select from pg_roles where rolname = 'supabase_storage_admin') then
+    grant usage on schema private to supabase_storage_admin;
+  end if;
+end $$;
+
 -- The only clock. Tests replace it.
 create function private.now() returns timestamptz
 language sql stable as $$ select pg_catalog.now() $$;

@@ -1,0 +1,68 @@
+import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { extract, loadSqlFiles, plan, renderPlanFiles, withDatabaseName } from '@supabase/pg-delta';
+import pg from 'pg';
+
+import { sql } from '../lib/database.js';
+import { localStack } from '../lib/stack.js';
+
+// It sets the default privileges, which only count for what is created after them.
+const FOUNDATION = 'core/foundation.sql';
+
+const sqlFilesIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .filter((name) => name.endsWith('.sql'))
+    .sort()
+    .map((name) => ({ name, sql: readFileSync(`${folder}/${name}`, 'utf8') }));
+
+const inScratchDatabase = async (build) => {
+  const name = `scratch_${randomBytes(6).toString('hex')}`;
+  await sql(`create database ${name} template template0`);
+  const pool = new pg.Pool({ connectionString: withDatabaseName(localStack().databaseUrl, name) });
+  try {
+    await pool.query(readFileSync('dev/schema/platform.sql', 'utf8'));
+    return (await build(pool)).factBase;
+  } finally {
+    await pool.end();
+    await sql(`drop database ${name}`);
+  }
+};
+
+const fromMigrations = (folder) => async (pool) => {
+  for (const file of sqlFilesIn(folder)) {
+    await pool.query(file.sql).catch((error) => {
+      throw new Error(`${file.name}: ${error.message}`);
+    });
+  }
+  return extract(pool);
+};
+
+const fromSchemas = (folder) => async (pool) => {
+  await pool.query(readFileSync(`${folder}/${FOUNDATION}`, 'utf8'));
+  const topics = sqlFilesIn(folder).filter(({ name }) => name !== FOUNDATION);
+  return loadSqlFiles(topics, pool, {
+    seededSchemas: ['auth', 'storage', 'extensions', 'private'],
+    strictFunctionBodies: true,
+    strictDataStatements: true,
+  }).catch((error) => {
+    throw new Error([error, ...(error.details ?? [])].map(({ message }) => message).join('\n'));
+  });
+};
+
+/** The SQL that takes the migrations' database to the schemas', one text per transaction. */
+export const missingMigrations = async (root = 'supabase') => {
+  const built = await Promise.allSettled([
+    inScratchDatabase(fromMigrations(`${root}/migrations`)),
+    inScratchDatabase(fromSchemas(`${root}/schemas`)),
+  ]);
+  const failure = built.find(({ reason }) => reason);
+  if (failure) throw failure.reason;
+  const [migrated, wanted] = built.map(({ value }) => value);
+  const steps = plan(migrated, wanted, {
+    scope: 'database',
+    defaultOwner: 'postgres',
+    assumedRoles: ['postgres', 'anon', 'authenticated', 'service_role'],
+  });
+  return renderPlanFiles(steps, { allowDrops: true }).files.map(({ contents }) => contents);
+};

@@ -1,0 +1,76 @@
+create function public.staff_rooms() returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.require_staff();
+  return jsonb_build_object('items', array(
+    select private.room_json(r) from public.rooms r order by not active, capacity, name, id));
+end $$;
+
+-- Trimmed and without repeats, in the order given.
+create function private.checked_equipment(p_equipment text[]) returns text[]
+language plpgsql set search_path = '' as $$
+begin
+  if cardinality(p_equipment) > 20 then perform private.refuse_invalid('equipment'); end if;
+  return array(
+    select private.required_text(item, 'equipment', 40)
+    from unnest(p_equipment) with ordinality e (item, place) group by 1 order by min(place));
+end $$;
+
+-- Adds a room, or with p_room_id edits one. Bookings and invoices keep their own copy of the price.
+-- p_photo_url is the room's present photo, a new upload's key, or null for none.
+create function public.save_room(
+  p_name text, p_capacity int, p_price_half_day_cents int, p_price_day_cents int, p_active boolean,
+  p_request_id uuid, p_description text default null, p_equipment text[] default '{}',
+  p_photo_url text default null, p_room_id uuid default null
+) returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
+  v_first jsonb;
+  v_room public.rooms;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'save_room');
+  if v_first is not null then return v_first; end if;
+  if (p_capacity between 1 and 1000) is not true then perform private.refuse_invalid('capacity'); end if;
+  perform private.refuse_invalid('price') from unnest(array[p_price_half_day_cents, p_price_day_cents]) cents
+  where (cents between 0 and 100000000) is not true;
+  if p_active is null then perform private.refuse_invalid('active'); end if;
+  if p_active then perform private.require_seller_identity(); end if;
+
+  if p_room_id is not null then
+    select * into v_room from public.rooms where id = p_room_id for no key update;
+    if not found then perform private.refuse_not_found(); end if;
+  elsif (select count(*) from public.rooms) >= 100 then
+    perform private.refuse('too_many_rooms', 'The limit is 100 rooms', '{"max": 100}');
+  end if;
+
+  if nullif(p_photo_url, v_room.photo_url) is not null
+    and not exists (select from storage.objects where bucket_id = 'room-photos' and name = p_photo_url)
+  then
+    perform private.refuse('file_missing', 'This file was not uploaded', p_status => 404);
+  end if;
+
+  insert into public.rooms (
+    id, name, description, capacity, equipment, photo_url, price_half_day_cents, price_day_cents, active)
+  values (
+    coalesce(p_room_id, gen_random_uuid()), private.required_text(p_name, 'name', 120),
+    private.optional_text(p_description, 'description', 500), p_capacity,
+    private.checked_equipment(p_equipment), p_photo_url, p_price_half_day_cents, p_price_day_cents, p_active)
+  on conflict (id) do update set
+    name = excluded.name, description = excluded.description, capacity = excluded.capacity,
+    equipment = excluded.equipment, photo_url = excluded.photo_url, active = excluded.active,
+    price_half_day_cents = excluded.price_half_day_cents, price_day_cents = excluded.price_day_cents
+  returning * into v_room;
+  return private.remember(p_request_id, private.room_json(v_room));
+end $$;
+
+grant execute on function public.staff_rooms, public.save_room to authenticated;
+
+-- Keys for the jobs function to remove. A week leaves time to save the room a photo was sent for.
+create function public.unused_room_photos() returns jsonb
+language sql security definer set search_path = '' as $$
+  select to_jsonb(array(
+    select o.name from storage.objects o
+    where o.bucket_id = 'room-photos' and o.created_at < private.now() - interval '7 days'
+      and not exists (select from public.rooms r where strpos(r.photo_url, o.name) > 0)
+    limit 1000))
+$$;
