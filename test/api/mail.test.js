@@ -6,9 +6,7 @@ import { payInvoice } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { runJobs } from '../../dev/lib/stack.js';
 import { openThread, sendMessage } from '../../dev/lib/threads.js';
-import en from '../../supabase/functions/jobs/mail/en.js';
-import fr from '../../supabase/functions/jobs/mail/fr.js';
-import letters from '../../supabase/functions/jobs/mail/letters.js';
+import { letters, resources } from '../../supabase/functions/jobs/mail/letters/index.js';
 import { startOnMonday } from '../support/centre.js';
 import { bookRoom, countRows, createRoom, issueInvoice } from '../support/fixtures.js';
 import { issueMany } from '../support/invoices.js';
@@ -107,7 +105,7 @@ test('French and English mails have the same texts', () => {
     Object.entries(words).map(([key, value]) =>
       typeof value === 'string' ? key : [key, keysOf(value)],
     );
-  expect(keysOf(fr)).toEqual(keysOf(en));
+  expect(keysOf(resources.fr)).toEqual(keysOf(resources.en));
 });
 
 test('with the server down a booking succeeds, and its mails go out in order on its return', async () => {

@@ -1,6 +1,6 @@
 import { formatDate } from '../_shared/format.js';
-import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { Writer } from '../_shared/pdf/Writer.js';
+import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { registrationOf, writeCompany, writePanel } from './panels.js';
 
 export const renderCertificate = async ({ file, centre, today }) => {

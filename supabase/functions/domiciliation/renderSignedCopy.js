@@ -1,7 +1,7 @@
 import { formatDate, formatTime } from '../_shared/format.js';
+import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { PAGE } from '../_shared/pdf/look.js';
-import { Writer } from '../_shared/pdf/Writer.js';
 import { INSET, writeCompany } from './panels.js';
 
 const FRAME = { width: 280, height: 130 };

@@ -5,9 +5,9 @@ import {
   formatRate,
   formatRegistration,
 } from '../_shared/format.js';
+import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { CONTENT_WIDTH } from '../_shared/pdf/look.js';
-import { Writer } from '../_shared/pdf/Writer.js';
 
 const INSET = 12;
 const RIGHT_BOX = { x: 260, width: CONTENT_WIDTH - 260 };

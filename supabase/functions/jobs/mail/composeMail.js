@@ -3,13 +3,11 @@ import Mustache from 'npm:mustache@4.2.0';
 import addressparser from 'npm:nodemailer@11.4.4/lib/addressparser';
 
 import { formatDate, formatMoney, formatPhone, formatTime } from '../../_shared/format.js';
-import en from './en.js';
-import fr from './fr.js';
 import { HTML, TEXT } from './layout.js';
-import letters from './letters.js';
+import { letters, resources } from './letters/index.js';
 
 i18next.init({
-  resources: { en: { translation: en }, fr: { translation: fr } },
+  resources,
   initAsync: false,
   // The HTML layout escapes every value itself.
   interpolation: { escapeValue: false },

@@ -1,0 +1,4 @@
+export default {
+  greeting: 'Hello {{name}},',
+  teamGreeting: 'Hello,',
+};

@@ -1,0 +1,4 @@
+export default {
+  greeting: 'Bonjour {{name}},',
+  teamGreeting: 'Bonjour,',
+};
