@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
@@ -28,12 +30,41 @@ const layerRules = LAYERS.map((layer, depth) => ({
   ),
 }));
 
+const foldersIn = (parent) =>
+  readdirSync(`${__dirname}/${parent}`).map((name) => `${parent}/${name}`);
+
+// Each folder of `staff/` is an area too, so no client area can reach one.
+const areaBorders = [...foldersIn('src/presentation'), ...foldersIn('src/presentation/staff')]
+  .filter((area) => area !== 'src/presentation/staff')
+  .map((area) => ({
+    target: area,
+    from: 'src/presentation',
+    except: [area.replace('src/presentation', '.'), 'shared'],
+    message: 'A piece that several areas use lives in src/presentation/shared.',
+  }));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results', 'supabase/functions/_shared/pdf/fonts']),
   expo,
   prettier,
-  { rules: { 'import/named': 'error', 'import/no-named-as-default-member': 'off' } },
+  {
+    rules: {
+      'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
   ...layerRules,
+  {
+    files: ['src/presentation/**/*.{js,jsx}'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: areaBorders }] },
+  },
   {
     files: ['src/**/*.{js,jsx}'],
     ignores: ['src/constants/theme.js'],

@@ -2,17 +2,18 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { TERMS } from '../constants/terms';
 import en from './en';
 import fr from './fr';
 
 export const LANGUAGES = ['fr', 'en'];
 
-// Each area words its own refusals; they are looked up by code alone, under `errors`.
+const gathered = (areas, part) =>
+  Object.assign({}, ...Object.values(areas).map((area) => area[part]));
+
+// Each area words its own refusals and alerts, which are looked up by the server's code alone.
 const resource = (areas) => ({
-  translation: {
-    ...areas,
-    errors: Object.assign({}, ...Object.values(areas).map((area) => area.errors)),
-  },
+  translation: { ...areas, errors: gathered(areas, 'errors'), alerts: gathered(areas, 'alerts') },
 });
 
 const i18n = createInstance();
@@ -25,7 +26,7 @@ i18n.use(initReactI18next).init({
       .find((code) => LANGUAGES.includes(code)) ?? 'fr',
   initAsync: false,
   // React Native shows strings as text, so there is no markup to escape.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables: TERMS },
 });
 
 export default i18n;

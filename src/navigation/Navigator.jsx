@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
+import Tabs from './Tabs';
 import { guardScreen } from './guardScreen';
 import { signedInLinks, signedOutLinks, takeAwaitedLink } from './links';
 import { pushedRoutes, signedOutRoutes } from './routes';
-import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import TabBar from './TabBar';
 import { guardScreen } from './guardScreen';
 import { tabRoutes } from './routes';
-import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 

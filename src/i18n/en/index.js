@@ -11,6 +11,8 @@ import messages from './messages.json';
 import popup from './popup.json';
 import rooms from './rooms.json';
 import staff from './staff.json';
+import staffClients from './staffClients.json';
+import staffRooms from './staffRooms.json';
 
 export default {
   account,
@@ -26,4 +28,6 @@ export default {
   popup,
   rooms,
   staff,
+  staffClients,
+  staffRooms,
 };

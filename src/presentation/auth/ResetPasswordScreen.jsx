@@ -7,9 +7,9 @@ import { resetPassword, sendResetCode } from '../../lib/auth';
 import { codeRule, newPasswordRule } from '../../lib/authRules';
 import { useAction } from '../../lib/core/useAction';
 import { useSchemaForm } from '../../lib/core/useSchemaForm';
+import NewPasswordField from '../shared/account/NewPasswordField';
+import { leadsTo } from '../shared/account/leadsTo';
 import CodeStep from './components/CodeStep';
-import { leadsTo } from './components/leadsTo';
-import NewPasswordField from './components/NewPasswordField';
 
 const schema = object({ code: codeRule(), password: newPasswordRule() });
 

@@ -12,11 +12,11 @@ import { loginRule, passwordRule } from '../../lib/authRules';
 import { useAction } from '../../lib/core/useAction';
 import { useSchemaForm } from '../../lib/core/useSchemaForm';
 import { applyLanguage } from '../../lib/language';
+import PasswordField from '../shared/account/PasswordField';
+import PasswordTryButton from '../shared/account/PasswordTryButton';
+import { leadsTo } from '../shared/account/leadsTo';
 import AuthFrame from './components/AuthFrame';
 import EmailField from './components/EmailField';
-import { leadsTo } from './components/leadsTo';
-import PasswordField from './components/PasswordField';
-import PasswordTryButton from './components/PasswordTryButton';
 import Welcome from './components/Welcome';
 
 const schema = object({ email: loginRule(), password: passwordRule() });

@@ -11,11 +11,11 @@ import { loginRule, newPasswordRule } from '../../lib/authRules';
 import { useAction } from '../../lib/core/useAction';
 import { useSchemaForm } from '../../lib/core/useSchemaForm';
 import { requiredText } from '../../utils/rules';
+import NameField from '../shared/account/NameField';
+import NewPasswordField from '../shared/account/NewPasswordField';
+import { leadsTo } from '../shared/account/leadsTo';
 import AuthFrame from './components/AuthFrame';
 import EmailField from './components/EmailField';
-import { leadsTo } from './components/leadsTo';
-import NameField from './components/NameField';
-import NewPasswordField from './components/NewPasswordField';
 import StepTitle from './components/StepTitle';
 
 const schema = object({

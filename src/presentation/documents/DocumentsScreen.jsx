@@ -5,9 +5,9 @@ import IconButton from '../../components/buttons/IconButton';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
 import { useDocuments } from '../../lib/documents';
+import DocumentSheet from '../shared/documents/DocumentSheet';
 import DeleteDocumentDialog from './components/DeleteDocumentDialog';
 import DocumentCard from './components/DocumentCard';
-import DocumentSheet from './components/DocumentSheet';
 
 const DocumentsScreen = () => {
   const { t } = useTranslation();

@@ -4,17 +4,17 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import QueryView from '../../components/lists/QueryView';
 import { useDomiciliation } from '../../lib/domiciliation';
-import PinnedDocuments from '../documents/components/PinnedDocuments';
-import CompanyCard from './components/CompanyCard';
+import PinnedDocuments from '../shared/documents/PinnedDocuments';
+import CompanyCard from '../shared/domiciliation/CompanyCard';
+import InvoicesMenu from '../shared/domiciliation/InvoicesMenu';
+import MailMenu from '../shared/domiciliation/MailMenu';
+import PapersMenu from '../shared/domiciliation/PapersMenu';
+import PlanCard from '../shared/domiciliation/PlanCard';
+import StandingNotice from '../shared/domiciliation/StandingNotice';
 import FileEnvelope from './components/FileEnvelope';
-import InvoicesMenu from './components/InvoicesMenu';
-import MailMenu from './components/MailMenu';
 import ManageMenu from './components/ManageMenu';
 import NextActionBar from './components/NextActionBar';
-import PapersMenu from './components/PapersMenu';
-import PlanCard from './components/PlanCard';
 import Progress from './components/Progress';
-import StandingNotice from './components/StandingNotice';
 
 const DomiciliationScreen = ({ route, navigation }) => {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
 import QueryView from '../../components/lists/QueryView';
 import { useDomiciliations } from '../../lib/domiciliation';
-import FileCard from './components/FileCard';
+import FileCard from '../shared/domiciliation/FileCard';
 import Welcome from './components/Welcome';
 import { nextStepOf, STEPS } from './steps/steps';
 

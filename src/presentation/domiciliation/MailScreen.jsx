@@ -5,7 +5,7 @@ import ErrorNotice from '../../components/feedback/ErrorNotice';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
 import { toggleCollected, useFileAction, useMailNotices } from '../../lib/domiciliation';
-import MailRow from './components/MailRow';
+import MailRow from '../shared/domiciliation/MailRow';
 
 const MailScreen = ({ route, navigation }) => {
   const { t } = useTranslation();

@@ -46,9 +46,7 @@ const HomeScreen = () => {
         {(data) => (
           <ScrollBody query={home}>
             <NextBooking home={data} />
-            {data.alerts.length > 0 && (
-              <Alerts alerts={data.alerts} serverNow={now} receivedAt={home.dataUpdatedAt} />
-            )}
+            <Alerts alerts={data.alerts} serverNow={now} receivedAt={home.dataUpdatedAt} />
             <Tiles home={data} />
           </ScrollBody>
         )}

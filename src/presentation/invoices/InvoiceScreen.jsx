@@ -4,14 +4,14 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import QueryView from '../../components/lists/QueryView';
 import { useInvoice } from '../../lib/invoices';
-import RecordPaymentBar from '../staff/billing/components/RecordPaymentBar';
-import VoidButton from '../staff/billing/components/VoidButton';
+import MoneyTrail from '../shared/invoices/MoneyTrail';
 import BankDetails from './components/BankDetails';
 import BilledTo from './components/BilledTo';
 import CardPaymentBar from './components/CardPaymentBar';
 import InvoiceLinks from './components/InvoiceLinks';
 import InvoicePaper from './components/InvoicePaper';
-import MoneyTrail from './components/MoneyTrail';
+import RecordPaymentBar from './components/RecordPaymentBar';
+import VoidButton from './components/VoidButton';
 
 const InvoiceScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import SegmentedTabs from '../../components/inputs/SegmentedTabs';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
 import { useInvoices } from '../../lib/invoices';
-import InvoiceCard from './components/InvoiceCard';
-import OwedCard from './components/OwedCard';
+import InvoiceCard from '../shared/invoices/InvoiceCard';
+import OwedCard from '../shared/invoices/OwedCard';
 
 const FILTERS = ['unpaid', 'paid', 'all'];
 

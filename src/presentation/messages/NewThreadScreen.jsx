@@ -14,9 +14,9 @@ import { size } from '../../constants/theme';
 import { useAction } from '../../lib/core/useAction';
 import { useSchemaForm } from '../../lib/core/useSchemaForm';
 import { openThread, THREAD_TYPES } from '../../lib/messages';
+import { TYPE_LOOKS } from '../shared/messages/threadLooks';
 import AttachmentsField from './components/AttachmentsField';
 import { BLANK_MESSAGE, newThreadDraftKey, threadSchema } from './components/messageForm';
-import { TYPE_LOOKS } from './components/threadLooks';
 
 const NewThreadScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

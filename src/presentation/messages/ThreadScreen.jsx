@@ -6,12 +6,12 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/lists/QueryView';
 import { useThread } from '../../lib/messages';
-import ManageThreadSheet from '../staff/inbox/components/ManageThreadSheet';
+import ThreadPill from '../shared/messages/ThreadPill';
+import TypeTag from '../shared/messages/TypeTag';
 import ClosedBar from './components/ClosedBar';
 import Composer from './components/Composer';
 import Conversation from './components/Conversation';
-import ThreadPill from './components/ThreadPill';
-import TypeTag from './components/TypeTag';
+import ManageThreadSheet from './components/ManageThreadSheet';
 
 const ThreadScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
 import { useMyApplications, withdrawApplication } from '../../lib/popup';
-import ActionDialog from './components/ActionDialog';
+import ActionDialog from '../shared/popup/ActionDialog';
 import ApplicationCard from './components/ApplicationCard';
 
 const ApplicationsScreen = ({ navigation }) => {

@@ -6,11 +6,11 @@ import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/lists/QueryView';
 import { useEventMap, useHoldAction } from '../../lib/popup';
+import StallMap from '../shared/map/StallMap';
+import { formatEventDates } from '../shared/popup/wording';
 import AboutEventSheet from './components/AboutEventSheet';
 import EventBar from './components/EventBar';
 import FreeSpotsSheet from './components/FreeSpotsSheet';
-import { formatEventDates } from './components/wording';
-import StallMap from './map/StallMap';
 
 const EventScreen = ({ route, navigation }) => {
   const { t } = useTranslation();

@@ -11,13 +11,13 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import QueryView from '../../components/lists/QueryView';
 import { space } from '../../constants/theme';
 import AlternativesBar from './components/AlternativesBar';
-import Calendar from './components/calendar/Calendar';
-import Legend from './components/calendar/Legend';
 import PriceBar from './components/PriceBar';
 import RoomIntro from './components/RoomIntro';
 import SlotPicker from './components/SlotPicker';
-import { useSlotChoice } from './components/useSlotChoice';
 import WeeklySheet from './components/WeeklySheet';
+import Calendar from './components/calendar/Calendar';
+import Legend from './components/calendar/Legend';
+import { useSlotChoice } from './components/useSlotChoice';
 
 const RoomScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -58,7 +58,7 @@ const cycloneTomorrow = {
 };
 
 const openBooking = (page, t) =>
-  button(page, `${t('centre.agenda.book')} La Varangue, ${t('common.slots.AM')}`).click();
+  button(page, `${t('staffRooms.agenda.book')} La Varangue, ${t('common.slots.AM')}`).click();
 
 export default [
   { name: 'agenda', path: agendaIn(1), states: true },
@@ -66,17 +66,17 @@ export default [
   { name: 'agenda-closed', path: agendaIn(1), ...cycloneTomorrow },
   { name: 'agenda-closed-week', path: agendaIn(22) },
   { name: 'agenda-empty', path: '/staff/agenda', before: newCentre },
-  { name: 'agenda-date', path: '/staff/agenda', act: tapping('centre.agenda.goTo') },
+  { name: 'agenda-date', path: '/staff/agenda', act: tapping('staffRooms.agenda.goTo') },
   {
     name: 'agenda-search',
     path: agendaIn(1),
-    act: inTurn(openBooking, tapping('centre.clients.choose')),
+    act: inTurn(openBooking, tapping('staffClients.clients.choose')),
   },
   {
     name: 'agenda-book',
     path: agendaIn(1),
     act: inTurn(openBooking, (page, t) =>
-      chooseClient(page, 'Marie-Christine', t('centre.clients.choose')),
+      chooseClient(page, 'Marie-Christine', t('staffClients.clients.choose')),
     ),
   },
 
@@ -92,9 +92,13 @@ export default [
 
   { name: 'closures', path: '/staff/closures', states: true, ...cycloneTomorrow },
   { name: 'closures-empty', path: '/staff/closures', before: newCentre },
-  { name: 'closures-add', path: '/staff/closures', act: tapping('centre.closures.add') },
-  { name: 'closures-weekdays', path: '/staff/closures', act: tapping('centre.closures.weekdays') },
-  { name: 'closures-reopen', path: '/staff/closures', act: tapping('centre.closures.reopen') },
+  { name: 'closures-add', path: '/staff/closures', act: tapping('staffRooms.closures.add') },
+  {
+    name: 'closures-weekdays',
+    path: '/staff/closures',
+    act: tapping('staffRooms.closures.weekdays'),
+  },
+  { name: 'closures-reopen', path: '/staff/closures', act: tapping('staffRooms.closures.reopen') },
   { name: 'hits', path: '/staff/closures/bookings', states: true, ...cycloneTomorrow },
   { name: 'hits-empty', path: '/staff/closures/bookings' },
   {
@@ -109,8 +113,8 @@ export default [
     name: 'clients-empty',
     path: '/staff/clients',
     act: async (page, t) => {
-      await field(page, t('centre.clients.search')).fill('O’Neil, 50%');
-      await page.getByText(t('centre.clients.empty.title')).waitFor();
+      await field(page, t('staffClients.clients.search')).fill('O’Neil, 50%');
+      await page.getByText(t('staffClients.clients.empty.title')).waitFor();
     },
   },
   { name: 'client', path: pageOf('client'), states: true },
@@ -119,9 +123,13 @@ export default [
   {
     name: 'client-history',
     path: pageOf('longName'),
-    act: (page, t) => button(page, t('centre.access.grant.title')).scrollIntoViewIfNeeded(),
+    act: (page, t) => button(page, t('staffClients.access.grant.title')).scrollIntoViewIfNeeded(),
   },
-  { name: 'client-access', path: pageOf('longName'), act: tapping('centre.access.grant.title') },
+  {
+    name: 'client-access',
+    path: pageOf('longName'),
+    act: tapping('staffClients.access.grant.title'),
+  },
 
   { name: 'settings', path: '/staff/settings', states: true },
   { name: 'settings-empty', path: '/staff/settings', before: newCentre },

@@ -8,7 +8,7 @@ import { saveDetails } from '../../../lib/account';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { formatPhone } from '../../../utils/identifiers';
 import { phoneRule, requiredText } from '../../../utils/rules';
-import NameField from '../../auth/components/NameField';
+import NameField from '../../shared/account/NameField';
 
 const schema = object({ name: requiredText(MAX_LENGTH.name), phone: phoneRule() });
 

@@ -9,10 +9,10 @@ import { newPasswordRule, passwordRule } from '../../../lib/authRules';
 import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { message } from '../../../utils/rules';
-import { leadsTo } from '../../auth/components/leadsTo';
-import NewPasswordField from '../../auth/components/NewPasswordField';
-import PasswordField from '../../auth/components/PasswordField';
-import PasswordTryButton from '../../auth/components/PasswordTryButton';
+import NewPasswordField from '../../shared/account/NewPasswordField';
+import PasswordField from '../../shared/account/PasswordField';
+import PasswordTryButton from '../../shared/account/PasswordTryButton';
+import { leadsTo } from '../../shared/account/leadsTo';
 
 const schema = object({
   current: passwordRule(),

@@ -10,9 +10,9 @@ import IconBadge from '../../../components/pills/IconBadge';
 import Icon from '../../../components/text/Icon';
 import Text from '../../../components/text/Text';
 import { formatFileSize } from '../../../utils/format';
-import { DOCUMENT_LOOKS } from './documentLooks';
-import ExpiryPill from './ExpiryPill';
-import { useOpenDocument } from './useOpenDocument';
+import ExpiryPill from '../../shared/documents/ExpiryPill';
+import { DOCUMENT_LOOKS } from '../../shared/documents/documentLooks';
+import { useOpenDocument } from '../../shared/documents/useOpenDocument';
 
 const DocumentCard = ({ item, onEdit, onDelete }) => {
   const { t } = useTranslation();

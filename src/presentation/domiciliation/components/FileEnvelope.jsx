@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/buttons/IconButton';
 import { showSuccess } from '../../../components/feedback/toast';
 import { useViewer } from '../../../lib/home';
+import FilePill from '../../shared/domiciliation/FilePill';
+import { identityOf } from '../../shared/domiciliation/fileFacts';
 import Envelope from './Envelope';
-import { identityOf } from './fileFacts';
-import FilePill from './FilePill';
 
 /** The centre's address is shown as the company's only while the company may use it. */
 const FileEnvelope = ({ file }) => {

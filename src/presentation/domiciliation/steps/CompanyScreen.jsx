@@ -9,7 +9,7 @@ import { saveCompany } from '../../../lib/domiciliation';
 import { useViewer } from '../../../lib/home';
 import { formatRegistration } from '../../../utils/identifiers';
 import { registrationRule, REQUIRED, requiredText } from '../../../utils/rules';
-import Suggestions from '../components/Suggestions';
+import Suggestions from '../../shared/domiciliation/Suggestions';
 import StepForm from './components/StepForm';
 import StepScreen from './components/StepScreen';
 

@@ -5,7 +5,7 @@ import { array, object } from 'yup';
 
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { attachDocuments } from '../../../lib/domiciliation';
-import DocumentSheet from '../../documents/components/DocumentSheet';
+import DocumentSheet from '../../shared/documents/DocumentSheet';
 import ChecklistCard from './components/ChecklistCard';
 import StepForm from './components/StepForm';
 import StepScreen from './components/StepScreen';

@@ -10,9 +10,9 @@ import BottomBar from '../../../components/layout/BottomBar';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import IconText from '../../../components/text/IconText';
 import { submitFile, useFileAction } from '../../../lib/domiciliation';
-import CompanyCard from '../components/CompanyCard';
-import FactsCard from '../components/FactsCard';
-import StandingNotice from '../components/StandingNotice';
+import CompanyCard from '../../shared/domiciliation/CompanyCard';
+import FactsCard from '../../shared/domiciliation/FactsCard';
+import StandingNotice from '../../shared/domiciliation/StandingNotice';
 import StepScreen from './components/StepScreen';
 
 const Review = ({ file }) => {

@@ -6,13 +6,11 @@ import MenuRow from '../../../components/cards/MenuRow';
 import StatusPill from '../../../components/pills/StatusPill';
 import { toPhoneTime, useCountdown } from '../../../lib/core/useCountdown';
 import { formatCountdown } from '../../../utils/format';
+import domiciliation from '../../shared/domiciliation/alertLooks';
+import invoices from '../../shared/invoices/alertLooks';
+import popup from '../../shared/popup/alertLooks';
 
-const KINDS = {
-  hold: { route: 'ApplicationForm', icon: 'timer-outline', tone: 'accent' },
-  overdue: { route: 'Invoice', icon: 'alarm-outline', tone: 'danger' },
-  contract: { route: 'DomiciliationContract', icon: 'create-outline', tone: 'lagoon' },
-  post: { route: 'Domiciliation', icon: 'mail-outline', tone: 'lagoon' },
-};
+const KINDS = { ...popup, ...invoices, ...domiciliation };
 
 const TimeLeft = ({ deadline }) => {
   const { t } = useTranslation();
@@ -20,7 +18,7 @@ const TimeLeft = ({ deadline }) => {
   return seconds > 0 ? (
     <StatusPill tone="accent" label={formatCountdown(seconds)} />
   ) : (
-    <StatusPill label={t('home.alerts.lapsed')} />
+    <StatusPill label={t('home.lapsed')} />
   );
 };
 
@@ -28,16 +26,18 @@ const TimeLeft = ({ deadline }) => {
 const Alerts = ({ alerts, serverNow, receivedAt }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const known = alerts.filter(({ kind }) => kind in KINDS);
+  if (known.length === 0) return null;
   return (
     <Menu>
-      {alerts.map(({ kind, id, params, until, ...values }) => {
+      {known.map(({ kind, id, params, until, ...values }) => {
         const { route, ...look } = KINDS[kind];
         return (
           <MenuRow
             key={kind + id}
             {...look}
-            label={t(`home.alerts.${kind}.label`, values)}
-            detail={t(`home.alerts.${kind}.detail`, values)}
+            label={t(`alerts.${kind}.label`, values)}
+            detail={t(`alerts.${kind}.detail`, values)}
             trailing={until && <TimeLeft deadline={toPhoneTime(until, serverNow, receivedAt)} />}
             onPress={() => navigation.navigate(route, params)}
           />

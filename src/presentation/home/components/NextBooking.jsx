@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SLOT_HOURS } from '../../../constants/terms';
 import { capitalize, formatDate } from '../../../utils/format';
 import { daysBetween } from '../../../utils/time';
 import RoomBanner from './RoomBanner';
@@ -31,7 +32,7 @@ const NextBooking = ({ home: { next_booking: booking, featured_room: room, today
       room={booking.room}
       tag={t('home.nextBooking')}
       title={booking.room.name}
-      detail={`${day} · ${t(`common.slotHours.${booking.slot}`)}`}
+      detail={`${day} · ${SLOT_HOURS[booking.slot]}`}
       onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
     />
   );

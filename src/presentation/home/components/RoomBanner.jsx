@@ -8,7 +8,7 @@ import IconBadge from '../../../components/pills/IconBadge';
 import StatusPill from '../../../components/pills/StatusPill';
 import Text from '../../../components/text/Text';
 import { colors, gradients, radius, shadows, size, space } from '../../../constants/theme';
-import RoomPhoto from '../../rooms/components/RoomPhoto';
+import RoomPhoto from '../../shared/rooms/RoomPhoto';
 
 const RoomBanner = ({ room, tag, title, detail, onPress }) => (
   <Touchable onPress={onPress} style={styles.banner}>

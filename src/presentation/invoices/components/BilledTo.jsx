@@ -8,7 +8,7 @@ import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
 import { formatDate } from '../../../utils/format';
 import { formatRegistration } from '../../../utils/identifiers';
-import ClientRow from '../../staff/clients/components/ClientRow';
+import ClientRow from '../../shared/clients/ClientRow';
 
 /** The buyer as the invoice names them and, for staff, the way to their account. */
 const BilledTo = ({ invoice }) => {

@@ -9,7 +9,7 @@ import Stack from '../../../components/layout/Stack';
 import { colors } from '../../../constants/theme';
 import { useAction } from '../../../lib/core/useAction';
 import { invoicePdf } from '../../../lib/invoices';
-import { INVOICE_KINDS } from './invoiceKinds';
+import { INVOICE_KINDS } from '../../shared/invoices/invoiceKinds';
 
 /** The PDFs, and what the invoice is for. */
 const InvoiceLinks = ({ invoice }) => {

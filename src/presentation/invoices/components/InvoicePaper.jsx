@@ -11,9 +11,9 @@ import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
 import { radius, space, tones } from '../../../constants/theme';
 import { formatMoney } from '../../../utils/format';
-import InvoicePill, { invoiceTone } from './InvoicePill';
-import InvoiceTiming from './InvoiceTiming';
-import InvoiceTotal from './InvoiceTotal';
+import InvoicePill, { invoiceTone } from '../../shared/invoices/InvoicePill';
+import InvoiceTiming from '../../shared/invoices/InvoiceTiming';
+import InvoiceTotal from '../../shared/invoices/InvoiceTotal';
 
 /** The invoice itself: where it stands, then its lines and totals. */
 const InvoicePaper = ({ invoice }) => {

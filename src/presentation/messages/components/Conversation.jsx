@@ -5,8 +5,8 @@ import ActionButton from '../../../components/buttons/ActionButton';
 import { colors, size, space } from '../../../constants/theme';
 import { useViewer } from '../../../lib/home';
 import { toDay } from '../../../utils/time';
+import { dayHeading } from '../../shared/messages/dayLabels';
 import Bubble from './Bubble';
-import { dayHeading } from './dayLabels';
 import DaySeparator from './DaySeparator';
 
 // A new message scrolls into view, unless the person is reading further up.

@@ -6,10 +6,10 @@ import Stack from '../../../components/layout/Stack';
 import CountBadge from '../../../components/pills/CountBadge';
 import IconBadge from '../../../components/pills/IconBadge';
 import Text from '../../../components/text/Text';
-import { shortStamp } from './dayLabels';
-import Preview from './Preview';
-import { TYPE_LOOKS } from './threadLooks';
-import ThreadPill from './ThreadPill';
+import Preview from '../../shared/messages/Preview';
+import ThreadPill from '../../shared/messages/ThreadPill';
+import { shortStamp } from '../../shared/messages/dayLabels';
+import { TYPE_LOOKS } from '../../shared/messages/threadLooks';
 
 const ThreadCard = ({ thread, today, onPress }) => {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import Menu from '../../../components/cards/Menu';
 import MenuRow from '../../../components/cards/MenuRow';
 import Sheet from '../../../components/modals/Sheet';
 import Text from '../../../components/text/Text';
-import CoverCard from './CoverCard';
-import EventFacts from './EventFacts';
-import Occupancy from './Occupancy';
+import CoverCard from '../../shared/popup/CoverCard';
+import EventFacts from '../../shared/popup/EventFacts';
+import Occupancy from '../../shared/popup/Occupancy';
 
 const STEPS = { pick: 'storefront', apply: 'create', pay: 'receipt' };
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
 import Row from '../../../components/layout/Row';
-import InvoiceRow from '../../invoices/components/InvoiceRow';
-import ApplicationSummary from './ApplicationSummary';
-import { formatEventDates } from './wording';
+import InvoiceRow from '../../shared/invoices/InvoiceRow';
+import ApplicationSummary from '../../shared/popup/ApplicationSummary';
+import { formatEventDates } from '../../shared/popup/wording';
 
 const ApplicationCard = ({ application, onMap, onWithdraw }) => {
   const { t } = useTranslation();

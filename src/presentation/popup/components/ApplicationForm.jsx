@@ -15,11 +15,11 @@ import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { submitApplication } from '../../../lib/popup';
 import { message, optionalText, requiredText } from '../../../utils/rules';
+import SpotSummary from '../../shared/popup/SpotSummary';
 import CategoryField from './CategoryField';
 import DocumentsField from './DocumentsField';
 import LapseNotice from './LapseNotice';
 import Obstacle, { findObstacle } from './Obstacle';
-import SpotSummary from './SpotSummary';
 
 const schema = object({
   brandName: requiredText(MAX_LENGTH.name),

@@ -10,8 +10,8 @@ import Field from '../../../components/inputs/Field';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import { space } from '../../../constants/theme';
 import { useDocuments } from '../../../lib/documents';
-import DocumentSheet from '../../documents/components/DocumentSheet';
-import ExpiryPill from '../../documents/components/ExpiryPill';
+import DocumentSheet from '../../shared/documents/DocumentSheet';
+import ExpiryPill from '../../shared/documents/ExpiryPill';
 
 /** Holds the ids of the documents to attach. One added here is attached at once. */
 const DocumentsField = ({ form, name }) => {

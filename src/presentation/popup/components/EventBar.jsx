@@ -7,10 +7,10 @@ import Notice from '../../../components/feedback/Notice';
 import BottomBar from '../../../components/layout/BottomBar';
 import Row from '../../../components/layout/Row';
 import Text from '../../../components/text/Text';
-import ApplicationPill from './ApplicationPill';
+import ApplicationPill from '../../shared/popup/ApplicationPill';
+import { formatSpot } from '../../shared/popup/wording';
 import HoldPanel from './HoldPanel';
 import PickPrompt from './PickPrompt';
-import { formatSpot } from './wording';
 
 /** Under the map: where the client stands in this event, and the next step. */
 const EventBar = ({ map, spot, holding, onList }) => {

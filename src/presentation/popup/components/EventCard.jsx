@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row';
 import StatusPill from '../../../components/pills/StatusPill';
 import Text from '../../../components/text/Text';
-import { STANDING_TONES } from './ApplicationPill';
-import CoverCard from './CoverCard';
-import EventFacts from './EventFacts';
-import Occupancy from './Occupancy';
+import { STANDING_TONES } from '../../shared/popup/ApplicationPill';
+import CoverCard from '../../shared/popup/CoverCard';
+import EventFacts from '../../shared/popup/EventFacts';
+import Occupancy from '../../shared/popup/Occupancy';
 import TimeLeftPill from './TimeLeftPill';
 
 const EventCard = ({ event, closesAt, onPress }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/cards/Card';
 import QueryList from '../../../components/lists/QueryList';
 import Sheet from '../../../components/modals/Sheet';
-import SpotSummary from './SpotSummary';
+import SpotSummary from '../../shared/popup/SpotSummary';
 
 /** The map as plain text, cheapest first: it follows the text size and is quick to hear. */
 const FreeSpotsSheet = ({ map, canPick, onPick, onClose }) => {

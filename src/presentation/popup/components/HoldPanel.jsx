@@ -8,8 +8,8 @@ import Row from '../../../components/layout/Row';
 import Text from '../../../components/text/Text';
 import { space, typography } from '../../../constants/theme';
 import { phoneTimeOf } from '../../../lib/popup';
+import { formatSpot, formatSpotPrices } from '../../shared/popup/wording';
 import HoldClock from './HoldClock';
-import { formatSpot, formatSpotPrices } from './wording';
 
 /** The spot that the client holds, or has just tapped. */
 const HoldPanel = ({ map, spot, holding }) => {

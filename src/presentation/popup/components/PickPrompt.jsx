@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
-import { formatFreeSpots } from './wording';
+import { formatFreeSpots } from '../../shared/popup/wording';
 
 const PickPrompt = ({ event, lapsedHold, onList }) => {
   const { t } = useTranslation();

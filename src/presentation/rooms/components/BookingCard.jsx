@@ -9,7 +9,7 @@ import Icon from '../../../components/text/Icon';
 import Text from '../../../components/text/Text';
 import { colors, radius, space } from '../../../constants/theme';
 import { formatMoney } from '../../../utils/format';
-import InvoicePill from '../../invoices/components/InvoicePill';
+import InvoicePill from '../../shared/invoices/InvoicePill';
 import BookingPill, { bookingTone } from './BookingPill';
 import SlotSummary from './SlotSummary';
 

@@ -7,6 +7,7 @@ import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import IconText from '../../../components/text/IconText';
 import Text from '../../../components/text/Text';
+import { SLOT_HOURS } from '../../../constants/terms';
 import { addToCalendar } from '../../../lib/bookingsCalendar';
 import { useAction } from '../../../lib/core/useAction';
 import { useViewer } from '../../../lib/home';
@@ -38,7 +39,7 @@ const BookingTicket = ({ booking }) => {
           {capitalize(formatDate(date, 'longDate'))}
         </IconText>
         <IconText icon="time-outline" variant="body">
-          {`${t(`common.slots.${slot}`)} · ${t(`common.slotHours.${slot}`)}`}
+          {`${t(`common.slots.${slot}`)} · ${SLOT_HOURS[slot]}`}
         </IconText>
         {booking.is_own && Boolean(centre?.address) && (
           <IconText icon="location-outline" variant="body" selectable>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
 import { cancelBooking } from '../../../lib/bookings';
-import { cancelConsequence } from './cancelConsequence';
 import SlotSummary from './SlotSummary';
+import { cancelConsequence } from './cancelConsequence';
 
 const CancelBookingDialog = ({ booking, onClose }) => {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import Sheet from '../../../components/modals/Sheet';
 import IconText from '../../../components/text/IconText';
 import { useViewer } from '../../../lib/home';
 import { formatRegistration } from '../../../utils/identifiers';
-import BillingSheet from '../../account/components/BillingSheet';
+import BillingSheet from '../../shared/account/BillingSheet';
 import CancelTerms from './CancelTerms';
 import SlotSummary from './SlotSummary';
 

@@ -6,7 +6,7 @@ import Text from '../../../components/text/Text';
 import { colors, radius, size, space } from '../../../constants/theme';
 import { slotPrice } from '../../../lib/rooms';
 import { formatMoney } from '../../../utils/format';
-import RoomPhoto from './RoomPhoto';
+import RoomPhoto from '../../shared/rooms/RoomPhoto';
 
 // Narrow enough for the next chip to show on the smallest phone.
 const MAX_TEXT_WIDTH = 180;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import IconText from '../../../components/text/IconText';
 import { colors, radius, shadows, space } from '../../../constants/theme';
-import RoomPhoto from './RoomPhoto';
+import RoomPhoto from '../../shared/rooms/RoomPhoto';
 
 /** A room's photo at full width, with how many it seats. Children lie over it. */
 const RoomCover = ({ room, aspectRatio, style, children }) => {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Touchable from '../../../components/buttons/Touchable';
 import Row from '../../../components/layout/Row';
 import Text from '../../../components/text/Text';
+import { SLOT_HOURS } from '../../../constants/terms';
 import { colors, radius, size, space } from '../../../constants/theme';
 import { formatMoney } from '../../../utils/format';
 import HalfMark from './calendar/HalfMark';
@@ -20,7 +21,7 @@ const SlotChip = ({ slot, state, price, selected, onPress }) => {
   const look = selected ? 'selected' : state === 'free' ? 'free' : 'gone';
   const ink = INKS[look];
   const name = t(`common.slots.${slot}`);
-  const hours = t(`common.slotHours.${slot}`);
+  const hours = SLOT_HOURS[slot];
   const standing = t(`rooms.states.${state}`);
   const total = t('common.price.ttc', { amount: price.ttc_cents });
 

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
+import { SLOT_HOURS } from '../../../constants/terms';
 import { radius, size } from '../../../constants/theme';
 import { useViewer } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
 import { inReunion } from '../../../utils/time';
-import RoomPhoto from './RoomPhoto';
+import RoomPhoto from '../../shared/rooms/RoomPhoto';
 
 /** When and where, beside the room's photo. Children go under the text. */
 const SlotSummary = ({ room, date, slot, trailing, children }) => {
@@ -25,7 +26,7 @@ const SlotSummary = ({ room, date, slot, trailing, children }) => {
           {room.name}
         </Text>
         <Text variant="caption" color="hint">
-          {`${t(`common.slots.${slot}`)} · ${t(`common.slotHours.${slot}`)}`}
+          {`${t(`common.slots.${slot}`)} · ${SLOT_HOURS[slot]}`}
         </Text>
         {children}
       </Stack>

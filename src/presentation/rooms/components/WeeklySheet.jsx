@@ -6,11 +6,12 @@ import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import Sheet from '../../../components/modals/Sheet';
 import IconText from '../../../components/text/IconText';
+import { SLOT_HOURS } from '../../../constants/terms';
 import { useWeeklyPreview } from '../../../lib/rooms';
 import ConfirmRow from './ConfirmRow';
 import Total from './Total';
-import { useBookAction } from './useBookAction';
 import WeekRow from './WeekRow';
+import { useBookAction } from './useBookAction';
 
 const SPANS = [4, 8];
 
@@ -38,7 +39,7 @@ const WeeklySheet = ({ offer: { room, date, slot }, onClose }) => {
   return (
     <Sheet
       title={t('rooms.weekly.title')}
-      subtitle={`${room.name} · ${t(`common.slotHours.${slot}`)}`}
+      subtitle={`${room.name} · ${SLOT_HOURS[slot]}`}
       onClose={onClose}
       footer={
         totals && (

@@ -6,8 +6,8 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
-import { useAgenda } from '../../../lib/agenda';
 import { useViewer } from '../../../lib/home';
+import { useAgenda } from '../../../lib/staffAgenda';
 import BookForClientSheet from './components/BookForClientSheet';
 import DayBoard from './components/DayBoard';
 import GoToDateSheet from './components/GoToDateSheet';
@@ -28,13 +28,13 @@ const AgendaScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title={t('centre.agenda.title')}
+      title={t('staffRooms.agenda.title')}
       action={
         date !== today && (
           <IconButton
             variant="secondary"
             icon="today-outline"
-            label={t('centre.agenda.backToToday')}
+            label={t('staffRooms.agenda.backToToday')}
             onPress={() => show(undefined)}
           />
         )
@@ -59,11 +59,11 @@ const AgendaScreen = ({ navigation, route }) => {
             ) : (
               <EmptyState
                 icon="calendar-outline"
-                title={t('centre.rooms.empty.title')}
-                text={t('centre.agenda.noRooms')}
+                title={t('staffRooms.rooms.empty.title')}
+                text={t('staffRooms.agenda.noRooms')}
                 action={{
                   icon: 'add',
-                  label: t('centre.rooms.add'),
+                  label: t('staffRooms.rooms.add'),
                   onPress: () => navigation.navigate('StaffRoom'),
                 }}
               />

@@ -8,9 +8,9 @@ import SearchBar from '../../../components/inputs/SearchBar';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { useStaffInvoices } from '../../../lib/billing';
-import InvoiceCard from '../../invoices/components/InvoiceCard';
-import OwedCard from '../../invoices/components/OwedCard';
+import { useStaffInvoices } from '../../../lib/staffInvoices';
+import InvoiceCard from '../../shared/invoices/InvoiceCard';
+import OwedCard from '../../shared/invoices/OwedCard';
 import ExportSheet from './components/ExportSheet';
 
 const FILTERS = ['all', 'unpaid', 'overdue'];

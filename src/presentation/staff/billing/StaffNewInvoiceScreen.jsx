@@ -4,8 +4,8 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
-import { useClient } from '../../../lib/clients';
 import { useViewer } from '../../../lib/home';
+import { useClient } from '../../../lib/staffClients';
 import InvoiceForm from './components/InvoiceForm';
 
 const StaffNewInvoiceScreen = ({ navigation, route }) => {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { recordRefund, useRefunds } from '../../../lib/billing';
+import { recordRefund, useRefunds } from '../../../lib/staffInvoices';
 import { toDay } from '../../../utils/time';
+import SettlementSheet from '../../shared/invoices/SettlementSheet';
 import CardRefundDialog from './components/CardRefundDialog';
 import RefundCard from './components/RefundCard';
-import SettlementSheet from './components/SettlementSheet';
 
 const FILTERS = ['owed', 'made'];
 

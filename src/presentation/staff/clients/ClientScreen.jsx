@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
-import { useClient } from '../../../lib/clients';
+import { useClient } from '../../../lib/staffClients';
 import ClientHeader from './components/ClientHeader';
 import ClientHistory from './components/ClientHistory';
 import ContactMenu from './components/ContactMenu';
@@ -14,7 +14,7 @@ const ClientScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useClient(route.params.userId);
   return (
-    <Screen title={t('centre.client.title')}>
+    <Screen title={t('staffClients.client.title')}>
       <QueryView query={query}>
         {(client) => (
           <ScrollBody query={query}>

@@ -8,8 +8,8 @@ import BottomBar from '../../../components/layout/BottomBar';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import ReasonSheet from '../../../components/modals/ReasonSheet';
-import { cancelBookingsHit, useBookingsHit } from '../../../lib/closures';
 import { useOnline } from '../../../lib/core/connection';
+import { cancelBookingsHit, useBookingsHit } from '../../../lib/staffClosures';
 import { toggled } from '../../../utils/toggled';
 import BookingHitCard from './components/BookingHitCard';
 
@@ -28,14 +28,14 @@ const BookingsHitScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title={t('centre.hits.title')}
+      title={t('staffRooms.hits.title')}
       subtitle={reason}
       footer={
         items.length > 0 && (
           <BottomBar>
             <Button
               variant="danger"
-              label={t('centre.hits.cancel', { count: ticked.length })}
+              label={t('staffRooms.hits.cancel', { count: ticked.length })}
               disabled={ticked.length === 0 || !online}
               onPress={() => setCancelling(ticked)}
             />
@@ -50,11 +50,11 @@ const BookingsHitScreen = ({ navigation, route }) => {
           items.length > 0 && (
             <Notice
               tone="warning"
-              title={t('centre.closures.standing', { count: total })}
+              title={t('staffRooms.closures.standing', { count: total })}
               text={
                 total > items.length
-                  ? t('centre.hits.firstOnly', { shown: items.length })
-                  : t('centre.hits.text')
+                  ? t('staffRooms.hits.firstOnly', { shown: items.length })
+                  : t('staffRooms.hits.text')
               }
             />
           )
@@ -70,20 +70,22 @@ const BookingsHitScreen = ({ navigation, route }) => {
         empty={{
           icon: 'checkmark-done',
           tone: 'success',
-          title: t('centre.hits.empty.title'),
-          text: t('centre.hits.empty.text'),
+          title: t('staffRooms.hits.empty.title'),
+          text: t('staffRooms.hits.empty.text'),
           action: { label: t('common.done'), onPress: navigation.goBack },
         }}
       />
       {cancelling && (
         <ReasonSheet
-          title={t('centre.hits.cancel', { count: cancelling.length })}
-          consequence={t('centre.hits.consequence')}
-          confirmLabel={t('centre.hits.confirm')}
+          title={t('staffRooms.hits.cancel', { count: cancelling.length })}
+          consequence={t('staffRooms.hits.consequence')}
+          confirmLabel={t('staffRooms.hits.confirm')}
           initialReason={reason ?? ''}
           draftKey={`bookings-hit:${closureId ?? 'all'}`}
           perform={(typed) => cancelBookingsHit(cancelling, typed)}
-          onDone={({ cancelled }) => showSuccess(t('centre.hits.cancelled', { count: cancelled }))}
+          onDone={({ cancelled }) =>
+            showSuccess(t('staffRooms.hits.cancelled', { count: cancelled }))
+          }
           onClose={() => setCancelling(null)}
         />
       )}

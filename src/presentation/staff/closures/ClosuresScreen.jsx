@@ -8,7 +8,7 @@ import { showSuccess } from '../../../components/feedback/toast';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import Text from '../../../components/text/Text';
-import { useClosures } from '../../../lib/closures';
+import { useClosures } from '../../../lib/staffClosures';
 import ClosureCard from './components/ClosureCard';
 import ClosureSheet from './components/ClosureSheet';
 import ReopenDialog from './components/ReopenDialog';
@@ -22,17 +22,21 @@ const ClosuresScreen = ({ navigation }) => {
   const [sheet, setSheet] = useState(null);
   const [reopening, setReopening] = useState(null);
 
-  const add = { icon: 'add', label: t('centre.closures.add'), onPress: () => setSheet('closure') };
+  const add = {
+    icon: 'add',
+    label: t('staffRooms.closures.add'),
+    onPress: () => setSheet('closure'),
+  };
   const close = () => setSheet(null);
   const review = (closureId) => navigation.navigate('StaffBookingsHit', closureId && { closureId });
   const afterClosing = ({ id, bookings_hit: hit }) => {
-    showSuccess(t('common.saved'), hit === 0 ? t('centre.closures.noneHit') : undefined);
+    showSuccess(t('common.saved'), hit === 0 ? t('staffRooms.closures.noneHit') : undefined);
     if (hit > 0) review(id);
   };
 
   return (
     <Screen
-      title={t('centre.closures.title')}
+      title={t('staffRooms.closures.title')}
       action={<IconButton variant="primary" disabled={!data} {...add} />}
     >
       <QueryList
@@ -43,15 +47,15 @@ const ClosuresScreen = ({ navigation }) => {
               {data.bookings_hit > 0 && (
                 <Notice
                   tone="warning"
-                  title={t('centre.closures.standing', { count: data.bookings_hit })}
+                  title={t('staffRooms.closures.standing', { count: data.bookings_hit })}
                 >
-                  <Button small label={t('centre.closures.review')} onPress={review} />
+                  <Button small label={t('staffRooms.closures.review')} onPress={review} />
                 </Notice>
               )}
               <WeekdaysCard weekdays={data.open_weekdays} onEdit={() => setSheet('weekdays')} />
               {data.items.length > 0 && (
                 <Text variant="section" role="heading">
-                  {t('centre.closures.planned')}
+                  {t('staffRooms.closures.planned')}
                 </Text>
               )}
             </>
@@ -66,8 +70,8 @@ const ClosuresScreen = ({ navigation }) => {
         )}
         empty={{
           icon: 'sunny-outline',
-          title: t('centre.closures.empty.title'),
-          text: t('centre.closures.empty.text'),
+          title: t('staffRooms.closures.empty.title'),
+          text: t('staffRooms.closures.empty.text'),
           action: add,
         }}
       />

@@ -7,7 +7,7 @@ import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import { useDomiciliationQueue } from '../../../lib/domiciliation';
-import FileCard from '../../domiciliation/components/FileCard';
+import FileCard from '../../shared/domiciliation/FileCard';
 import LogMailSheet from './components/LogMailSheet';
 
 const QUEUES = ['todo', 'signing', 'running', 'closed'];

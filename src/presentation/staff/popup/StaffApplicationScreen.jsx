@@ -9,12 +9,12 @@ import ScrollBody from '../../../components/layout/ScrollBody';
 import Section from '../../../components/layout/Section';
 import QueryView from '../../../components/lists/QueryView';
 import Text from '../../../components/text/Text';
-import { useStaffApplication } from '../../../lib/popupStaff';
-import PinnedDocuments from '../../documents/components/PinnedDocuments';
-import InvoiceRow from '../../invoices/components/InvoiceRow';
-import ApplicationSummary from '../../popup/components/ApplicationSummary';
-import StallMap from '../../popup/map/StallMap';
-import ClientRow from '../clients/components/ClientRow';
+import { useStaffApplication } from '../../../lib/staffPopup';
+import ClientRow from '../../shared/clients/ClientRow';
+import PinnedDocuments from '../../shared/documents/PinnedDocuments';
+import InvoiceRow from '../../shared/invoices/InvoiceRow';
+import StallMap from '../../shared/map/StallMap';
+import ApplicationSummary from '../../shared/popup/ApplicationSummary';
 import DecisionBar from './components/DecisionBar';
 
 const MAP_HEIGHT = 400;

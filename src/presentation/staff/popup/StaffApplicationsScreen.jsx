@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { useStaffApplications } from '../../../lib/popupStaff';
-import ApplicationSummary from '../../popup/components/ApplicationSummary';
+import { useStaffApplications } from '../../../lib/staffPopup';
+import ApplicationSummary from '../../shared/popup/ApplicationSummary';
 
 const FILTERS = ['pending', 'accepted', 'ended'];
 

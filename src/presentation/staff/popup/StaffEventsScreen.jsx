@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/buttons/IconButton';
-import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Card from '../../../components/cards/Card';
+import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { useStaffEvents } from '../../../lib/popupStaff';
+import { useStaffEvents } from '../../../lib/staffPopup';
 import EventOverview, { PHASE_TONES } from './components/EventOverview';
 import EventSheet from './components/EventSheet';
 

@@ -15,13 +15,13 @@ const RoomEditorScreen = ({ navigation, route }) => {
 
   if (!roomId) {
     return (
-      <Screen title={t('centre.rooms.new')}>
+      <Screen title={t('staffRooms.rooms.new')}>
         <RoomForm onSaved={navigation.goBack} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('centre.rooms.edit')}>
+    <Screen title={t('staffRooms.rooms.edit')}>
       <QueryView query={rooms}>
         {() =>
           room ? (

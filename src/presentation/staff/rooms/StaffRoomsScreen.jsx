@@ -11,12 +11,12 @@ const StaffRoomsScreen = ({ navigation }) => {
   const rooms = useStaffRooms();
   const add = {
     icon: 'add',
-    label: t('centre.rooms.add'),
+    label: t('staffRooms.rooms.add'),
     onPress: () => navigation.navigate('StaffRoom'),
   };
 
   return (
-    <Screen title={t('centre.rooms.title')} action={<IconButton variant="primary" {...add} />}>
+    <Screen title={t('staffRooms.rooms.title')} action={<IconButton variant="primary" {...add} />}>
       <QueryList
         query={rooms}
         renderItem={(room) => (
@@ -27,8 +27,8 @@ const StaffRoomsScreen = ({ navigation }) => {
         )}
         empty={{
           icon: 'easel-outline',
-          title: t('centre.rooms.empty.title'),
-          text: t('centre.rooms.empty.text'),
+          title: t('staffRooms.rooms.empty.title'),
+          text: t('staffRooms.rooms.empty.text'),
           action: add,
         }}
       />

@@ -7,9 +7,9 @@ import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
 import { useHome } from '../../../lib/home';
+import SettingsSheet from '../../shared/settings/SettingsSheet';
+import { SECTIONS } from '../../shared/settings/sections';
 import LetterheadCard from './components/LetterheadCard';
-import SettingsSheet from './components/SettingsSheet';
-import { SECTIONS } from './sections';
 
 const GROUPS = {
   centre: ['identity', 'contact', 'links'],

@@ -10,8 +10,8 @@ import IconBadge from '../../../../components/pills/IconBadge';
 import StatusPill from '../../../../components/pills/StatusPill';
 import Text from '../../../../components/text/Text';
 import { space } from '../../../../constants/theme';
-import { DOCUMENT_LOOKS } from '../../../documents/components/documentLooks';
-import ExpiryPill from '../../../documents/components/ExpiryPill';
+import ExpiryPill from '../../../shared/documents/ExpiryPill';
+import { DOCUMENT_LOOKS } from '../../../shared/documents/documentLooks';
 
 /** One line of the checklist: the client's documents that could fill it, and a way to add one. */
 const ChecklistCard = ({ type, required, documents, selection, onChange, onAdd }) => {

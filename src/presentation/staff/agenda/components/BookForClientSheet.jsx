@@ -8,14 +8,15 @@ import { showSuccess } from '../../../../components/feedback/toast';
 import ChoiceField from '../../../../components/inputs/ChoiceField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import IconText from '../../../../components/text/IconText';
-import { bookForClient } from '../../../../lib/agenda';
+import { SLOT_HOURS } from '../../../../constants/terms';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { slotPrice, SLOTS } from '../../../../lib/rooms';
+import { bookForClient } from '../../../../lib/staffAgenda';
 import { message } from '../../../../utils/rules';
-import ClientField from '../../clients/components/ClientField';
+import ClientField from '../../../shared/clients/ClientField';
 
 const schema = object({
-  client: mixed().required(message('centre.agenda.clientRequired')),
+  client: mixed().required(message('staffRooms.agenda.clientRequired')),
   slot: string().required(),
 });
 
@@ -31,22 +32,22 @@ const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
 
   return (
     <FormSheet
-      title={t('centre.agenda.bookFor')}
-      subtitle={t('centre.agenda.roomOnDay', { room: room.name, date })}
+      title={t('staffRooms.agenda.bookFor')}
+      subtitle={t('staffRooms.agenda.roomOnDay', { room: room.name, date })}
       onClose={onClose}
       form={form}
       perform={(values) => bookForClient({ ...values, room, date, price })}
-      submitLabel={t('centre.agenda.confirm', { amount: price.ttc_cents })}
+      submitLabel={t('staffRooms.agenda.confirm', { amount: price.ttc_cents })}
       onDone={(_booking, { client }) =>
-        showSuccess(t('centre.agenda.booked', { name: client.full_name }))
+        showSuccess(t('staffRooms.agenda.booked', { name: client.full_name }))
       }
     >
       <ClientField form={form} name="client" />
       <ChoiceField
         form={form}
         name="slot"
-        label={t('centre.agenda.slot')}
-        aside={t(`common.slotHours.${slot}`)}
+        label={t('staffRooms.agenda.slot')}
+        aside={SLOT_HOURS[slot]}
         options={SLOTS.map((value) => ({
           value,
           label: t(`common.slots.${value}`),
@@ -57,7 +58,7 @@ const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
         <PriceRows price={price} />
       </Card>
       <IconText icon="mail-outline" color="hint">
-        {t('centre.agenda.bookHint')}
+        {t('staffRooms.agenda.bookHint')}
       </IconText>
     </FormSheet>
   );

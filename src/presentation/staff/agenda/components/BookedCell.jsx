@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../../components/buttons/Touchable';
 import Text from '../../../../components/text/Text';
 import { size, space, tones } from '../../../../constants/theme';
-import InvoicePill, { invoiceTone } from '../../../invoices/components/InvoicePill';
+import InvoicePill, { invoiceTone } from '../../../shared/invoices/InvoicePill';
 import { cellStyles } from './cellStyles';
 
 /** Who booked and whether they paid, in the colour of the invoice. It opens the booking. */

@@ -7,10 +7,11 @@ import Stack from '../../../../components/layout/Stack';
 import StatusPill from '../../../../components/pills/StatusPill';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
+import { SLOT_HOURS } from '../../../../constants/terms';
 import { space } from '../../../../constants/theme';
 import { capitalize, formatDate } from '../../../../utils/format';
-import { describeLoad } from './describeLoad';
 import RoomLine, { HALVES } from './RoomLine';
+import { describeLoad } from './describeLoad';
 
 /** Rooms down the page, morning and afternoon across. */
 const DayBoard = ({ day, onBook }) => {
@@ -46,7 +47,7 @@ const DayBoard = ({ day, onBook }) => {
                 {t(`common.slots.${half}`)}
               </Text>
               <Text variant="caption" color="hint">
-                {t(`common.slotHours.${half}`)}
+                {SLOT_HOURS[half]}
               </Text>
             </Stack>
           ))}

@@ -11,13 +11,13 @@ const FreeCell = ({ name, onPress }) => {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={`${t('centre.agenda.book')} ${name}`}
+      aria-label={`${t('staffRooms.agenda.book')} ${name}`}
       onPress={onPress}
       style={[cellStyles.cell, cellStyles.centred, styles.free]}
     >
       <Icon name="add" size="sm" color="primary" />
       <Text variant="label" color="primary">
-        {t('centre.agenda.book')}
+        {t('staffRooms.agenda.book')}
       </Text>
     </Touchable>
   );

@@ -18,11 +18,11 @@ const GoToDateSheet = ({ date, onChange, onClose }) => {
   };
   return (
     <Sheet
-      title={t('centre.agenda.goTo')}
+      title={t('staffRooms.agenda.goTo')}
       onClose={onClose}
-      footer={<Button label={t('centre.agenda.showDay')} onPress={form.handleSubmit(go)} />}
+      footer={<Button label={t('staffRooms.agenda.showDay')} onPress={form.handleSubmit(go)} />}
     >
-      <DateField form={form} name="day" label={t('centre.agenda.date')} />
+      <DateField form={form} name="day" label={t('staffRooms.agenda.date')} />
     </Sheet>
   );
 };

@@ -8,7 +8,7 @@ import StatusPill from '../../../../components/pills/StatusPill';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { radius, size } from '../../../../constants/theme';
-import RoomPhoto from '../../../rooms/components/RoomPhoto';
+import RoomPhoto from '../../../shared/rooms/RoomPhoto';
 import BookedCell from './BookedCell';
 import FreeCell from './FreeCell';
 import IdleCell from './IdleCell';
@@ -21,14 +21,15 @@ const RoomLine = ({ room, onBook }) => {
   const bookingOf = (slot) => room.bookings.find((booking) => booking.slot === slot);
   const isEmpty = room.bookings.length === 0;
   const shutLabel =
-    (room.closed && t('centre.agenda.closed')) || (!room.active && t('centre.rooms.hidden'));
+    (room.closed && t('staffRooms.agenda.closed')) ||
+    (!room.active && t('staffRooms.rooms.hidden'));
 
   const cell = (slot) => {
     const name = `${room.name}, ${t(`common.slots.${slot}`)}`;
     if (bookingOf(slot)) return <BookedCell name={name} booking={bookingOf(slot)} />;
     if (room.free_slots.includes(slot))
       return <FreeCell name={name} onPress={() => onBook(slot)} />;
-    if (!shutLabel) return <IdleCell label={t('centre.agenda.free')} />;
+    if (!shutLabel) return <IdleCell label={t('staffRooms.agenda.free')} />;
     return <IdleCell locked label={[shutLabel, room.closure_reason].filter(Boolean).join(' · ')} />;
   };
 

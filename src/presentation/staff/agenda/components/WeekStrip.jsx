@@ -27,11 +27,11 @@ const WeekStrip = ({ date, today, loads, onChange, onJump }) => {
         <IconButton
           variant="plain"
           icon="chevron-back"
-          label={t('centre.agenda.previousWeek')}
+          label={t('staffRooms.agenda.previousWeek')}
           onPress={() => onChange(addDays(date, -WEEK_DAYS))}
         />
         <Touchable
-          aria-label={`${month}, ${t('centre.agenda.goTo')}`}
+          aria-label={`${month}, ${t('staffRooms.agenda.goTo')}`}
           onPress={onJump}
           style={styles.month}
         >
@@ -41,7 +41,7 @@ const WeekStrip = ({ date, today, loads, onChange, onJump }) => {
         <IconButton
           variant="plain"
           icon="chevron-forward"
-          label={t('centre.agenda.nextWeek')}
+          label={t('staffRooms.agenda.nextWeek')}
           onPress={() => onChange(addDays(date, WEEK_DAYS))}
         />
       </Row>

@@ -1,5 +1,5 @@
 /** A day's booked and free half-days, in words. */
 export const describeLoad = (t, { booked, free }) =>
   booked + free === 0
-    ? t('centre.agenda.closed')
-    : t('centre.agenda.load', { count: booked, total: booked + free });
+    ? t('staffRooms.agenda.closed')
+    : t('staffRooms.agenda.load', { count: booked, total: booked + free });

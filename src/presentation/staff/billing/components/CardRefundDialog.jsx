@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showSuccess } from '../../../../components/feedback/toast';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { refundToCard } from '../../../../lib/billing';
+import { refundToCard } from '../../../../lib/staffInvoices';
 
 const CardRefundDialog = ({ refund, onClose }) => {
   const { t } = useTranslation();

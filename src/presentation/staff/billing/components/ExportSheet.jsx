@@ -7,9 +7,9 @@ import Card from '../../../../components/cards/Card';
 import Row from '../../../../components/layout/Row';
 import Sheet from '../../../../components/modals/Sheet';
 import Text from '../../../../components/text/Text';
-import { shareJournal } from '../../../../lib/billing';
 import { useAction } from '../../../../lib/core/useAction';
 import { useViewer } from '../../../../lib/home';
+import { shareJournal } from '../../../../lib/staffInvoices';
 import { capitalize, formatDate } from '../../../../utils/format';
 import { inReunion } from '../../../../utils/time';
 

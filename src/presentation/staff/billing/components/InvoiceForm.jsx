@@ -11,11 +11,11 @@ import ScrollBody from '../../../../components/layout/ScrollBody';
 import { MAX_INVOICE_LINES } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { addDays } from '../../../../utils/time';
-import ClientField from '../../clients/components/ClientField';
-import { BLANK_LINE, invoiceSchema } from './invoiceRules';
+import ClientField from '../../../shared/clients/ClientField';
 import IssueDialog from './IssueDialog';
 import LineCard from './LineCard';
 import TotalsBar from './TotalsBar';
+import { BLANK_LINE, invoiceSchema } from './invoiceRules';
 
 const InvoiceForm = ({ client = null, centre, today }) => {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import PriceRows from '../../../../components/cards/PriceRows';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { issueInvoice } from '../../../../lib/billing';
+import { issueInvoice } from '../../../../lib/staffInvoices';
 import { previewPrice } from '../../../../utils/invoicePreview';
 
 const IssueDialog = ({ draft, rate, onIssued, onClose }) => {

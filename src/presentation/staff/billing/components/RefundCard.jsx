@@ -13,7 +13,7 @@ import Icon from '../../../../components/text/Icon';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { formatMoney } from '../../../../utils/format';
-import { METHOD_ICONS } from '../../../invoices/components/MoneyTrail';
+import { METHOD_ICONS } from '../../../shared/invoices/MoneyTrail';
 
 const RefundCard = ({ refund, onRefund }) => {
   const { t } = useTranslation();

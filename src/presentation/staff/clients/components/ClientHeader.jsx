@@ -25,7 +25,7 @@ const ClientHeader = ({ client }) => {
           </Text>
           {Boolean(client.company_name) && <Text color="secondary">{client.company_name}</Text>}
           <Text variant="caption" color="hint">
-            {t('centre.client.since', { at: client.created_at })}
+            {t('staffClients.client.since', { at: client.created_at })}
           </Text>
         </Stack>
       </Row>

@@ -6,12 +6,12 @@ import MenuRow from '../../../../components/cards/MenuRow';
 import Notice from '../../../../components/feedback/Notice';
 import StatusPill from '../../../../components/pills/StatusPill';
 import { capitalize, formatDate } from '../../../../utils/format';
-import FilePill from '../../../domiciliation/components/FilePill';
-import InvoicePill from '../../../invoices/components/InvoicePill';
-import InvoiceRow from '../../../invoices/components/InvoiceRow';
-import { TYPE_LOOKS } from '../../../messages/components/threadLooks';
-import ThreadPill from '../../../messages/components/ThreadPill';
-import ApplicationPill from '../../../popup/components/ApplicationPill';
+import FilePill from '../../../shared/domiciliation/FilePill';
+import InvoicePill from '../../../shared/invoices/InvoicePill';
+import InvoiceRow from '../../../shared/invoices/InvoiceRow';
+import ThreadPill from '../../../shared/messages/ThreadPill';
+import { TYPE_LOOKS } from '../../../shared/messages/threadLooks';
+import ApplicationPill from '../../../shared/popup/ApplicationPill';
 
 /** The latest of each thing a client did, each row opening its own screen. */
 const ClientHistory = ({ client }) => {
@@ -27,7 +27,7 @@ const ClientHistory = ({ client }) => {
         detail={`${t(`common.slots.${slot}`)} · ${room.name}`}
         trailing={
           status === 'cancelled' ? (
-            <StatusPill label={t('centre.client.cancelled')} />
+            <StatusPill label={t('staffClients.client.cancelled')} />
           ) : (
             <InvoicePill invoice={invoice} />
           )
@@ -71,9 +71,10 @@ const ClientHistory = ({ client }) => {
   };
 
   const kinds = Object.keys(rows).filter((kind) => client[kind].length > 0);
-  if (kinds.length === 0) return <Notice tone="neutral" text={t('centre.client.noHistory')} />;
+  if (kinds.length === 0)
+    return <Notice tone="neutral" text={t('staffClients.client.noHistory')} />;
   return kinds.map((kind) => (
-    <Menu key={kind} title={t(`centre.client.history.${kind}`)}>
+    <Menu key={kind} title={t(`staffClients.client.history.${kind}`)}>
       {client[kind].map(rows[kind])}
     </Menu>
   ));

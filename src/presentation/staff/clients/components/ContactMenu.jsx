@@ -13,23 +13,23 @@ const ContactMenu = ({ client: { phone, email, billing_address: address, siren }
   const reach = (link, value) =>
     Linking.openURL(link).catch(async () => {
       await setStringAsync(value);
-      showSuccess(t('centre.client.copied'), value);
+      showSuccess(t('staffClients.client.copied'), value);
     });
 
   return (
-    <Menu title={t('centre.client.contact')}>
+    <Menu title={t('staffClients.client.contact')}>
       {Boolean(phone) && (
         <MenuRow
           icon="call"
           tone="success"
-          label={t('centre.client.call')}
+          label={t('staffClients.client.call')}
           detail={formatPhone(phone)}
           onPress={() => reach(`tel:${phone}`, phone)}
         />
       )}
       <MenuRow
         icon="mail"
-        label={t('centre.client.write')}
+        label={t('staffClients.client.write')}
         detail={email}
         onPress={() => reach(`mailto:${email.replace(/^[^@]+/, encodeURIComponent)}`, email)}
       />
@@ -37,7 +37,7 @@ const ContactMenu = ({ client: { phone, email, billing_address: address, siren }
         <MenuRow
           icon="location-outline"
           tone="neutral"
-          label={t('centre.client.address')}
+          label={t('staffClients.client.address')}
           detail={address}
         />
       )}
@@ -45,7 +45,7 @@ const ContactMenu = ({ client: { phone, email, billing_address: address, siren }
         <MenuRow
           icon="ribbon-outline"
           tone="neutral"
-          label={t('centre.client.siren')}
+          label={t('staffClients.client.siren')}
           detail={formatRegistration(siren)}
         />
       )}

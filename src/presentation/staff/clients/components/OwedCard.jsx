@@ -19,14 +19,14 @@ const OwedCard = ({ client: { id: userId, owed } }) => {
       <Row wrap gap="sm" justify="space-between">
         <Stack gap="xxs">
           <Text variant="caption" color="secondary">
-            {t('centre.client.unpaid', { count: owed.count })}
+            {t('staffClients.client.unpaid', { count: owed.count })}
           </Text>
           <Text variant="amount">{formatMoney(owed.cents)}</Text>
         </Stack>
         {isLate && (
           <StatusPill
             tone="danger"
-            label={t('centre.client.overdue', { amount: owed.overdue_cents })}
+            label={t('staffClients.client.overdue', { amount: owed.overdue_cents })}
           />
         )}
       </Row>
@@ -35,13 +35,13 @@ const OwedCard = ({ client: { id: userId, owed } }) => {
           small
           fill
           variant="secondary"
-          label={t('centre.client.allInvoices')}
+          label={t('staffClients.client.allInvoices')}
           onPress={() => navigation.navigate('StaffInvoices', { userId })}
         />
         <Button
           small
           fill
-          label={t('centre.client.newInvoice')}
+          label={t('staffClients.client.newInvoice')}
           onPress={() => navigation.navigate('StaffNewInvoice', { userId })}
         />
       </Row>

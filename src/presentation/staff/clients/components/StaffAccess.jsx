@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { setStaff } from '../../../../lib/clients';
 import { currentUserId } from '../../../../lib/core/session';
+import { setStaff } from '../../../../lib/staffClients';
 
 const CHANGES = {
   grant: { icon: 'shield-checkmark-outline', tone: 'primary' },
@@ -29,18 +29,21 @@ const StaffAccess = ({ client }) => {
       <Menu title={t('common.roles.staff')}>
         <MenuRow
           {...CHANGES[offered]}
-          label={t(`centre.access.${offered}.title`)}
+          label={t(`staffClients.access.${offered}.title`)}
           onPress={() => setAsked(offered)}
         />
       </Menu>
       {asked && (
         <ConfirmDialog
           {...CHANGES[asked]}
-          title={t(`centre.access.${asked}.title`)}
-          text={t(`centre.access.${asked}.text`, { name: client.full_name, email: client.email })}
-          confirmLabel={t(`centre.access.${asked}.confirm`)}
+          title={t(`staffClients.access.${asked}.title`)}
+          text={t(`staffClients.access.${asked}.text`, {
+            name: client.full_name,
+            email: client.email,
+          })}
+          confirmLabel={t(`staffClients.access.${asked}.confirm`)}
           perform={() => setStaff(client.id, asked === 'grant')}
-          done={t(`centre.access.${asked}.done`)}
+          done={t(`staffClients.access.${asked}.done`)}
           onDone={leaveIfSteppedDown}
           onClose={() => setAsked(null)}
         />

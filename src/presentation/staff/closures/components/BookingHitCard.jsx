@@ -9,7 +9,7 @@ import Stack from '../../../../components/layout/Stack';
 import Text from '../../../../components/text/Text';
 import { space } from '../../../../constants/theme';
 import { capitalize, formatDate } from '../../../../utils/format';
-import InvoicePill from '../../../invoices/components/InvoicePill';
+import InvoicePill from '../../../shared/invoices/InvoicePill';
 
 const BookingHitCard = ({ booking, ticked, onToggle, onOpen }) => {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ const BookingHitCard = ({ booking, ticked, onToggle, onOpen }) => {
         <IconButton
           variant="secondary"
           icon="chevron-forward"
-          label={t('centre.hits.open', { name })}
+          label={t('staffRooms.hits.open', { name })}
           onPress={onOpen}
         />
       </Row>

@@ -23,14 +23,16 @@ const ClosureCard = ({ closure, onReview, onReopen }) => {
       </Stack>
       <Row gap="sm">
         <Row wrap fill gap="sm">
-          <Tag {...look} label={closure.room_name ?? t('centre.closures.allRooms')} />
-          {closure.has_begun && <StatusPill tone="warning" label={t('centre.closures.underWay')} />}
+          <Tag {...look} label={closure.room_name ?? t('staffRooms.closures.allRooms')} />
+          {closure.has_begun && (
+            <StatusPill tone="warning" label={t('staffRooms.closures.underWay')} />
+          )}
         </Row>
         <Button
           small
           variant="secondary"
-          label={t('centre.closures.reopen')}
-          aria-label={t('centre.closures.reopenNamed', { reason: closure.reason })}
+          label={t('staffRooms.closures.reopen')}
+          aria-label={t('staffRooms.closures.reopenNamed', { reason: closure.reason })}
           onPress={onReopen}
         />
       </Row>
@@ -38,7 +40,7 @@ const ClosureCard = ({ closure, onReview, onReopen }) => {
         <Button
           small
           variant="danger"
-          label={t('centre.closures.hit', { count: closure.bookings_hit })}
+          label={t('staffRooms.closures.hit', { count: closure.bookings_hit })}
           onPress={onReview}
         />
       )}

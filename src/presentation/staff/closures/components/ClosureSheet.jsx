@@ -8,20 +8,20 @@ import DateField from '../../../../components/inputs/DateField';
 import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
-import { addClosure } from '../../../../lib/closures';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { addClosure } from '../../../../lib/staffClosures';
 import { message, REQUIRED, requiredText } from '../../../../utils/rules';
 
 const schemaFrom = (today) =>
   object({
     startDate: string()
       .required(REQUIRED)
-      .test('future', message('centre.closures.form.startPast'), (day) => !day || day >= today),
+      .test('future', message('staffRooms.closures.form.startPast'), (day) => !day || day >= today),
     endDate: string()
       .nullable()
       .test(
         'order',
-        message('centre.closures.form.endBeforeStart'),
+        message('staffRooms.closures.form.endBeforeStart'),
         (day, { parent }) => !day || !parent.startDate || day >= parent.startDate,
       ),
     reason: requiredText(MAX_LENGTH.reason),
@@ -35,21 +35,21 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
   const form = useSchemaForm(schemaFrom(today), BLANK, 'closure');
   const startDate = useWatch({ control: form.control, name: 'startDate' });
 
-  const field = (name) => ({ form, name, label: t(`centre.closures.form.${name}`) });
+  const field = (name) => ({ form, name, label: t(`staffRooms.closures.form.${name}`) });
 
   return (
     <FormSheet
-      title={t('centre.closures.add')}
+      title={t('staffRooms.closures.add')}
       onClose={onClose}
       form={form}
       perform={addClosure}
-      submitLabel={t('centre.closures.form.submit')}
+      submitLabel={t('staffRooms.closures.form.submit')}
       onDone={onSaved}
     >
       <ChoiceField
         {...field('roomId')}
         options={[
-          { value: null, label: t('centre.closures.allRooms') },
+          { value: null, label: t('staffRooms.closures.allRooms') },
           ...rooms.map(({ id, name }) => ({ value: id, label: name })),
         ]}
       />
@@ -58,14 +58,14 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
         {...field('endDate')}
         min={startDate ?? today}
         optional
-        hint={t('centre.closures.form.endHint')}
+        hint={t('staffRooms.closures.form.endHint')}
       />
       <TextField
         {...field('reason')}
-        placeholder={t('centre.closures.form.reasonExample')}
-        hint={t('centre.closures.form.reasonHint')}
+        placeholder={t('staffRooms.closures.form.reasonExample')}
+        hint={t('staffRooms.closures.form.reasonHint')}
       />
-      <Notice text={t('centre.closures.nothingCancelled')} />
+      <Notice text={t('staffRooms.closures.nothingCancelled')} />
     </FormSheet>
   );
 };

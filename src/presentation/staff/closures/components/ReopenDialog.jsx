@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { deleteClosure } from '../../../../lib/closures';
+import { deleteClosure } from '../../../../lib/staffClosures';
 import { describeDates } from './closureWords';
 
 const ReopenDialog = ({ closure, onClose }) => {
@@ -10,11 +10,11 @@ const ReopenDialog = ({ closure, onClose }) => {
     <ConfirmDialog
       icon="lock-open-outline"
       tone="primary"
-      title={t('centre.closures.confirmReopen.title')}
-      text={t('centre.closures.confirmReopen.text', { dates: describeDates(t, closure) })}
-      confirmLabel={t('centre.closures.reopen')}
+      title={t('staffRooms.closures.confirmReopen.title')}
+      text={t('staffRooms.closures.confirmReopen.text', { dates: describeDates(t, closure) })}
+      confirmLabel={t('staffRooms.closures.reopen')}
       perform={() => deleteClosure(closure.id)}
-      done={t('centre.closures.reopened')}
+      done={t('staffRooms.closures.reopened')}
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ import { weekdayName, WEEKDAYS } from './closureWords';
 
 const WeekdaysCard = ({ weekdays, onEdit }) => {
   const { t } = useTranslation();
-  const title = t('centre.closures.weekdays');
+  const title = t('staffRooms.closures.weekdays');
   return (
     <Card
       aria-label={[title, ...weekdays.map((weekday) => weekdayName(weekday))].join(', ')}

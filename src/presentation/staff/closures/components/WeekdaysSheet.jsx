@@ -6,13 +6,13 @@ import Menu from '../../../../components/cards/Menu';
 import CheckRow from '../../../../components/inputs/CheckRow';
 import Field from '../../../../components/inputs/Field';
 import FormSheet from '../../../../components/modals/FormSheet';
-import { setOpenWeekdays } from '../../../../lib/closures';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { setOpenWeekdays } from '../../../../lib/staffClosures';
 import { message } from '../../../../utils/rules';
 import { toggled } from '../../../../utils/toggled';
 import { weekdayName, WEEKDAYS } from './closureWords';
 
-const schema = object({ weekdays: array().min(1, message('centre.closures.oneWeekday')) });
+const schema = object({ weekdays: array().min(1, message('staffRooms.closures.oneWeekday')) });
 
 const WeekdaysSheet = ({ weekdays, onSaved, onClose }) => {
   const { t } = useTranslation();
@@ -24,14 +24,14 @@ const WeekdaysSheet = ({ weekdays, onSaved, onClose }) => {
 
   return (
     <FormSheet
-      title={t('centre.closures.weekdays')}
-      subtitle={t('centre.closures.weekdaysHint')}
+      title={t('staffRooms.closures.weekdays')}
+      subtitle={t('staffRooms.closures.weekdaysHint')}
       onClose={onClose}
       form={form}
       perform={setOpenWeekdays}
       onDone={onSaved}
     >
-      <Field error={error?.message} hint={t('centre.closures.nothingCancelled')}>
+      <Field error={error?.message} hint={t('staffRooms.closures.nothingCancelled')}>
         <Menu>
           {WEEKDAYS.map((weekday) => (
             <CheckRow

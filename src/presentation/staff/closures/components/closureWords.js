@@ -14,5 +14,5 @@ export const describeDates = (t, { start_date: start, end_date: end }) => {
   // The first day leaves out what the last one says for both.
   const share = (unit) => inReunion(start).isSame(inReunion(end), unit);
   const style = (share('month') && 'dayNumber') || (share('year') ? 'dayMonth' : 'date');
-  return t('centre.closures.range', { start: formatDate(start, style), end });
+  return t('staffRooms.closures.range', { start: formatDate(start, style), end });
 };

@@ -8,7 +8,7 @@ import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { logMail, useShowFile } from '../../../../lib/domiciliation';
 import { optionalText, requiredText } from '../../../../utils/rules';
-import Suggestions from '../../../domiciliation/components/Suggestions';
+import Suggestions from '../../../shared/domiciliation/Suggestions';
 
 const USUAL_SENDERS = ['tax', 'social', 'registry', 'bank'];
 

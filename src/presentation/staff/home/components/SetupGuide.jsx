@@ -7,7 +7,7 @@ import Card from '../../../../components/cards/Card';
 import MenuRow from '../../../../components/cards/MenuRow';
 import Text from '../../../../components/text/Text';
 import { useViewer } from '../../../../lib/home';
-import SettingsSheet from '../../settings/components/SettingsSheet';
+import SettingsSheet from '../../../shared/settings/SettingsSheet';
 
 // A step without a route is the section of the settings that has its name.
 const STEPS = [

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
+import { SLOT_HOURS } from '../../../../constants/terms';
 
 const TodayMenu = ({ counts, bookings }) => {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ const TodayMenu = ({ counts, bookings }) => {
           icon="time-outline"
           tone="neutral"
           label={client?.full_name ?? t('common.deletedAccount')}
-          detail={`${t(`common.slotHours.${slot}`)} · ${room.name}`}
+          detail={`${SLOT_HOURS[slot]} · ${room.name}`}
           onPress={() => navigation.navigate('Booking', { bookingId: id })}
         />
       ))}

@@ -7,9 +7,9 @@ import Avatar from '../../../../components/pills/Avatar';
 import Tag from '../../../../components/pills/Tag';
 import Text from '../../../../components/text/Text';
 import { inReunion, toDay } from '../../../../utils/time';
-import { shortStamp } from '../../../messages/components/dayLabels';
-import Preview from '../../../messages/components/Preview';
-import TypeTag from '../../../messages/components/TypeTag';
+import Preview from '../../../shared/messages/Preview';
+import TypeTag from '../../../shared/messages/TypeTag';
+import { shortStamp } from '../../../shared/messages/dayLabels';
 
 const LONG_WAIT_HOURS = 24;
 

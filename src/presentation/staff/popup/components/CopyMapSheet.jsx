@@ -5,9 +5,9 @@ import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import QueryList from '../../../../components/lists/QueryList';
 import Sheet from '../../../../components/modals/Sheet';
-import { copySpots, useStaffEvents } from '../../../../lib/popupStaff';
-import ActionDialog from '../../../popup/components/ActionDialog';
-import { formatEventDates } from '../../../popup/components/wording';
+import { copySpots, useStaffEvents } from '../../../../lib/staffPopup';
+import ActionDialog from '../../../shared/popup/ActionDialog';
+import { formatEventDates } from '../../../shared/popup/wording';
 import ReplaceWarning from './ReplaceWarning';
 
 const CopyMapSheet = ({ event, onClose }) => {

@@ -5,8 +5,8 @@ import Button from '../../../../components/buttons/Button';
 import BottomBar from '../../../../components/layout/BottomBar';
 import Row from '../../../../components/layout/Row';
 import ReasonSheet from '../../../../components/modals/ReasonSheet';
-import { acceptApplication, cancelAllocation, rejectApplication } from '../../../../lib/popupStaff';
-import ActionDialog from '../../../popup/components/ActionDialog';
+import { acceptApplication, cancelAllocation, rejectApplication } from '../../../../lib/staffPopup';
+import ActionDialog from '../../../shared/popup/ActionDialog';
 
 const WITH_REASON = { reject: rejectApplication, cancel: cancelAllocation };
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Row from '../../../../components/layout/Row';
 import StatusPill from '../../../../components/pills/StatusPill';
 import Text from '../../../../components/text/Text';
-import EventFacts from '../../../popup/components/EventFacts';
-import Occupancy from '../../../popup/components/Occupancy';
+import EventFacts from '../../../shared/popup/EventFacts';
+import Occupancy from '../../../shared/popup/Occupancy';
 
 export const PHASE_TONES = {
   open: 'success',

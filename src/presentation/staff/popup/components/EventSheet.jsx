@@ -7,7 +7,7 @@ import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { EVENT_LIMITS, saveEvent } from '../../../../lib/popupStaff';
+import { EVENT_LIMITS, saveEvent } from '../../../../lib/staffPopup';
 import { message, optionalText, REQUIRED, requiredText } from '../../../../utils/rules';
 import { inReunion, toDay } from '../../../../utils/time';
 

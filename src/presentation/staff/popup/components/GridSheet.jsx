@@ -5,7 +5,7 @@ import TextField from '../../../../components/inputs/TextField';
 import Row from '../../../../components/layout/Row';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { EVENT_LIMITS, generateSpots } from '../../../../lib/popupStaff';
+import { EVENT_LIMITS, generateSpots } from '../../../../lib/staffPopup';
 import { integerRule, message, REQUIRED } from '../../../../utils/rules';
 import ReplaceWarning from './ReplaceWarning';
 import TermsFields, { TERMS_RULES } from './TermsFields';

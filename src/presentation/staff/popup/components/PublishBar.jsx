@@ -6,8 +6,8 @@ import Button from '../../../../components/buttons/Button';
 import Notice from '../../../../components/feedback/Notice';
 import BottomBar from '../../../../components/layout/BottomBar';
 import { useViewer } from '../../../../lib/home';
-import { setEventStatus } from '../../../../lib/popupStaff';
-import ActionDialog from '../../../popup/components/ActionDialog';
+import { setEventStatus } from '../../../../lib/staffPopup';
+import ActionDialog from '../../../shared/popup/ActionDialog';
 
 const DIALOGS = {
   open: { words: 'popup.openEvent', icon: 'megaphone-outline', tone: 'success' },

@@ -6,7 +6,7 @@ import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { useClosingAction } from '../../../../components/modals/useClosingAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/popupStaff';
+import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/staffPopup';
 import { formatMoneyInput, formatNumber } from '../../../../utils/format';
 import { requiredText } from '../../../../utils/rules';
 import TermsFields, { TERMS_RULES } from './TermsFields';

@@ -6,8 +6,8 @@ import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import Notice from '../../../../components/feedback/Notice';
 import Sheet from '../../../../components/modals/Sheet';
-import { STANDING_TONES } from '../../../popup/components/ApplicationPill';
-import SpotSummary from '../../../popup/components/SpotSummary';
+import { STANDING_TONES } from '../../../shared/popup/ApplicationPill';
+import SpotSummary from '../../../shared/popup/SpotSummary';
 
 /** Says why a spot cannot be edited, and leads to its `application` once there is one. */
 const TakenSpotSheet = ({ spot, application, onClose }) => {

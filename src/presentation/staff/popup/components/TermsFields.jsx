@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../../components/inputs/TextField';
 import Row from '../../../../components/layout/Row';
-import { EVENT_LIMITS } from '../../../../lib/popupStaff';
+import { EVENT_LIMITS } from '../../../../lib/staffPopup';
 import { amountRule, message, REQUIRED, typedRule } from '../../../../utils/rules';
 
 const { minMetres: min, maxMetres: max } = EVENT_LIMITS;

@@ -1,4 +1,4 @@
-import { repeat } from '../../../popup/map/plan';
+import { repeat } from '../../../shared/map/plan';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 

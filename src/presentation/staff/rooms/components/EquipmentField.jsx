@@ -23,7 +23,7 @@ const EquipmentField = ({ form, name, typedName, label }) => {
     name: typedName,
   }).field;
   const offered = new Set([
-    ...t('centre.rooms.form.usualEquipment').split(', '),
+    ...t('staffRooms.rooms.form.usualEquipment').split(', '),
     ...atFirst,
     ...chosen,
   ]);
@@ -49,8 +49,8 @@ const EquipmentField = ({ form, name, typedName, label }) => {
         ))}
       </Row>
       <Input
-        label={t('centre.rooms.form.otherEquipment')}
-        placeholder={t('centre.rooms.form.otherEquipment')}
+        label={t('staffRooms.rooms.form.otherEquipment')}
+        placeholder={t('staffRooms.rooms.form.otherEquipment')}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={addTyped}
@@ -60,7 +60,7 @@ const EquipmentField = ({ form, name, typedName, label }) => {
             <IconButton
               variant="secondary"
               icon="add"
-              label={t('centre.rooms.form.addEquipment')}
+              label={t('staffRooms.rooms.form.addEquipment')}
               onPress={addTyped}
             />
           )

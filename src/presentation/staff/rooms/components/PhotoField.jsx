@@ -7,7 +7,7 @@ import IconButton from '../../../../components/buttons/IconButton';
 import FileSources from '../../../../components/files/FileSources';
 import Field from '../../../../components/inputs/Field';
 import { radius, space } from '../../../../constants/theme';
-import RoomPhoto from '../../../rooms/components/RoomPhoto';
+import RoomPhoto from '../../../shared/rooms/RoomPhoto';
 
 // Sharp across the widest phone, and light enough for a list.
 const PHOTO_LONG_SIDE = 1600;
@@ -30,7 +30,7 @@ const PhotoField = ({ form, name, label }) => {
             <View style={styles.remove}>
               <IconButton
                 icon="trash-outline"
-                label={t('centre.rooms.form.removePhoto')}
+                label={t('staffRooms.rooms.form.removePhoto')}
                 onPress={() => onChange(null)}
               />
             </View>

@@ -13,7 +13,7 @@ import { useAction } from '../../../../lib/core/useAction';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { useViewer } from '../../../../lib/home';
 import { saveRoom } from '../../../../lib/staffRooms';
-import SettingsSheet from '../../settings/components/SettingsSheet';
+import SettingsSheet from '../../../shared/settings/SettingsSheet';
 import EquipmentField from './EquipmentField';
 import PhotoField from './PhotoField';
 import { roomSchema, roomValues, withTypedEquipment } from './roomSchema';
@@ -27,39 +27,39 @@ const RoomForm = ({ room, onSaved }) => {
   const save = useAction((values) => saveRoom({ id: room?.id, ...withTypedEquipment(values) }), {
     onSuccess: (saved) => {
       form.discardDraft();
-      showSuccess(t('centre.rooms.saved'), saved.name);
+      showSuccess(t('staffRooms.rooms.saved'), saved.name);
       onSaved();
     },
     onError: ({ code }) => setAskingIdentity(code === 'seller_identity_missing'),
   });
 
-  const field = (name) => ({ form, name, label: t(`centre.rooms.form.${name}`) });
+  const field = (name) => ({ form, name, label: t(`staffRooms.rooms.form.${name}`) });
 
   return (
     <>
       <ScrollBody>
         {centre?.has_seller_identity === false && (
-          <Notice tone="warning" text={t('centre.rooms.form.identityFirst')}>
+          <Notice tone="warning" text={t('staffRooms.rooms.form.identityFirst')}>
             <Button
               small
-              label={t('centre.rooms.form.fillIdentity')}
+              label={t('staffRooms.rooms.form.fillIdentity')}
               onPress={() => setAskingIdentity(true)}
             />
           </Notice>
         )}
         <PhotoField {...field('photo')} />
         <TextField {...field('name')} />
-        <TextField {...field('capacity')} kind="digits" unit={t('centre.rooms.form.people')} />
+        <TextField {...field('capacity')} kind="digits" unit={t('staffRooms.rooms.form.people')} />
         <TextField {...field('halfDayPrice')} kind="amount" unit={t('centre.units.eurosHt')} />
         <TextField
           {...field('dayPrice')}
           kind="amount"
           unit={t('centre.units.eurosHt')}
-          hint={room && t('centre.rooms.form.priceHint')}
+          hint={room && t('staffRooms.rooms.form.priceHint')}
         />
         <TextField {...field('description')} optional multiline />
         <EquipmentField {...field('equipment')} typedName="otherEquipment" />
-        <CheckField {...field('active')} detail={t('centre.rooms.form.activeHint')} />
+        <CheckField {...field('active')} detail={t('staffRooms.rooms.form.activeHint')} />
       </ScrollBody>
       <BottomBar>
         <ActionButton

@@ -9,7 +9,7 @@ import Icon from '../../../../components/text/Icon';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { radius, size, space } from '../../../../constants/theme';
-import RoomPhoto from '../../../rooms/components/RoomPhoto';
+import RoomPhoto from '../../../shared/rooms/RoomPhoto';
 
 const StaffRoomCard = ({ room, onPress }) => {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ const StaffRoomCard = ({ room, onPress }) => {
             {room.name}
           </Text>
           <Text variant="caption" color="secondary">
-            {t('centre.rooms.prices', {
+            {t('staffRooms.rooms.prices', {
               half: room.half_day_price.ht_cents,
               day: room.day_price.ht_cents,
             })}
@@ -30,7 +30,7 @@ const StaffRoomCard = ({ room, onPress }) => {
           <Row wrap gap="sm">
             <StatusPill
               tone={room.active ? 'success' : 'neutral'}
-              label={t(room.active ? 'centre.rooms.published' : 'centre.rooms.hidden')}
+              label={t(room.active ? 'staffRooms.rooms.published' : 'staffRooms.rooms.hidden')}
             />
             <IconText icon="people-outline" color="hint">
               {room.capacity}

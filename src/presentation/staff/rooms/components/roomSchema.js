@@ -21,7 +21,7 @@ export const roomSchema = object({
   description: optionalText(MAX_LENGTH.description),
   equipment: array().max(
     ROOM_LIMITS.equipment,
-    message('centre.rooms.form.tooMuchEquipment', { max: ROOM_LIMITS.equipment }),
+    message('staffRooms.rooms.form.tooMuchEquipment', { max: ROOM_LIMITS.equipment }),
   ),
   otherEquipment: optionalText(ROOM_LIMITS.equipmentLength),
   active: boolean(),

@@ -8,9 +8,9 @@ import IconBadge from '../../../components/pills/IconBadge';
 import Icon from '../../../components/text/Icon';
 import Text from '../../../components/text/Text';
 import { space } from '../../../constants/theme';
-import { identityOf } from './fileFacts';
 import { STATUS_TONES } from './FilePill';
 import FileStanding from './FileStanding';
+import { identityOf } from './fileFacts';
 
 /** A file in a list. Children, such as a button, go under the part that opens it. */
 const FileCard = ({ file, audience, onPress, children }) => (

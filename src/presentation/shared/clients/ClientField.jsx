@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Touchable from '../../../../components/buttons/Touchable';
-import Field from '../../../../components/inputs/Field';
-import InputFrame from '../../../../components/inputs/InputFrame';
-import Sheet from '../../../../components/modals/Sheet';
-import Icon from '../../../../components/text/Icon';
-import Text from '../../../../components/text/Text';
-import { space } from '../../../../constants/theme';
+import Touchable from '../../../components/buttons/Touchable';
+import Field from '../../../components/inputs/Field';
+import InputFrame from '../../../components/inputs/InputFrame';
+import Sheet from '../../../components/modals/Sheet';
+import Icon from '../../../components/text/Icon';
+import Text from '../../../components/text/Text';
+import { space } from '../../../constants/theme';
 import ClientIdentity from './ClientIdentity';
 import ClientList from './ClientList';
 
@@ -28,10 +28,12 @@ const ClientField = ({ form, name }) => {
   };
 
   return (
-    <Field label={t('centre.clients.field')} error={error?.message}>
+    <Field label={t('staffClients.clients.field')} error={error?.message}>
       <View>
         <Touchable
-          aria-label={client ? t('centre.clients.change', { name: client.full_name }) : undefined}
+          aria-label={
+            client ? t('staffClients.clients.change', { name: client.full_name }) : undefined
+          }
           onPress={() => setSearching(true)}
         >
           <InputFrame icon={!client && 'search'} invalid={Boolean(error)}>
@@ -42,14 +44,14 @@ const ClientField = ({ form, name }) => {
                 </ClientIdentity>
               ) : (
                 <Text variant="input" color="hint">
-                  {t('centre.clients.choose')}
+                  {t('staffClients.clients.choose')}
                 </Text>
               )}
             </View>
           </InputFrame>
         </Touchable>
         {searching && (
-          <Sheet tall title={t('centre.clients.title')} onClose={() => setSearching(false)}>
+          <Sheet tall title={t('staffClients.clients.title')} onClose={() => setSearching(false)}>
             <ClientList autoFocus onChoose={choose} />
           </Sheet>
         )}

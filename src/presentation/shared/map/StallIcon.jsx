@@ -1,7 +1,7 @@
 import Svg from 'react-native-svg';
 
-import { CELL } from './plan';
 import Stall from './Stall';
+import { CELL } from './plan';
 
 /** A stall outside the map: in the legend, or beside the spot that a card is about. */
 const StallIcon = ({ height, ...stall }) => (

@@ -6,13 +6,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { scenery } from '../../../constants/theme';
-import { opening, resolutionOf, showingAll } from './camera';
-import { frameHandlers } from './frameHandlers';
 import Ground from './Ground';
 import MapBar from './MapBar';
-import { layOut } from './plan';
 import Spot from './Spot';
 import Surroundings from './Surroundings';
+import { opening, resolutionOf, showingAll } from './camera';
+import { frameHandlers } from './frameHandlers';
+import { layOut } from './plan';
 import { useCamera } from './useCamera';
 
 // A new function on each render would redraw every spot.

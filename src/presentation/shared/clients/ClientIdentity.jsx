@@ -1,7 +1,7 @@
-import Row from '../../../../components/layout/Row';
-import Stack from '../../../../components/layout/Stack';
-import Avatar from '../../../../components/pills/Avatar';
-import Text from '../../../../components/text/Text';
+import Row from '../../../components/layout/Row';
+import Stack from '../../../components/layout/Stack';
+import Avatar from '../../../components/pills/Avatar';
+import Text from '../../../components/text/Text';
 
 /** A client's initials, name, company and e-mail. Children go at the end of the line. */
 const ClientIdentity = ({ client, children }) => (

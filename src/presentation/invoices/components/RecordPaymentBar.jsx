@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../../components/buttons/Button';
-import BottomBar from '../../../../components/layout/BottomBar';
-import { recordPayment } from '../../../../lib/billing';
-import SettlementSheet from './SettlementSheet';
+import Button from '../../../components/buttons/Button';
+import BottomBar from '../../../components/layout/BottomBar';
+import { recordPayment } from '../../../lib/staffInvoices';
+import SettlementSheet from '../../shared/invoices/SettlementSheet';
 
 // The sheet outlives the bar, so that it can say why when a colleague was quicker.
 const RecordPaymentBar = ({ invoice }) => {

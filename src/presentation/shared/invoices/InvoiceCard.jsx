@@ -6,10 +6,10 @@ import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import IconBadge from '../../../components/pills/IconBadge';
 import Text from '../../../components/text/Text';
-import { INVOICE_KINDS } from './invoiceKinds';
 import InvoicePill, { invoiceTone } from './InvoicePill';
 import InvoiceTiming from './InvoiceTiming';
 import InvoiceTotal from './InvoiceTotal';
+import { INVOICE_KINDS } from './invoiceKinds';
 
 const InvoiceCard = ({ invoice, title }) => {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../../components/buttons/Button';
-import ReasonSheet from '../../../../components/modals/ReasonSheet';
-import { voidInvoice } from '../../../../lib/billing';
+import Button from '../../../components/buttons/Button';
+import ReasonSheet from '../../../components/modals/ReasonSheet';
+import { voidInvoice } from '../../../lib/staffInvoices';
 
 const VoidButton = ({ invoice }) => {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { scenery } from '../../../constants/theme';
 import Bunting from './Bunting';
-import { MAX_ZOOM } from './camera';
 import Drawing from './Drawing';
+import { MAX_ZOOM } from './camera';
 import { AISLE, repeat } from './plan';
 
 // About 13 MB on a phone with three pixels to the point, however large the market.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
 import Menu from '../../../components/cards/Menu';
-import InvoiceRow from '../../invoices/components/InvoiceRow';
+import InvoiceRow from '../invoices/InvoiceRow';
 
 const InvoicesMenu = ({ file, onSeeAll }) => {
   const { t } = useTranslation();

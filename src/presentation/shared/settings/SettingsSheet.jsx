@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import TextField from '../../../../components/inputs/TextField';
-import FormSheet from '../../../../components/modals/FormSheet';
-import Text from '../../../../components/text/Text';
-import { updateCentre } from '../../../../lib/centre';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { SECTIONS } from '../sections';
+import TextField from '../../../components/inputs/TextField';
+import FormSheet from '../../../components/modals/FormSheet';
+import Text from '../../../components/text/Text';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { updateCentre } from '../../../lib/staffCentre';
+import { SECTIONS } from './sections';
 
 /** The form of one of SECTIONS. */
 const SettingsSheet = ({ section, centre, onSaved, onClose }) => {

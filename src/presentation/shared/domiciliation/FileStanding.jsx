@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row';
 import Tag from '../../../components/pills/Tag';
 import Text from '../../../components/text/Text';
-import { standingOf } from './fileFacts';
 import FilePill from './FilePill';
+import { standingOf } from './fileFacts';
 
 /** A file's status, with what comes next for its `audience`: client or staff. */
 const FileStanding = ({ file, audience }) => {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Touchable from '../../../components/buttons/Touchable';
-import { formatShortPrice, formatSize } from '../components/wording';
-import { SKETCH_RESOLUTION } from './camera';
+import { formatShortPrice, formatSize } from '../popup/wording';
 import Drawing from './Drawing';
-import { CELL } from './plan';
 import Stall from './Stall';
 import VacantPlace from './VacantPlace';
+import { SKETCH_RESOLUTION } from './camera';
+import { CELL } from './plan';
 
 const letteringOf = (spot, look, resolution) =>
   resolution > SKETCH_RESOLUTION

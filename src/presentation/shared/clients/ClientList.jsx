@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../../components/cards/Card';
-import SearchBar from '../../../../components/inputs/SearchBar';
-import QueryList from '../../../../components/lists/QueryList';
-import StatusPill from '../../../../components/pills/StatusPill';
-import { space } from '../../../../constants/theme';
-import { useClients } from '../../../../lib/clients';
+import Card from '../../../components/cards/Card';
+import SearchBar from '../../../components/inputs/SearchBar';
+import QueryList from '../../../components/lists/QueryList';
+import StatusPill from '../../../components/pills/StatusPill';
+import { space } from '../../../constants/theme';
+import { useClients } from '../../../lib/staffClients';
 import ClientIdentity from './ClientIdentity';
 
 /** A search box over the clients it finds. */
@@ -20,8 +20,8 @@ const ClientList = ({ autoFocus, onChoose }) => {
     <>
       <View style={styles.search}>
         <SearchBar
-          label={t('centre.clients.search')}
-          placeholder={t('centre.clients.searchHint')}
+          label={t('staffClients.clients.search')}
+          placeholder={t('staffClients.clients.searchHint')}
           autoFocus={autoFocus}
           onSearch={setSearch}
         />
@@ -38,8 +38,8 @@ const ClientList = ({ autoFocus, onChoose }) => {
         )}
         empty={{
           icon: 'search',
-          title: t('centre.clients.empty.title'),
-          text: t('centre.clients.empty.text'),
+          title: t('staffClients.clients.empty.title'),
+          text: t('staffClients.clients.empty.text'),
         }}
       />
     </>

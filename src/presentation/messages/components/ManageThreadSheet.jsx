@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import Menu from '../../../../components/cards/Menu';
-import MenuRow from '../../../../components/cards/MenuRow';
-import ErrorNotice from '../../../../components/feedback/ErrorNotice';
-import { showSuccess } from '../../../../components/feedback/toast';
-import Sheet from '../../../../components/modals/Sheet';
-import { colors } from '../../../../constants/theme';
-import { useAction } from '../../../../lib/core/useAction';
-import { setThreadStatus, THREAD_STATUSES } from '../../../../lib/messages';
-import { STATUS_LOOKS } from '../../../messages/components/threadLooks';
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
+import ErrorNotice from '../../../components/feedback/ErrorNotice';
+import { showSuccess } from '../../../components/feedback/toast';
+import Sheet from '../../../components/modals/Sheet';
+import { colors } from '../../../constants/theme';
+import { useAction } from '../../../lib/core/useAction';
+import { setThreadStatus, THREAD_STATUSES } from '../../../lib/messages';
+import { STATUS_LOOKS } from '../../shared/messages/threadLooks';
 
 const ManageThreadSheet = ({ thread, onClose }) => {
   const { t } = useTranslation();

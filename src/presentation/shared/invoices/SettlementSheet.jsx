@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import Notice from '../../../../components/feedback/Notice';
-import ChoiceField from '../../../../components/inputs/ChoiceField';
-import DateField from '../../../../components/inputs/DateField';
-import TextField from '../../../../components/inputs/TextField';
-import FormSheet from '../../../../components/modals/FormSheet';
-import { MAX_LENGTH } from '../../../../constants/limits';
-import { MANUAL_METHODS } from '../../../../lib/billing';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { useViewer } from '../../../../lib/home';
-import { optionalText, REQUIRED } from '../../../../utils/rules';
+import Notice from '../../../components/feedback/Notice';
+import ChoiceField from '../../../components/inputs/ChoiceField';
+import DateField from '../../../components/inputs/DateField';
+import TextField from '../../../components/inputs/TextField';
+import FormSheet from '../../../components/modals/FormSheet';
+import { MAX_LENGTH } from '../../../constants/limits';
+import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useViewer } from '../../../lib/home';
+import { MANUAL_METHODS } from '../../../lib/staffInvoices';
+import { optionalText, REQUIRED } from '../../../utils/rules';
 
 const schema = object({
   method: string().required(REQUIRED),

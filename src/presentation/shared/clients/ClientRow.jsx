@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Touchable from '../../../../components/buttons/Touchable';
-import MenuRow from '../../../../components/cards/MenuRow';
-import Icon from '../../../../components/text/Icon';
-import { space } from '../../../../constants/theme';
+import Touchable from '../../../components/buttons/Touchable';
+import MenuRow from '../../../components/cards/MenuRow';
+import Icon from '../../../components/text/Icon';
+import { space } from '../../../constants/theme';
 import ClientIdentity from './ClientIdentity';
 
 /** A row for a Menu that opens a client's page. `client` is null once the account is deleted. */

@@ -1,0 +1,3 @@
+export default {
+  overdue: { route: 'Invoice', icon: 'alarm-outline', tone: 'danger' },
+};

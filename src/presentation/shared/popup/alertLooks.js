@@ -1,0 +1,3 @@
+export default {
+  hold: { route: 'ApplicationForm', icon: 'timer-outline', tone: 'accent' },
+};
