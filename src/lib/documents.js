@@ -2,7 +2,13 @@ import { rpcOnce } from './core/calls';
 import { useRpc } from './core/queries';
 import { uploadFile } from './files/storage';
 
-export const DOCUMENT_TYPES = ['registration_extract', 'id_card', 'proof_of_address', 'other'];
+export const DOCUMENT_TYPES = [
+  'registration_extract',
+  'id_card',
+  'proof_of_address',
+  'liability_insurance',
+  'other',
+];
 
 export const useDocuments = () => useRpc('my_documents');
 

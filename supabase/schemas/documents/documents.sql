@@ -1,4 +1,5 @@
-create type public.document_type as enum ('registration_extract', 'id_card', 'proof_of_address', 'other');
+create type public.document_type as enum (
+  'registration_extract', 'id_card', 'proof_of_address', 'liability_insurance', 'other');
 
 create table public.documents (
   id uuid primary key default gen_random_uuid(),

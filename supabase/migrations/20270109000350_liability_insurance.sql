@@ -1,0 +1,1 @@
+alter type public.document_type add value 'liability_insurance' before 'other';
