@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
+import { PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 
 export const samplePicture = (name = 'mafate') => readFileSync(`dev/demo/pictures/${name}.jpg`);
 

@@ -121,3 +121,28 @@ test('every word of an invoice is drawn', async () => {
   const { key } = await client.invoke('invoices', { action: 'pdf', invoiceId: id });
   expect(invisibleWords(await download(client, key))).toEqual([]);
 });
+
+test('letters that the font lacks are spelled out, and decoration leaves no box', async () => {
+  const client = await createPerson({ full_name: '陈美玲 Ah-Kiem' });
+  const label = 'Café ☕️ ✓ Mafate → \u202DLagon\u202C, pour முருகன்';
+  const [page] = await pagesOf(
+    client,
+    await issueInvoice(client, { lines: [{ label, qty: 1, unitCents: 100 }] }),
+  );
+  expect(page).toContain('CLIENT ChenMeiLing Ah-Kiem');
+  expect(page).toContain('Café Mafate > Lagon, pour murukn 1');
+});
+
+test.each([
+  ['many lines', 'a\n'.repeat(150)],
+  ['letters that grow when spelled out', '装 '.repeat(40) + '﷽'.repeat(220)],
+])('an address of %s leaves the SIREN on a page', async (_, address) => {
+  const client = await createPerson({
+    company_name: 'Ti-Kaz',
+    billing_address: address.trim(),
+    siren: '732829320',
+  });
+  const text = (await pagesOf(client, await issueInvoice(client))).join(' ');
+  expect(text).toContain('SIREN 732 829 320');
+  expect(text).toContain('Total TTC 65,10 €');
+});

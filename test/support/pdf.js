@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 
 /** A PDF whose trailer declares the standard password protection. */
 export const protectedPdf = async () => {

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { ParseSpeeds, PDFDocument, PDFInvalidObject } from 'npm:pdf-lib@1.17.1';
+import { ParseSpeeds, PDFDocument, PDFInvalidObject } from 'npm:@cantoo/pdf-lib@2.11.1';
 
 import { Refusal } from '../_shared/refusal.js';
 

@@ -1,4 +1,4 @@
-import { LineCapStyle, LineJoinStyle, PDFDocument, setLineJoin } from 'npm:pdf-lib@1.17.1';
+import { LineCapStyle, LineJoinStyle, PDFDocument, setLineJoin } from 'npm:@cantoo/pdf-lib@2.11.1';
 
 import { COLORS } from '../_shared/pdf/look.js';
 import { invalidInput, Refusal } from '../_shared/refusal.js';

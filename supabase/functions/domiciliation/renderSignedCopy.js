@@ -1,3 +1,5 @@
+import { PDFDocument } from 'npm:@cantoo/pdf-lib@2.11.1';
+
 import { formatDate, formatTime } from '../_shared/format.js';
 import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
@@ -31,7 +33,10 @@ const writeSignature = async (writer, signature) => {
 
 /** The contract as staff uploaded it, followed by a page with the evidence of its signing. */
 export const renderSignedCopy = async ({ file, centre, contract, signature }) => {
-  const writer = await Writer.open(`Contrat de domiciliation signé, ${file.legal_name}`, contract);
+  const writer = await Writer.open(
+    `Contrat de domiciliation signé, ${file.legal_name}`,
+    await PDFDocument.load(contract),
+  );
   const pageCount = writer.pdf.getPageCount() - 1;
   writeLetterhead(writer, centre, 'Page de signature', [['Contrat de domiciliation', 'strong']]);
   writeCompany(writer, file);

@@ -1,4 +1,4 @@
-import Papa from 'npm:papaparse@5.7.2';
+import { frenchDay, hundredths, toCsv } from '../_shared/csv.js';
 
 const TYPES = {
   invoice: 'Facture',
@@ -7,16 +7,6 @@ const TYPES = {
   refund: 'Remboursement',
 };
 const METHODS = { card: 'Carte', transfer: 'Virement', cheque: 'Chèque', cash: 'Espèces' };
-
-// Without it, Excel reads the file as Windows-1252.
-const BYTE_ORDER_MARK = '\uFEFF';
-// Whatever a spreadsheet would run, except a negative amount.
-const FORMULA = /^(?!-\d+,\d\d$)[=+\-@\t\r\n＝＋－＠]/;
-
-const hundredths = (value) =>
-  value === undefined ? '' : (value / 100).toFixed(2).replace('.', ',');
-
-const frenchDay = (day) => day?.split('-').reverse().join('/');
 
 const COLUMNS = {
   Date: (entry) => frenchDay(entry.day),
@@ -35,13 +25,4 @@ const COLUMNS = {
   Mode: (entry) => METHODS[entry.method],
 };
 
-/** The journal as French Excel opens it: semicolons, decimal commas and day-first dates. */
-export const journalCsv = (entries) =>
-  BYTE_ORDER_MARK +
-  Papa.unparse(
-    [
-      Object.keys(COLUMNS),
-      ...entries.map((entry) => Object.values(COLUMNS).map((cell) => cell(entry))),
-    ],
-    { delimiter: ';', escapeFormulae: FORMULA },
-  );
+export const journalCsv = (entries) => toCsv(COLUMNS, entries);

@@ -8,22 +8,12 @@ import {
 import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { CONTENT_WIDTH } from '../_shared/pdf/look.js';
+import { writeTable } from '../_shared/pdf/table.js';
 
 const INSET = 12;
 const RIGHT_BOX = { x: 260, width: CONTENT_WIDTH - 260 };
 const RIGHT_TEXT = { x: RIGHT_BOX.x + INSET, width: RIGHT_BOX.width - 2 * INSET };
-const ROW_PADDING = 7;
 const TOTALS_HEIGHT = 100;
-const TABLE = [
-  { x: INSET, width: 230 },
-  { x: 245, width: 40, align: 'right' },
-  { x: 285, width: 80, align: 'right' },
-  { x: 365, width: 42, align: 'right' },
-  { x: 407, width: CONTENT_WIDTH - 407 - INSET, align: 'right' },
-];
-
-const tableRow = (cells, style) =>
-  TABLE.map((column, index) => ({ ...column, texts: [[cells[index], style]] }));
 
 const writeParties = (writer, { buyer }, facts) =>
   writer.row(
@@ -48,28 +38,28 @@ const writeParties = (writer, { buyer }, facts) =>
     { padding: INSET, background: { ...RIGHT_BOX, color: 'tint' }, after: 26 },
   );
 
-const writeLines = (writer, invoice, money) => {
-  const writeHead = () =>
-    writer.row(tableRow(['DÉSIGNATION', 'QTÉ', 'PRIX UNIT. HT', 'TVA', 'TOTAL HT'], 'label'), {
-      padding: ROW_PADDING,
-      background: { color: 'tint' },
-    });
-
-  writeHead();
-  for (const { label, qty, unitCents } of invoice.lines) {
-    const row = tableRow([
-      label,
-      String(qty),
-      money(unitCents),
-      formatRate(invoice.vat_rate_bp),
-      money(qty * unitCents),
-    ]);
-    if (writer.makeRoom(writer.heightOf(row) + 2 * ROW_PADDING)) writeHead();
-    writer.row(row, { padding: ROW_PADDING });
-    writer.rule();
-  }
-  writer.y += INSET;
-};
+const writeLines = (writer, { lines, vat_rate_bp: rate }, money) =>
+  writeTable(
+    writer,
+    [
+      { heading: 'Désignation', share: 206, cell: ({ label }) => label },
+      { heading: 'Qté', share: 32, align: 'right', cell: ({ qty }) => String(qty) },
+      {
+        heading: 'Prix unit. HT',
+        share: 74,
+        align: 'right',
+        cell: ({ unitCents }) => money(unitCents),
+      },
+      { heading: 'TVA', share: 38, align: 'right', cell: () => formatRate(rate) },
+      {
+        heading: 'Total HT',
+        share: 74,
+        align: 'right',
+        cell: (line) => money(line.qty * line.unitCents),
+      },
+    ],
+    lines,
+  );
 
 const writeTotals = (writer, invoice, money) => {
   const total = (label, cents, style) => [

@@ -1,140 +1,136 @@
-import fontkit from 'npm:@pdf-lib/fontkit@1.1.1';
-import { PDFDocument } from 'npm:pdf-lib@1.17.1';
+import fontkit from 'npm:@cantoo/fontkit@2.0.12';
+import {
+  beginText,
+  endText,
+  moveText,
+  PDFDocument,
+  PDFName,
+  setFillingColor,
+  setFontAndSize,
+  showText,
+} from 'npm:@cantoo/pdf-lib@2.11.1';
 
+import { Typeface } from './Typeface.js';
 import robotoBold from './fonts/robotoBold.js';
 import robotoRegular from './fonts/robotoRegular.js';
-import { COLORS, CONTENT_WIDTH, PAGE, STYLES } from './look.js';
+import { COLORS, CONTENT_WIDTH, drawFrieze, PAGE, STYLES } from './look.js';
 
 const LEADING = 1.4;
-const PENDANTS = 48;
-const FRIEZE = Array.from(
-  { length: PENDANTS },
-  (_, index) => `M${index * 24} 0h24v36c0 8 -9 8 -12 16c-3 -8 -12 -8 -12 -16z`,
-).join('');
+const FOOT = PAGE.height - PAGE.bottom;
+
+const heightOf = (columns) =>
+  Math.max(...columns.map(({ lines }) => lines.reduce((sum, { size }) => sum + size * LEADING, 0)));
+
+/** Takes from a column its first lines, as many as fit in `height`. */
+const takeFrom = (column, height) => {
+  let left = height;
+  const count = column.lines.filter(({ size }) => (left -= size * LEADING) >= 0).length;
+  return { ...column, lines: column.lines.splice(0, count) };
+};
 
 /**
  * Lays text out down A4 pages. `y` runs from the top of the page and `x` from the left margin.
  * A column is `{ x, width, align, texts }`, each text a `[words, style]` pair; blanks are skipped.
  */
 export class Writer {
-  /** Starts a document, or a new page at the end of the PDF in `baseBytes`. */
-  static async open(title, baseBytes) {
-    const pdf = await (baseBytes ? PDFDocument.load(baseBytes) : PDFDocument.create());
+  /** Starts a document, or a new page at the end of the PDFDocument `base`. */
+  static async open(title, base) {
+    const pdf = base ?? (await PDFDocument.create());
     pdf.registerFontkit(fontkit);
     pdf.setTitle(title);
     pdf.setLanguage('fr');
-    const embed = (font) => pdf.embedFont(font, { subset: true });
-    return new Writer(pdf, await embed(robotoRegular), await embed(robotoBold));
+    return new Writer(pdf, {
+      regular: await Typeface.embed(pdf, robotoRegular),
+      bold: await Typeface.embed(pdf, robotoBold),
+    });
   }
 
-  constructor(pdf, regular, bold) {
+  constructor(pdf, faces) {
     this.pdf = pdf;
-    this.fontOf = (style) => (style.bold ? bold : regular);
+    this.faces = faces;
     this.pages = [];
-    this.widths = new Map();
     this.newPage();
   }
 
+  /** Ends by calling `writeHead`, which a table sets while it runs. */
   newPage() {
     this.page = this.pdf.addPage([PAGE.width, PAGE.height]);
     this.pages.push(this.page);
-    this.page.drawSvgPath(FRIEZE, {
-      x: 0,
-      y: PAGE.height,
-      scale: PAGE.width / (PENDANTS * 24),
-      color: COLORS.primary,
-    });
-    this.y = PAGE.top;
-  }
-
-  /** Moves to a new page unless `height` still fits, and says whether it did. */
-  makeRoom(height) {
-    const isFull = this.y + height > PAGE.height - PAGE.bottom;
-    if (isFull) this.newPage();
-    return isFull;
-  }
-
-  // Letter by letter and remembered: measuring whole lines would use up a function's CPU time.
-  widthOf(words, style) {
-    let width = 0;
-    for (const letter of words) {
-      const key = `${style.bold}${letter}`;
-      if (!this.widths.has(key))
-        this.widths.set(key, this.fontOf(style).widthOfTextAtSize(letter, 1));
-      width += this.widths.get(key);
+    for (const [weight, { font }] of Object.entries(this.faces)) {
+      this.page.node.setFontDictionary(PDFName.of(weight), font.ref);
     }
-    return width * style.size;
+    drawFrieze(this.page);
+    this.y = PAGE.top;
+    this.writeHead?.();
   }
 
-  wrap(words, style, width) {
-    const fits = (line) => this.widthOf(line.trimEnd(), style) <= width;
-    return words
-      .normalize('NFC')
-      .split(/\r?\n/)
-      .flatMap((paragraph) => {
-        const pieces = paragraph
-          .replace(/\s+/g, ' ')
-          .split(/(?<= )/)
-          .flatMap((word) => (fits(word) ? word : [...word]));
-        const lines = [''];
-        for (const piece of pieces) {
-          if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
-          else lines.push(piece);
-        }
-        return lines.map((line) => ({ line: line.trim(), style }));
-      });
+  /** Moves to a new page unless `height` still fits. */
+  makeRoom(height) {
+    if (this.y + height > FOOT) this.newPage();
   }
 
-  linesOf({ width = CONTENT_WIDTH, texts }) {
-    return texts
-      .filter(([words]) => words)
-      .flatMap(([words, style = 'body']) => this.wrap(words, STYLES[style], width));
+  layOut(columns) {
+    return columns.map(({ x = 0, width = CONTENT_WIDTH, align, texts }) => ({
+      lines: texts
+        .filter(([words]) => words)
+        .flatMap(([words, style = 'body']) => {
+          const { size, color, bold } = STYLES[style];
+          const weight = bold ? 'bold' : 'regular';
+          const face = this.faces[weight];
+          return face.wrap(words, size, width).map((line) => {
+            const spare = align ? width - face.widthOf(line, size) : 0;
+            return { line, size, color, weight, x: x + (align === 'center' ? spare / 2 : spare) };
+          });
+        }),
+    }));
   }
 
-  heightOf(columns) {
-    return Math.max(
-      ...columns.map((column) =>
-        this.linesOf(column).reduce((sum, { style }) => sum + style.size * LEADING, 0),
-      ),
-    );
-  }
-
-  draw(columns, top) {
-    for (const column of columns) {
-      const { x = 0, width = CONTENT_WIDTH, align } = column;
+  print(columns, top) {
+    for (const { lines } of columns) {
       let y = top;
-      for (const { line, style } of this.linesOf(column)) {
-        const indent = align === 'right' ? width - this.widthOf(line, style) : 0;
-        const { size, color } = style;
-        this.page.drawText(line, {
-          x: PAGE.margin + x + indent,
-          y: PAGE.height - y - size * 1.05,
-          font: this.fontOf(style),
-          size,
-          color,
-        });
+      for (const { line, size, color, weight, x } of lines) {
+        this.page.pushOperators(
+          beginText(),
+          setFillingColor(color),
+          setFontAndSize(weight, size),
+          moveText(PAGE.margin + x, PAGE.height - y - size * 1.05),
+          showText(this.faces[weight].encode(line)),
+          endText(),
+        );
         y += size * LEADING;
       }
     }
   }
 
-  box({ x = 0, width = CONTENT_WIDTH, height, color }) {
+  /** Columns at a place of the caller's choosing: `y` does not move. */
+  draw(columns, top) {
+    this.print(this.layOut(columns), top);
+  }
+
+  box({ x = 0, top = this.y, width = CONTENT_WIDTH, height, color }) {
     this.page.drawRectangle({
       x: PAGE.margin + x,
-      y: PAGE.height - this.y - height,
+      y: PAGE.height - top - height,
       width,
       height,
       color: COLORS[color],
     });
   }
 
-  /** Columns side by side, kept on one page, over an optional `background` box. */
+  /** Columns side by side over an optional `background` box, split only if taller than a page. */
   row(columns, { padding = 0, background, after = 0 } = {}) {
-    const height = this.heightOf(columns) + 2 * padding;
-    this.makeRoom(height);
-    if (background) this.box({ ...background, height });
-    this.draw(columns, this.y + padding);
-    this.y += height + after;
+    const rest = this.layOut(columns);
+    const whole = heightOf(rest) + 2 * padding;
+    if (PAGE.top + whole <= FOOT) this.makeRoom(whole);
+    for (;;) {
+      const part = rest.map((column) => takeFrom(column, FOOT - this.y - 2 * padding));
+      const height = heightOf(part) + 2 * padding;
+      if (background) this.box({ ...background, height });
+      this.print(part, this.y + padding);
+      this.y += height + after;
+      if (heightOf(rest) === 0) return;
+      this.newPage();
+    }
   }
 
   paragraph(words, style, after = 10) {
@@ -147,7 +143,7 @@ export class Writer {
 
   /** Writes the legal line, the reference and the page number on each page, and gives the bytes. */
   finish(legalLine, reference) {
-    this.y = PAGE.height - PAGE.bottom + 20;
+    this.y = FOOT + 20;
     this.pages.forEach((page, index) => {
       this.page = page;
       this.rule();
@@ -165,6 +161,6 @@ export class Writer {
         this.y + 8,
       );
     });
-    return this.pdf.save();
+    return this.pdf.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
   }
 }

@@ -1,4 +1,4 @@
-import { rgb } from 'npm:pdf-lib@1.17.1';
+import { rgb } from 'npm:@cantoo/pdf-lib@2.11.1';
 
 const hex = (code) => rgb(...code.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255));
 
@@ -25,3 +25,17 @@ export const STYLES = {
   small: { size: 8, color: COLORS.secondary },
   total: { size: 12, bold: true, color: COLORS.inverse },
 };
+
+const PENDANTS = 48;
+const FRIEZE = Array.from(
+  { length: PENDANTS },
+  (_, index) => `M${index * 24} 0h24v36c0 8 -9 8 -12 16c-3 -8 -12 -8 -12 -16z`,
+).join('');
+
+export const drawFrieze = (page) =>
+  page.drawSvgPath(FRIEZE, {
+    x: 0,
+    y: PAGE.height,
+    scale: PAGE.width / (PENDANTS * 24),
+    color: COLORS.primary,
+  });
