@@ -49,6 +49,33 @@ begin
     order by due_date limit 1));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.merge_edit(p_stored anyelement, p_sent jsonb, p_was jsonb)
+ RETURNS anyelement
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_stored jsonb := to_jsonb(p_stored);
+  -- Both pass through the row's type, so that two spellings of one value compare as equal.
+  v_sent jsonb := to_jsonb(jsonb_populate_record(p_stored, p_sent));
+  v_was jsonb := to_jsonb(jsonb_populate_record(p_stored, (
+    select jsonb_object_agg(field, p_was -> field) from jsonb_object_keys(p_sent) field where p_was ? field)));
+  v_changes jsonb;
+  v_clashes jsonb;
+begin
+  select jsonb_object_agg(field, v_sent -> field),
+    jsonb_agg(field) filter (where v_stored -> field not in (v_was -> field, v_sent -> field))
+  into v_changes, v_clashes
+  from jsonb_object_keys(p_sent) field where v_sent -> field <> v_was -> field;
+
+  if v_clashes is not null then
+    perform private.refuse('edit_clash', 'Someone else has changed this meanwhile', jsonb_build_object(
+      'fields', v_clashes, 'sent', v_changes,
+      'stored', (select jsonb_object_agg(field, v_stored -> field) from jsonb_object_keys(p_sent) field)));
+  end if;
+  return jsonb_populate_record(p_stored, v_changes);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.popup_alerts(p_user_id uuid)
  RETURNS jsonb[]
  LANGUAGE plpgsql
@@ -72,6 +99,10 @@ GRANT EXECUTE ON FUNCTION "private"."domiciliation_alerts"(uuid) TO "postgres", 
 REVOKE ALL ON FUNCTION "private"."invoice_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."invoice_alerts"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."merge_edit"(anyelement, jsonb, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."merge_edit"(anyelement, jsonb, jsonb) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."popup_alerts"(uuid) FROM PUBLIC;
 
