@@ -29,14 +29,38 @@ test('search ignores accents, case and word order, in names, companies, e-mails 
   }
 });
 
+test('search ignores punctuation, and reads any spelling of a phone number or SIREN', async () => {
+  const staff = await createStaff({ email: 'nadia@centre.test' });
+  const name = 'Jean-René D’Eurveilher';
+  await createAccount({
+    full_name: name,
+    email: 'jr@example.test',
+    company_name: "L'Atelier Ti-Kaz",
+    phone: '+262692445566',
+    siren: '732829320',
+  });
+  await createAccount({ full_name: '陈美玲', email: 'ml@example.test', phone: '+32470665544' });
+
+  for (const text of [
+    ...['jean rene', 'Eurveilher Jean', "d'eurveilher", 'rené-jean', 'ti kaz', 'tikaz'],
+    ...['+262 692 44 55 66', '06.92.44.55.66', '00262692445566', '+262 (0)692-44-55-66'],
+    ...['+262 692 4', '\u202D732 829 320\u202C', '732\u00A0829\u00A0320 00074'],
+  ]) {
+    expect([text, await search(staff, text)]).toEqual([text, [name]]);
+  }
+  for (const text of ['美玲', '0470 66 55 44', '+32 470 66 55 44']) {
+    expect([text, await search(staff, text)]).toEqual([text, ['陈美玲']]);
+  }
+  expect(await search(staff, '06 92 66 55 44')).toEqual([]);
+});
+
 test('search text is only ever text', async () => {
   const staff = await createStaff();
   await createAccount({ full_name: 'Sean', company_name: 'O’Neil, 50% Bio' });
   await createAccount({ full_name: 'Liam', company_name: "O'Neil, 500 Bio" });
 
-  expect(await search(staff, "O'Neil, 50%")).toEqual(['Sean']);
-  expect(await search(staff, '%')).toEqual(['Sean']);
-  for (const text of ['_', '\\', 'S.an', "'); drop table profiles; --"]) {
+  expect(await search(staff, "O'Neil, 500%")).toEqual(['Liam']);
+  for (const text of ['%', '_', '\\', 'S.an', 'S_an', 'S%an', "'); drop table profiles; --"]) {
     expect(await search(staff, text)).toEqual([]);
   }
 });

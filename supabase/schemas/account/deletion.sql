@@ -74,15 +74,16 @@ end $$;
 create function public.delete_account() returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
-  v_user uuid := auth.uid();
+  v_login uuid := auth.uid();
+  v_user uuid;
   v_email text;
   v_keys text[];
 begin
   -- Stronger than lock_profile: taking that first and this at the end would deadlock with a write
   -- that has already noted its request id.
-  select email into v_email from public.profiles where id = v_user for update;
+  select id, email into v_user, v_email from public.profiles where login_id = v_login for update;
   -- A retry after a lost reply: the token is still genuine, and its account has gone.
-  if v_user is not null and not found then return '[]'; end if;
+  if v_login is not null and not found then return '[]'; end if;
   perform private.require_user();
 
   -- An invoice being voided at this moment may be about to owe a refund.
@@ -97,7 +98,7 @@ begin
   v_keys := private.discard_files_of(v_user);
 
   delete from public.login_attempts where email = v_email;
-  delete from auth.users where id = v_user;
+  delete from auth.users where id = v_login;
   return to_jsonb(v_keys);
 end $$;
 

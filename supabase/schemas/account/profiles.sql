@@ -1,6 +1,8 @@
 create table public.profiles (
-  id uuid primary key references auth.users on delete cascade,
-  email text not null,
+  id uuid primary key default gen_random_uuid(),
+  -- Null for a client whom staff added, until they claim the record. Equal to id for other sign-ups.
+  login_id uuid unique references auth.users on delete cascade,
+  email text,
   email_verified boolean not null default false,
   full_name text not null check (char_length(full_name) between 1 and 120),
   phone text check (phone ~ '^\+[0-9]{6,15}$'),
@@ -11,38 +13,29 @@ create table public.profiles (
   roles text[] not null default '{visitor}'
     check (roles <@ '{visitor,tenant,exhibitor,domiciled}'),
   is_staff boolean not null default false,
-  created_at timestamptz not null default private.now()
+  created_at timestamptz not null default private.now(),
+  constraint staff_have_a_login check (login_id is not null or not is_staff)
 );
+create index on public.profiles (email);
+create unique index one_record_per_address on public.profiles (email) where login_id is null;
 
-create function private.mirror_auth_user() returns trigger
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_name text := nullif(btrim(new.raw_user_meta_data ->> 'full_name'), '');
-begin
-  insert into public.profiles (id, email, email_verified, full_name, language)
-  values (
-    new.id, lower(new.email), new.email_confirmed_at is not null,
-    left(coalesce(v_name, split_part(new.email, '@', 1)), 120),
-    case when new.raw_user_meta_data ->> 'language' = 'en' then 'en' else 'fr' end)
-  on conflict (id) do update
-    set email = excluded.email, email_verified = excluded.email_verified;
-  return new;
-end $$;
+-- A verified account, or a record that staff added. An unverified sign-up is only a name that
+-- someone typed.
+create function private.is_client(p public.profiles) returns boolean
+language sql immutable as $$ select p.email_verified or p.login_id is null $$;
 
-create trigger mirror_to_profile after insert or update of email, email_confirmed_at on auth.users
-for each row when (new.email is not null) execute function private.mirror_auth_user();
-
+-- The caller's profile, whose id is not always their login's.
 -- A token outlives its sign-in by up to an hour, so auth.uid() alone would still admit a deleted
 -- account or a phone signed out by a password change.
 create function private.uid() returns uuid
 language plpgsql stable security definer set search_path = '' as $$
 declare
-  v_user uuid := auth.uid();
+  v_login uuid := auth.uid();
   v_session uuid := auth.jwt() ->> 'session_id';
 begin
   return (
     select p.id from public.profiles p
-    where p.id = v_user
+    where p.login_id = v_login
       and (v_session is null or exists (select from auth.sessions s where s.id = v_session)));
 end $$;
 
@@ -99,7 +92,8 @@ $$;
 create function private.client_json(p public.profiles) returns jsonb
 language sql stable as $$
   select jsonb_build_object(
-    'id', p.id, 'full_name', p.full_name, 'company_name', p.company_name, 'email', p.email, 'phone', p.phone)
+    'id', p.id, 'full_name', p.full_name, 'company_name', p.company_name, 'email', p.email, 'phone', p.phone,
+    'has_login', p.login_id is not null)
 $$;
 
 create function private.client_summary(p_user_id uuid) returns jsonb

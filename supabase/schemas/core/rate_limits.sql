@@ -14,7 +14,7 @@ declare
   v_window private.rate_windows;
 begin
   insert into private.rate_windows as w
-  values (auth.uid(), p_action, private.now() + interval '1 hour', 1)
+  values (private.uid(), p_action, private.now() + interval '1 hour', 1)
   on conflict (user_id, action) do update set
     uses = case when w.ends_at > private.now() then w.uses + 1 else 1 end,
     ends_at = case when w.ends_at > private.now() then w.ends_at else excluded.ends_at end

@@ -18,11 +18,11 @@ declare
 begin
   if p_request_id is null then perform private.refuse_invalid('request_id'); end if;
   insert into private.requests (user_id, request_id, action)
-  values (auth.uid(), p_request_id, p_action) on conflict do nothing;
+  values (private.uid(), p_request_id, p_action) on conflict do nothing;
   if found then return null; end if;
 
   select * into v_first from private.requests
-  where user_id = auth.uid() and request_id = p_request_id;
+  where user_id = private.uid() and request_id = p_request_id;
   if v_first.action <> p_action then perform private.refuse_invalid('request_id'); end if;
   return v_first.result;
 end $$;
@@ -31,7 +31,7 @@ create function private.remember(p_request_id uuid, p_result jsonb) returns json
 language plpgsql set search_path = '' as $$
 begin
   update private.requests set result = p_result
-  where user_id = auth.uid() and request_id = p_request_id;
+  where user_id = private.uid() and request_id = p_request_id;
   return p_result;
 end $$;
 

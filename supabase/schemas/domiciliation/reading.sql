@@ -59,7 +59,7 @@ create function public.domiciliation_file(p_file_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   f public.domiciliation_files := private.readable_domiciliation(p_file_id);
-  v_mine boolean := f.user_id is not distinct from auth.uid();
+  v_mine boolean := f.user_id is not distinct from private.uid();
   v_staff boolean := private.is_staff();
   v_served boolean := private.domiciliation_allows(f.status, 'serve');
   v_can_edit boolean := v_mine and private.domiciliation_allows(f.status, 'edit');

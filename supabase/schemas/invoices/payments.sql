@@ -9,7 +9,7 @@ create table public.payments (
   reference text check (method <> 'card' or reference is not null),
   paid_at timestamptz not null,
   -- Not a foreign key: the trail outlives the staff account.
-  recorded_by uuid default auth.uid(),
+  recorded_by uuid default private.uid(),
   created_at timestamptz not null default private.now()
 );
 create index on public.payments (invoice_id);
