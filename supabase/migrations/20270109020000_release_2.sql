@@ -1,5 +1,37 @@
 set local check_function_bodies = off;
 
+DROP POLICY "Add to an open folder" ON "storage"."objects";
+
+DROP POLICY "Clients read their folders" ON "storage"."objects";
+
+DROP POLICY "Staff read what the centre made" ON "storage"."objects";
+
+DROP POLICY "Staff read what was sent to them" ON "storage"."objects";
+
+DROP INDEX "public"."documents_file_key_idx";
+
+DROP INDEX "public"."domiciliation_folders";
+
+DROP VIEW "private"."file_folders";
+
+DROP VIEW "private"."files_in_use";
+
+DROP FUNCTION "private"."discard_file"(text);
+
+DROP FUNCTION "private"."discard_files_of"(uuid);
+
+DROP FUNCTION "private"."domiciliation_evidence"(uuid);
+
+DROP FUNCTION "private"."may_upload"(text);
+
+DROP FUNCTION "private"."share_with_staff"(text);
+
+DROP FUNCTION "public"."unused_files"();
+
+DROP TABLE "private"."discarded_files";
+
+DROP TABLE "private"."shared_files";
+
 ALTER TABLE "public"."profiles" ALTER COLUMN "email" DROP NOT NULL;
 
 ALTER TABLE "public"."profiles" ALTER COLUMN "id" SET DEFAULT gen_random_uuid();
@@ -32,6 +64,32 @@ begin
     private.popup_alerts(p_user_id)
     || private.invoice_alerts(p_user_id)
     || private.domiciliation_alerts(p_user_id));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.checked_attachments(p_attachments jsonb, p_client_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_given jsonb;
+  v_key text;
+  v_upload record;
+  v_attachments jsonb := '[]';
+begin
+  if jsonb_typeof(p_attachments) <> 'array' then perform private.refuse_invalid('attachments'); end if;
+  if jsonb_array_length(p_attachments) > 3 then
+    perform private.refuse('too_many_attachments', 'A message takes 3 attachments at most', '{"max": 3}', 400);
+  end if;
+  for v_given in select jsonb_array_elements(p_attachments) loop
+    v_key := v_given ->> 'key';
+    v_upload := private.require_upload(v_key, p_client_id, 'attachments');
+    continue when v_attachments @> jsonb_build_array(jsonb_build_object('key', v_key));
+    v_attachments := v_attachments || jsonb_build_object(
+      'key', v_key, 'name', private.required_text(v_given ->> 'name', 'name', 120),
+      'mime', v_upload.mime, 'size_bytes', v_upload.size_bytes);
+  end loop;
+  return v_attachments;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.checked_details(p public.profiles)
@@ -87,6 +145,29 @@ AS $function$
     'has_login', p.login_id is not null)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.client_of_key(p_key text)
+ RETURNS uuid
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$
+  select substring(p_key from '^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/')::uuid
+$function$;
+
+CREATE OR REPLACE FUNCTION private.condemn_files(p_bucket text, p_client_id uuid DEFAULT NULL::uuid)
+ RETURNS jsonb
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  with condemned as (
+    update private.stored_files set state = 'condemned'
+    where bucket = p_bucket and key = any (array(
+      select key from private.stored_files
+      where remove_at <= private.now() and bucket = p_bucket and (p_client_id is null or client_id = p_client_id)
+      order by remove_at limit 1000 for update skip locked))
+    returning key)
+  select coalesce(jsonb_agg(key), '[]') from condemned
+$function$;
+
 CREATE OR REPLACE FUNCTION private.domiciliation_alerts(p_user_id uuid)
  RETURNS jsonb[]
  LANGUAGE plpgsql
@@ -107,6 +188,17 @@ begin
     group by f.id limit 3));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.forget_stored_file()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  delete from private.stored_files where key = old.name and bucket = old.bucket_id;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.invoice_alerts(p_user_id uuid)
  RETURNS jsonb[]
  LANGUAGE plpgsql
@@ -123,11 +215,38 @@ begin
     order by due_date limit 1));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.is_centre_paper(p_key text)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+ SET search_path TO ''
+AS $function$
+  select exists (select from private.file_folders where folder = split_part(p_key, '/', 2) and is_centre_paper)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.is_client(p public.profiles)
  RETURNS boolean
  LANGUAGE sql
  IMMUTABLE
 AS $function$ select p.email_verified or p.login_id is null $function$;
+
+CREATE OR REPLACE FUNCTION private.is_released(p_key text)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select exists (select from private.stored_files where key = p_key and state in ('released', 'condemned'))
+$function$;
+
+CREATE OR REPLACE FUNCTION private.is_shared_with_staff(p_key text)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select private.is_centre_paper(p_key) or exists (select from private.file_uses where key = p_key and is_shared)
+$function$;
 
 CREATE OR REPLACE FUNCTION private.limit_per_hour(p_action text, p_max integer)
  RETURNS void
@@ -158,6 +277,16 @@ CREATE OR REPLACE FUNCTION private.lock_addresses()
 AS $function$
   select pg_advisory_xact_lock(hashtextextended('addresses', 0))
 $function$;
+
+CREATE OR REPLACE FUNCTION private.lock_stored_file(p_bucket text, p_key text)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform from private.stored_files where key = p_key and bucket = p_bucket and state <> 'condemned' for update;
+  if not found then perform private.refuse_missing_file(); end if;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.matches(p_text text, p_patterns text[])
  RETURNS boolean
@@ -245,11 +374,57 @@ CREATE OR REPLACE FUNCTION private.national_number(p_text text)
  IMMUTABLE
 RETURN regexp_replace(p_text, '^\(?(\+|00)([17]|(2[1-689]|3[578]|42|5[09]|6[7-9]|8[0357-9]|9[679])[0-9]|[2-689][0-9])0?(?=[0-9]{6})'::text, ''::text);
 
+CREATE OR REPLACE FUNCTION private.note_stored_file()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_client uuid := private.client_of_key(new.name);
+  v_is_used boolean := exists (select from private.file_uses where key = new.name);
+  v_wait interval := case
+    when v_client is null or private.is_centre_paper(new.name)
+      or exists (select from public.profiles where id = v_client) then '30 days'
+    else '0' end;
+begin
+  insert into private.stored_files as f (key, bucket, client_id, size_bytes, created_at, state, remove_at)
+  values (
+    new.name, new.bucket_id, v_client, coalesce((new.metadata ->> 'size')::bigint, 0), new.created_at,
+    case when v_is_used then 'used' else 'uploaded' end,
+    -- Storage stamps its rows with the real clock.
+    case when not v_is_used then private.now() + (new.created_at - now()) + v_wait end)
+  on conflict (key, bucket) do update set
+    size_bytes = excluded.size_bytes, created_at = excluded.created_at,
+    remove_at = case when f.state = 'uploaded' then excluded.remove_at else f.remove_at end;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.phone_spellings(p_phone text)
  RETURNS text
  LANGUAGE sql
  IMMUTABLE
 RETURN (((p_phone || chr(1)) || '0'::text) || private.national_number(p_phone));
+
+CREATE OR REPLACE FUNCTION private.pin_documents(p_user_id uuid, p_document_ids uuid[])
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_documents public.documents[];
+begin
+  if cardinality(p_document_ids) > 10 then
+    perform private.refuse('too_many_attached', 'The limit is 10 documents', '{"max": 10}', 400);
+  end if;
+  v_documents := array(
+    select d from public.documents d where user_id = p_user_id and id = any (p_document_ids)
+    order by type, id for share);
+  if cardinality(v_documents) <> (select count(*) from (select distinct unnest(p_document_ids)) ids) then
+    perform private.refuse('document_missing', 'A document does not exist', p_status => 404);
+  end if;
+  return (select coalesce(jsonb_agg(private.document_json(d)), '[]') from unnest(v_documents) d);
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.plain_letters(p_text text)
  RETURNS text
@@ -271,6 +446,26 @@ begin
     from public.spots s join public.popup_events e on e.id = s.event_id
     where s.held_by = p_user_id and s.held_until > private.now()
     order by s.held_until limit 3));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.refuse_missing_file()
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  select private.refuse('file_missing', 'This file was not uploaded', p_status => 404)
+$function$;
+
+CREATE OR REPLACE FUNCTION private.release_uploads()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  update private.stored_files set state = 'released', remove_at = private.now()
+  where client_id = old.id and state = 'uploaded';
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.remember(p_request_id uuid, p_result jsonb)
@@ -314,6 +509,23 @@ begin
   from public.profiles p where email = p_email and private.is_client(p);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.require_upload(p_key text, p_owner_id uuid, p_folder text, OUT mime text, OUT size_bytes integer)
+ RETURNS record
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  select metadata ->> 'mimetype', (metadata ->> 'size')::int into mime, size_bytes
+  from storage.objects
+  where bucket_id = 'files' and name = p_key
+    and starts_with(name, p_owner_id || '/' || p_folder || '/');
+  if not found then perform private.refuse_missing_file(); end if;
+  perform private.lock_stored_file('files', p_key);
+  if size_bytes = 0 then
+    perform private.refuse('file_empty', 'This file is empty', p_status => 400);
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.search_patterns(p_search text)
  RETURNS text[]
  LANGUAGE plpgsql
@@ -341,6 +553,41 @@ CREATE OR REPLACE FUNCTION private.searchable(VARIADIC p_fields text[])
  IMMUTABLE
 RETURN replace(regexp_replace(regexp_replace(private.plain_letters(array_to_string(p_fields, chr(1))), '[!-/:-@\[-`{-~°·•]'::text, ''::text, 'g'::text), '\s*([0-9]+)\s*'::text, '\1'::text, 'g'::text), chr(1), ' '::text);
 
+CREATE OR REPLACE FUNCTION private.track_file_uses()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_row_id text := coalesce(new.id, old.id);
+  v_row jsonb := to_jsonb(new);
+  v_keys text[] := array(
+    select distinct found_key #>> '{}'
+    from unnest(tg_argv[1:]) path, jsonb_path_query(v_row, path::jsonpath) found_key
+    where jsonb_typeof(found_key) = 'string');
+  v_before text[] := array(select key from private.file_uses where row_id = v_row_id and table_name = tg_table_name);
+  v_gained text[] := array(select unnest(v_keys) except select unnest(v_before));
+  v_lost text[] := array(select unnest(v_before) except select unnest(v_keys));
+begin
+  if v_gained || v_lost = '{}' then return null; end if;
+  -- Housekeeping passes over locked files. If it came first, the save is refused.
+  perform from private.stored_files where key = any (v_gained || v_lost) order by key for update;
+  if exists (select from private.stored_files where key = any (v_gained) and state = 'condemned') then
+    perform private.refuse_missing_file();
+  end if;
+
+  delete from private.file_uses where key = any (v_lost) and table_name = tg_table_name and row_id = v_row_id;
+  insert into private.file_uses select unnest(v_gained), tg_table_name, v_row_id, tg_argv[0] = 'shared';
+  update private.stored_files set state = 'used', remove_at = null where key = any (v_gained);
+  -- Phones go on showing a replaced room photo from their saved lists.
+  update private.stored_files f set
+    state = 'released',
+    remove_at = private.now() + case bucket when 'room-photos' then interval '7 days' else '0' end
+  where key = any (v_lost) and not exists (select from private.file_uses u where u.key = f.key);
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.uid()
  RETURNS uuid
  LANGUAGE plpgsql
@@ -357,6 +604,22 @@ begin
       and (v_session is null or exists (select from auth.sessions s where s.id = v_session)));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text)
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_file public.domiciliation_files := private.lock_domiciliation(p_file_id);
+begin
+  if v_file.contract_pdf_key = p_key then return; end if;
+  perform private.require_domiciliation_allows(v_file, 'decide');
+  update public.domiciliation_files set status = 'approved', contract_pdf_key = p_key, contract_sha256 = p_sha256
+  where id = p_file_id;
+  perform private.mail_domiciliation_decision(p_file_id);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.delete_account()
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -367,7 +630,6 @@ declare
   v_login uuid := auth.uid();
   v_user uuid;
   v_email text;
-  v_keys text[];
 begin
   -- Stronger than lock_profile: taking that first and this at the end would deadlock with a write
   -- that has already noted its request id.
@@ -385,11 +647,27 @@ begin
   set status = 'cancelled', cancelled_at = private.now(), cancel_reason = 'Compte supprimé par le client'
   where id in (select id from private.bookings_to_come(v_user));
   perform private.end_domiciliations(v_user);
-  v_keys := private.discard_files_of(v_user);
 
   delete from public.login_attempts where email = v_email;
   delete from auth.users where id = v_login;
-  return to_jsonb(v_keys);
+  return private.condemn_files('files', v_user);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.delete_document(p_document_id uuid, p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_first jsonb := private.replay(p_request_id, 'delete_document');
+begin
+  if v_first is not null then return v_first; end if;
+  perform private.lock_profile(v_user);
+  delete from public.documents where id = p_document_id and user_id = v_user;
+  if not found then perform private.refuse_not_found(); end if;
+  return private.remember(p_request_id, '{}');
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.domiciliation_file(p_file_id uuid)
@@ -432,6 +710,104 @@ begin
     'can_end', v_staff and private.domiciliation_allows(f.status, 'end'));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.keep_certificate(p_file_id uuid, p_key text)
+ RETURNS void
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  update public.domiciliation_files set certificate_key = p_key where id = p_file_id;
+$function$;
+
+CREATE OR REPLACE FUNCTION public.save_document(p_type public.document_type, p_name text, p_request_id uuid, p_file_key text DEFAULT NULL::text, p_expires_on date DEFAULT NULL::date, p_document_id uuid DEFAULT NULL::uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_first jsonb := private.replay(p_request_id, 'save_document');
+  v_document public.documents;
+begin
+  if v_first is not null then return v_first; end if;
+  if p_type is null then perform private.refuse_invalid('type'); end if;
+  if p_expires_on not between '1900-01-01' and '2200-01-01' then
+    perform private.refuse_invalid('expires_on');
+  end if;
+  perform private.lock_profile(v_user);
+
+  if p_document_id is not null then
+    select * into v_document from public.documents
+    where id = p_document_id and user_id = v_user for update;
+    if not found then perform private.refuse_not_found(); end if;
+  elsif (select count(*) from public.documents where user_id = v_user) >= 100 then
+    perform private.refuse('too_many_documents', 'The limit is 100 documents', '{"max": 100}');
+  end if;
+
+  if p_document_id is null or p_file_key <> v_document.file_key then
+    select p_file_key, mime, size_bytes, private.now()
+    into v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at
+    from private.require_upload(p_file_key, v_user, 'documents');
+  end if;
+
+  insert into public.documents (id, user_id, type, name, expires_on, file_key, mime, size_bytes, uploaded_at)
+  values (
+    coalesce(p_document_id, gen_random_uuid()), v_user, p_type,
+    private.required_text(p_name, 'name', 120), p_expires_on,
+    v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at)
+  on conflict (id) do update set
+    type = excluded.type, name = excluded.name, expires_on = excluded.expires_on,
+    file_key = excluded.file_key, mime = excluded.mime, size_bytes = excluded.size_bytes,
+    uploaded_at = excluded.uploaded_at
+  returning * into v_document;
+  return private.remember(p_request_id, private.document_json(v_document));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.save_room(p_name text, p_capacity integer, p_price_half_day_cents integer, p_price_day_cents integer, p_active boolean, p_request_id uuid, p_description text DEFAULT NULL::text, p_equipment text[] DEFAULT '{}'::text[], p_photo_url text DEFAULT NULL::text, p_room_id uuid DEFAULT NULL::uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_room public.rooms;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'save_room');
+  if v_first is not null then return v_first; end if;
+  if (p_capacity between 1 and 1000) is not true then perform private.refuse_invalid('capacity'); end if;
+  perform private.refuse_invalid('price') from unnest(array[p_price_half_day_cents, p_price_day_cents]) cents
+  where (cents between 0 and 100000000) is not true;
+  if p_active is null then perform private.refuse_invalid('active'); end if;
+  if p_active then perform private.require_seller_identity(); end if;
+
+  if p_room_id is not null then
+    select * into v_room from public.rooms where id = p_room_id for no key update;
+    if not found then perform private.refuse_not_found(); end if;
+  elsif (select count(*) from public.rooms) >= 100 then
+    perform private.refuse('too_many_rooms', 'The limit is 100 rooms', '{"max": 100}');
+  end if;
+
+  if nullif(p_photo_url, v_room.photo_url) is not null then
+    perform private.lock_stored_file('room-photos', p_photo_url);
+  end if;
+
+  insert into public.rooms (
+    id, name, description, capacity, equipment, photo_url, price_half_day_cents, price_day_cents, active)
+  values (
+    coalesce(p_room_id, gen_random_uuid()), private.required_text(p_name, 'name', 120),
+    private.optional_text(p_description, 'description', 500), p_capacity,
+    private.checked_equipment(p_equipment), p_photo_url, p_price_half_day_cents, p_price_day_cents, p_active)
+  on conflict (id) do update set
+    name = excluded.name, description = excluded.description, capacity = excluded.capacity,
+    equipment = excluded.equipment, photo_url = excluded.photo_url, active = excluded.active,
+    price_half_day_cents = excluded.price_half_day_cents, price_day_cents = excluded.price_day_cents
+  returning * into v_room;
+  return private.remember(p_request_id, private.room_json(v_room));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.search_clients(p_search text DEFAULT NULL::text, p_after jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -450,11 +826,115 @@ begin
     from unnest(v_found) p);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.sign_domiciliation(p_file_id uuid, p_contract_sha256 text, p_consent_language text, p_signature_key text, p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_file public.domiciliation_files;
+  v_consent text;
+begin
+  if private.replay(p_request_id, 'sign_domiciliation') is not null then
+    return public.domiciliation_file(p_file_id);
+  end if;
+  v_file := private.lock_own_domiciliation(p_file_id, v_user, 'sign');
+  if p_contract_sha256 is distinct from v_file.contract_sha256 then
+    perform private.refuse('contract_replaced', 'The centre has replaced the contract');
+  end if;
+  v_consent := private.consent_texts(v_file) ->> p_consent_language;
+  if v_consent is null then
+    perform private.refuse('consent_required', 'Signing needs the consent', p_status => 400);
+  end if;
+  perform private.require_upload(p_signature_key, v_user, 'signatures');
+
+  update public.domiciliation_files f set
+    status = 'signed', signed_at = private.now(), signature_key = p_signature_key,
+    signer_name = p.full_name, signer_email = p.email, consent_text = v_consent
+  from public.profiles p where f.id = p_file_id and p.id = v_user;
+  perform private.mail_domiciliation_step(v_file, 'signed');
+  perform private.remember(p_request_id, '{}');
+  return public.domiciliation_file(p_file_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.unused_files()
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$ select private.condemn_files('files') $function$;
+
+CREATE OR REPLACE FUNCTION public.unused_room_photos()
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$ select private.condemn_files('room-photos') $function$;
+
+CREATE OR REPLACE FUNCTION public.upload_refusal(p_key text)
+ RETURNS text
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_client uuid := private.client_of_key(p_key);
+  v_is_own boolean := v_client = private.uid();
+begin
+  if v_client is null or p_key !~ '^[^/]+/[a-z]+/[0-9a-f-]{36}\.(pdf|jpe?g|png)$' or not exists (
+    select from private.file_folders
+    where folder = split_part(p_key, '/', 2) and (client_adds and v_is_own or staff_add and private.is_staff()))
+  then
+    return 'upload_refused';
+  end if;
+  -- Storage stamps its rows with the real clock. A full folder never holds up what staff send.
+  return (
+    select case
+      when v_is_own and sum(size_bytes) filter (where state in ('uploaded', 'used')) >= 2 * 1024 ^ 3
+        then 'storage_full'
+      when count(*) filter (where created_at > now() - interval '1 hour') >= 100 then 'too_many_uploads' end
+    from private.stored_files where client_id = v_client);
+end $function$;
+
 ALTER TABLE "public"."profiles" ADD CONSTRAINT "staff_have_a_login" CHECK (((login_id IS NOT NULL) OR (NOT is_staff)));
+
+CREATE VIEW "private"."file_folders" AS  SELECT "*VALUES*".column1 AS folder,
+    "*VALUES*".column2 AS client_adds,
+    "*VALUES*".column3 AS staff_add,
+    "*VALUES*".column4 AS is_centre_paper
+   FROM (VALUES ('documents'::text,true,false,false), ('attachments'::text,true,true,false), ('signatures'::text,false,false,false), ('contracts'::text,false,true,true), ('invoices'::text,false,false,true), ('domiciliation'::text,false,false,true)) "*VALUES*";
 
 CREATE UNIQUE INDEX one_record_per_address ON public.profiles USING btree (email) WHERE (login_id IS NULL);
 
 CREATE INDEX profiles_email_idx ON public.profiles USING btree (email);
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pinned_documents ON public.applications FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pinned_documents[*].file_key');
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pdf_key ON public.credit_notes FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pdf_key');
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF file_key ON public.documents FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('private', '$.file_key');
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF user_id, documents, contract_pdf_key, signature_key, signed_copy_key, certificate_key ON public.domiciliation_files FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.documents[*].file_key', '$.contract_pdf_key', '$.signature_key', '$.signed_copy_key', '$ ? (@.user_id != null).certificate_key');
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pdf_key ON public.invoices FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pdf_key');
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF attachment_keys ON public.messages FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.attachment_keys[*]');
+
+CREATE TRIGGER release_uploads AFTER DELETE ON public.profiles FOR EACH ROW EXECUTE FUNCTION private.release_uploads();
+
+CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF photo_url ON public.rooms FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.photo_url');
+
+CREATE TRIGGER forget_stored_file AFTER DELETE ON storage.objects FOR EACH ROW EXECUTE FUNCTION private.forget_stored_file();
+
+CREATE TRIGGER note_stored_file AFTER INSERT OR UPDATE OF metadata, created_at ON storage.objects FOR EACH ROW WHEN ((new.bucket_id = ANY (ARRAY['files'::text, 'room-photos'::text]))) EXECUTE FUNCTION private.note_stored_file();
+
+CREATE POLICY "Add to an open folder" ON "storage"."objects" FOR INSERT TO "authenticated" WITH CHECK (((bucket_id = 'files'::text) AND (public.upload_refusal(name) IS NULL)));
+
+CREATE POLICY "Clients read their folders, and staff what is shared or theirs" ON "storage"."objects" FOR SELECT TO "authenticated" USING (((bucket_id = 'files'::text) AND ((split_part(name, '/'::text, 1) = (( SELECT private.uid() AS uid))::text) OR (( SELECT private.is_staff() AS is_staff) AND ((owner_id = (( SELECT auth.uid() AS uid))::text) OR private.is_shared_with_staff(name)))) AND (NOT private.is_released(name))));
+
+CREATE POLICY "Staff read room photos" ON "storage"."objects" FOR SELECT TO "authenticated" USING (((bucket_id = 'room-photos'::text) AND ( SELECT private.is_staff() AS is_staff)));
 
 REVOKE ALL ON FUNCTION "private"."add_client"(jsonb) FROM PUBLIC;
 
@@ -468,21 +948,45 @@ REVOKE ALL ON FUNCTION "private"."claim_record"(uuid, text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."claim_record"(uuid, text) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."client_of_key"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."client_of_key"(text) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."condemn_files"(text, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."condemn_files"(text, uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."domiciliation_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."domiciliation_alerts"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."forget_stored_file"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."forget_stored_file"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."invoice_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."invoice_alerts"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."is_centre_paper"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_centre_paper"(text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."is_client"(public.profiles) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."is_client"(public.profiles) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."is_released"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_released"(text) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."lock_addresses"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_addresses"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."lock_stored_file"(text, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."lock_stored_file"(text, text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."matches"(text, text[]) FROM PUBLIC;
 
@@ -496,6 +1000,10 @@ REVOKE ALL ON FUNCTION "private"."national_number"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."national_number"(text) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."note_stored_file"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."note_stored_file"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."phone_spellings"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."phone_spellings"(text) TO "postgres", "service_role";
@@ -508,6 +1016,14 @@ REVOKE ALL ON FUNCTION "private"."popup_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."popup_alerts"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."refuse_missing_file"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."refuse_missing_file"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."release_uploads"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."release_uploads"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."require_free_address"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."require_free_address"(text) TO "postgres", "service_role";
@@ -519,6 +1035,20 @@ GRANT EXECUTE ON FUNCTION "private"."search_patterns"(text) TO "postgres", "serv
 REVOKE ALL ON FUNCTION "private"."searchable"(text[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."searchable"(text[]) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."track_file_uses"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."track_file_uses"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."unused_files"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."unused_files"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."upload_refusal"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."upload_refusal"(text) TO "authenticated", "postgres", "service_role";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."file_folders" TO "postgres";
 
 ALTER TABLE "public"."profiles" ADD COLUMN "search_text" text COLLATE pg_catalog."C" GENERATED ALWAYS AS (private.searchable(VARIADIC ARRAY[full_name, company_name, email, siren, private.phone_spellings(phone)])) STORED;
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { rpc } from '../core/calls';
 import { AppError } from '../core/errors';
 import { currentUserId } from '../core/session';
 import { supabase } from '../core/supabase';
@@ -7,11 +8,20 @@ import { readBytes } from './readBytes';
 import { shareFile } from './shareFile';
 
 const LINK_SECONDS = 300;
-const UPLOAD_REFUSALS = { 403: 'upload_refused', 413: 'file_too_large', 415: 'file_type' };
+const UPLOAD_REFUSALS = { 413: 'file_too_large', 415: 'file_type' };
 
 const uploaded = new Set();
 
 const faultOf = (error) => new AppError(error.status ? 'server' : 'network');
+
+const causeOf = async (error, key) => {
+  // Storage never says which rule refused.
+  const refusal =
+    error.statusCode === '403'
+      ? await rpc('upload_refusal', { p_key: key })
+      : UPLOAD_REFUSALS[error.statusCode];
+  return refusal ? new AppError(refusal) : faultOf(error);
+};
 
 const upload = async (bucket, key, file) => {
   if (uploaded.has(key)) return key;
@@ -23,10 +33,7 @@ const upload = async (bucket, key, file) => {
     .from(bucket)
     .upload(key, bytes, { contentType: file.mime });
   // A file keeps its key, so 409 means that an earlier try arrived and only its reply was lost.
-  if (error && error.statusCode !== '409') {
-    const refusal = UPLOAD_REFUSALS[error.statusCode];
-    throw refusal ? new AppError(refusal) : faultOf(error);
-  }
+  if (error && error.statusCode !== '409') throw await causeOf(error, key);
   uploaded.add(key);
   return key;
 };

@@ -53,22 +53,6 @@ begin
     ) preview);
 end $$;
 
--- Marks a client's files for removal, apart from those the law keeps, and gives their keys.
-create function private.discard_files_of(p_user_id uuid) returns text[]
-language plpgsql set search_path = '' as $$
-declare
-  -- '0' follows '/', so the range is the client's whole folder.
-  v_keys text[] := array(
-    select name from storage.objects
-    where bucket_id = 'files' and name collate "C" between p_user_id || '/' and p_user_id || '0'
-      and split_part(name, '/', 2) <> 'invoices'
-    except select private.domiciliation_evidence(p_user_id));
-begin
-  delete from private.shared_files where key = any (v_keys);
-  perform private.discard_file(key) from unnest(v_keys) key;
-  return v_keys;
-end $$;
-
 -- Deletes the caller's account and gives the keys of the files to remove. Files go only after this
 -- commits, so a living account never loses one, and the jobs function removes any that are missed.
 create function public.delete_account() returns jsonb
@@ -77,7 +61,6 @@ declare
   v_login uuid := auth.uid();
   v_user uuid;
   v_email text;
-  v_keys text[];
 begin
   -- Stronger than lock_profile: taking that first and this at the end would deadlock with a write
   -- that has already noted its request id.
@@ -95,11 +78,10 @@ begin
   set status = 'cancelled', cancelled_at = private.now(), cancel_reason = 'Compte supprimé par le client'
   where id in (select id from private.bookings_to_come(v_user));
   perform private.end_domiciliations(v_user);
-  v_keys := private.discard_files_of(v_user);
 
   delete from public.login_attempts where email = v_email;
   delete from auth.users where id = v_login;
-  return to_jsonb(v_keys);
+  return private.condemn_files('files', v_user);
 end $$;
 
 grant execute on function public.deletion_preview, public.delete_account to authenticated;

@@ -13,7 +13,6 @@ create table public.documents (
   uploaded_at timestamptz not null default private.now()
 );
 create index on public.documents (user_id);
-create index on public.documents (file_key);
 
 alter table public.documents enable row level security;
 grant select on public.documents to authenticated;
@@ -65,7 +64,6 @@ begin
   end if;
 
   if p_document_id is null or p_file_key <> v_document.file_key then
-    perform private.discard_file(v_document.file_key);
     select p_file_key, mime, size_bytes, private.now()
     into v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at
     from private.require_upload(p_file_key, v_user, 'documents');
@@ -90,13 +88,11 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
   v_first jsonb := private.replay(p_request_id, 'delete_document');
-  v_key text;
 begin
   if v_first is not null then return v_first; end if;
-  delete from public.documents where id = p_document_id and user_id = v_user
-  returning file_key into v_key;
+  perform private.lock_profile(v_user);
+  delete from public.documents where id = p_document_id and user_id = v_user;
   if not found then perform private.refuse_not_found(); end if;
-  perform private.discard_file(v_key);
   return private.remember(p_request_id, '{}');
 end $$;
 
@@ -118,6 +114,5 @@ begin
   if cardinality(v_documents) <> (select count(*) from (select distinct unnest(p_document_ids)) ids) then
     perform private.refuse('document_missing', 'A document does not exist', p_status => 404);
   end if;
-  perform private.share_with_staff(file_key) from unnest(v_documents);
   return (select coalesce(jsonb_agg(private.document_json(d)), '[]') from unnest(v_documents) d);
 end $$;

@@ -31,7 +31,6 @@ declare
 begin
   if v_file.contract_pdf_key = p_key then return; end if;
   perform private.require_domiciliation_allows(v_file, 'decide');
-  perform private.share_with_staff(p_key);
   update public.domiciliation_files set status = 'approved', contract_pdf_key = p_key, contract_sha256 = p_sha256
   where id = p_file_id;
   perform private.mail_domiciliation_decision(p_file_id);
@@ -59,7 +58,6 @@ begin
     perform private.refuse('consent_required', 'Signing needs the consent', p_status => 400);
   end if;
   perform private.require_upload(p_signature_key, v_user, 'signatures');
-  perform private.share_with_staff(p_signature_key);
 
   update public.domiciliation_files f set
     status = 'signed', signed_at = private.now(), signature_key = p_signature_key,
@@ -93,7 +91,5 @@ $$;
 -- A file keeps only its latest certificate.
 create function public.keep_certificate(p_file_id uuid, p_key text) returns void
 language sql security definer set search_path = '' as $$
-  select private.discard_file(certificate_key) from public.domiciliation_files where id = p_file_id;
-  delete from private.discarded_files where key = p_key;
   update public.domiciliation_files set certificate_key = p_key where id = p_file_id;
 $$;

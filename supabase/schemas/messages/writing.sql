@@ -15,7 +15,6 @@ begin
     v_key := v_given ->> 'key';
     v_upload := private.require_upload(v_key, p_client_id, 'attachments');
     continue when v_attachments @> jsonb_build_array(jsonb_build_object('key', v_key));
-    perform private.share_with_staff(v_key);
     v_attachments := v_attachments || jsonb_build_object(
       'key', v_key, 'name', private.required_text(v_given ->> 'name', 'name', 120),
       'mime', v_upload.mime, 'size_bytes', v_upload.size_bytes);

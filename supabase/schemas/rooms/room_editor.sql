@@ -43,10 +43,8 @@ begin
     perform private.refuse('too_many_rooms', 'The limit is 100 rooms', '{"max": 100}');
   end if;
 
-  if nullif(p_photo_url, v_room.photo_url) is not null
-    and not exists (select from storage.objects where bucket_id = 'room-photos' and name = p_photo_url)
-  then
-    perform private.refuse('file_missing', 'This file was not uploaded', p_status => 404);
+  if nullif(p_photo_url, v_room.photo_url) is not null then
+    perform private.lock_stored_file('room-photos', p_photo_url);
   end if;
 
   insert into public.rooms (
@@ -64,13 +62,3 @@ begin
 end $$;
 
 grant execute on function public.staff_rooms, public.save_room to authenticated;
-
--- Keys for the jobs function to remove. A week leaves time to save the room a photo was sent for.
-create function public.unused_room_photos() returns jsonb
-language sql security definer set search_path = '' as $$
-  select to_jsonb(array(
-    select o.name from storage.objects o
-    where o.bucket_id = 'room-photos' and o.created_at < private.now() - interval '7 days'
-      and not exists (select from public.rooms r where strpos(r.photo_url, o.name) > 0)
-    limit 1000))
-$$;

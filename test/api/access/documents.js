@@ -13,6 +13,7 @@ const onOwnersDocument =
 
 export default {
   'table documents': { allow: OWNER, prepare: async ({ owner }) => (await addDocument(owner)).id },
+  'rpc upload_refusal': { allow: SIGNED_IN, prepare: () => ({ p_key: '' }) },
   'rpc my_documents': { allow: SIGNED_IN },
   'rpc save_document': {
     allow: OWNER,
