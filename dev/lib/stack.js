@@ -48,13 +48,15 @@ export const appSettings = () => ({
   EXPO_PUBLIC_SUPABASE_ANON_KEY: localStack().publicKey,
 });
 
-const writeFunctionSettings = () => {
+const writeFunctionSettings = (overrides) => {
   const settings = {
     JOBS_SECRET: secrets.jobs,
     PAYMENT_SECRET: secrets.payment,
     SMTP_HOST: hostFromFunctions(),
     SMTP_PORT: ports.smtp,
     SMTP_FROM: 'accueil@varangue.test',
+    APP_URL: 'http://localhost:8081',
+    ...overrides,
   };
   const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
   writeFileSync('supabase/functions/.env', lines.join(''));
@@ -77,16 +79,25 @@ const untilFunctionsAnswer = async () => {
   stop('The Edge Functions did not start. `supabase status` says where their log is.');
 };
 
-/** Starts the local Supabase with every migration applied; `reset` rebuilds its database. */
-export const startStack = async ({ reset = false } = {}) => {
+/**
+ * Starts the local Supabase with every migration applied. `reset` rebuilds its database, and
+ * `functionSettings` replace those of the Edge Functions.
+ */
+export const startStack = async ({ reset = false, functionSettings } = {}) => {
   if (!findProgram('supabase'))
     stop('Install the Supabase CLI: https://supabase.com/docs/guides/local-development');
-  writeFunctionSettings();
+  writeFunctionSettings(functionSettings);
   console.log('Starting the local Supabase…');
   // A reset restarts a running stack by itself.
   if (!reset || !hasStatus()) supabaseCli('start');
   supabaseCli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
   await untilFunctionsAnswer();
+};
+
+/** Edge Functions read their settings when the stack starts. */
+export const restartStack = (functionSettings) => {
+  supabaseCli('stop');
+  return startStack({ functionSettings });
 };
 
 export const runJobs = async () => {

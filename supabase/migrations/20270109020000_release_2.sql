@@ -8,9 +8,13 @@ DROP POLICY "Staff read what the centre made" ON "storage"."objects";
 
 DROP POLICY "Staff read what was sent to them" ON "storage"."objects";
 
+DROP INDEX "private"."outbox_next_attempt_at_position_idx";
+
 DROP INDEX "public"."documents_file_key_idx";
 
 DROP INDEX "public"."domiciliation_folders";
+
+DROP VIEW "private"."due_mail";
 
 DROP VIEW "private"."file_folders";
 
@@ -22,15 +26,25 @@ DROP FUNCTION "private"."discard_files_of"(uuid);
 
 DROP FUNCTION "private"."domiciliation_evidence"(uuid);
 
+DROP FUNCTION "private"."mail_centre"(text, jsonb);
+
 DROP FUNCTION "private"."may_upload"(text);
 
 DROP FUNCTION "private"."share_with_staff"(text);
 
 DROP FUNCTION "public"."unused_files"();
 
+ALTER TABLE "private"."outbox" ALTER COLUMN "next_attempt_at" DROP DEFAULT;
+
 DROP TABLE "private"."discarded_files";
 
 DROP TABLE "private"."shared_files";
+
+ALTER TABLE "private"."outbox" ADD COLUMN "about_id" uuid;
+
+ALTER TABLE "private"."outbox" ADD COLUMN "turn" integer NOT NULL DEFAULT 0;
+
+ALTER TABLE "private"."outbox" ALTER COLUMN "next_attempt_at" DROP NOT NULL;
 
 ALTER TABLE "public"."profiles" ALTER COLUMN "email" DROP NOT NULL;
 
@@ -199,6 +213,16 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.give_mail_its_turn()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  new.turn := coalesce((select max(turn) + 1 from private.pending_mail where recipient = new.recipient), 0);
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.invoice_alerts(p_user_id uuid)
  RETURNS jsonb[]
  LANGUAGE plpgsql
@@ -287,6 +311,16 @@ begin
   perform from private.stored_files where key = p_key and bucket = p_bucket and state <> 'condemned' for update;
   if not found then perform private.refuse_missing_file(); end if;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.mail_client(p_user_id uuid, p_kind text, p_data jsonb)
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  insert into private.outbox (user_id, recipient, language, kind, data)
+  select id, email, language, p_kind, p_data from public.profiles
+  where id = p_user_id and email is not null
+$function$;
 
 CREATE OR REPLACE FUNCTION private.matches(p_text text, p_patterns text[])
  RETURNS boolean
@@ -604,6 +638,23 @@ begin
       and (v_session is null or exists (select from auth.sessions s where s.id = v_session)));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.mail_centre(p_kind text, p_data jsonb, p_about_id uuid DEFAULT private.uid())
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  insert into private.outbox (about_id, recipient, language, kind, data)
+  select p_about_id, email, 'fr', p_kind, p_data from public.centre where email is not null
+$function$;
+
+CREATE OR REPLACE FUNCTION private.withdraw_mail(p_user_id uuid, p_kind text, p_data jsonb DEFAULT '{}'::jsonb)
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  delete from private.outbox where user_id = p_user_id and kind = p_kind and sent_at is null and data @> p_data
+$function$;
+
 CREATE OR REPLACE FUNCTION public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text)
  RETURNS void
  LANGUAGE plpgsql
@@ -619,6 +670,29 @@ begin
   where id = p_file_id;
   perform private.mail_domiciliation_decision(p_file_id);
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.claim_mail()
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  update private.outbox set next_attempt_at = null
+  where id = any (array(
+    select id from private.pending_mail where next_attempt_at <= private.now() for update skip locked));
+
+  update private.outbox o
+  set attempts = attempts + 1, next_attempt_at = private.now() + interval '10 minutes'
+  where id = (
+    select id from private.pending_mail where next_attempt_at is null
+    order by turn, position limit 1 for update skip locked)
+  returning jsonb_build_object(
+    'id', id, 'recipient', recipient, 'language', language, 'kind', kind, 'data', data,
+    'recipient_name', (select full_name from public.profiles p where p.id = o.user_id),
+    'centre', (
+      select jsonb_build_object('name', name, 'address', address, 'email', email, 'phone', phone)
+      from public.centre));
+$function$;
 
 CREATE OR REPLACE FUNCTION public.delete_account()
  RETURNS jsonb
@@ -710,6 +784,44 @@ begin
     'can_end', v_staff and private.domiciliation_allows(f.status, 'end'));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.forget_old_mail()
+ RETURNS void
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  -- A centre that sets up its mail server late must not send old news.
+  update private.outbox set abandoned_at = private.now(), next_attempt_at = null, last_error = 'Too old to send'
+  where id = any (array(
+    select id from private.pending_mail where created_at < private.now() - interval '30 days'
+    for update skip locked));
+
+  delete from private.outbox where coalesce(sent_at, abandoned_at) < private.now() - interval '7 days';
+$function$;
+
+CREATE OR REPLACE FUNCTION public.has_due_mail()
+ RETURNS boolean
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select exists (select from private.pending_mail where next_attempt_at is null)
+    or exists (select from private.pending_mail where next_attempt_at <= private.now())
+$function$;
+
+CREATE OR REPLACE FUNCTION public.invoice_pdf_source(p_invoice_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  return public.printable_invoice((
+    select id from public.invoices where id = p_invoice_id and (user_id = v_user or private.is_staff())));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.keep_certificate(p_file_id uuid, p_key text)
  RETURNS void
  LANGUAGE sql
@@ -718,6 +830,22 @@ CREATE OR REPLACE FUNCTION public.keep_certificate(p_file_id uuid, p_key text)
 AS $function$
   update public.domiciliation_files set certificate_key = p_key where id = p_file_id;
 $function$;
+
+CREATE OR REPLACE FUNCTION public.printable_invoice(p_invoice_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_source jsonb;
+begin
+  select jsonb_build_object('invoice', i, 'credit_note', c) into v_source
+  from public.invoices i left join public.credit_notes c on c.invoice_id = i.id
+  where i.id = p_invoice_id;
+  if not found then perform private.refuse_not_found(); end if;
+  return v_source;
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.save_document(p_type public.document_type, p_name text, p_request_id uuid, p_file_key text DEFAULT NULL::text, p_expires_on date DEFAULT NULL::date, p_document_id uuid DEFAULT NULL::uuid)
  RETURNS jsonb
@@ -826,6 +954,22 @@ begin
     from unnest(v_found) p);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.settle_mail(p_id uuid, p_outcome text, p_error text DEFAULT NULL::text)
+ RETURNS void
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  update private.outbox set
+    sent_at = case when p_outcome = 'sent' then private.now() end,
+    abandoned_at = case when p_outcome = 'deferred' and attempts >= 12 then private.now() end,
+    next_attempt_at = case when p_outcome = 'deferred' and attempts < 12
+      then private.now() + 2 ^ (attempts - 1) * interval '1 minute' end,
+    attempts = attempts - (p_outcome = 'postponed')::int,
+    last_error = left(p_error, 500)
+  where id = p_id and sent_at is null
+$function$;
+
 CREATE OR REPLACE FUNCTION public.sign_domiciliation(p_file_id uuid, p_contract_sha256 text, p_consent_language text, p_signature_key text, p_request_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -898,6 +1042,8 @@ begin
     from private.stored_files where client_id = v_client);
 end $function$;
 
+ALTER TABLE "private"."outbox" ADD CONSTRAINT "outbox_about_id_fkey" FOREIGN KEY (about_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
 ALTER TABLE "public"."profiles" ADD CONSTRAINT "staff_have_a_login" CHECK (((login_id IS NOT NULL) OR (NOT is_staff)));
 
 CREATE VIEW "private"."file_folders" AS  SELECT "*VALUES*".column1 AS folder,
@@ -906,9 +1052,32 @@ CREATE VIEW "private"."file_folders" AS  SELECT "*VALUES*".column1 AS folder,
     "*VALUES*".column4 AS is_centre_paper
    FROM (VALUES ('documents'::text,true,false,false), ('attachments'::text,true,true,false), ('signatures'::text,false,false,false), ('contracts'::text,false,true,true), ('invoices'::text,false,false,true), ('domiciliation'::text,false,false,true)) "*VALUES*";
 
+CREATE VIEW "private"."pending_mail" AS  SELECT outbox.id,
+    outbox.recipient,
+    outbox.created_at,
+    outbox.next_attempt_at,
+    outbox.turn,
+    outbox."position"
+   FROM private.outbox
+  WHERE ((outbox.sent_at IS NULL) AND (outbox.abandoned_at IS NULL));
+
+CREATE INDEX mail_by_age ON private.outbox USING btree (created_at) WHERE ((sent_at IS NULL) AND (abandoned_at IS NULL));
+
+CREATE INDEX mail_by_recipient ON private.outbox USING btree (recipient, turn) WHERE ((sent_at IS NULL) AND (abandoned_at IS NULL));
+
+CREATE INDEX mail_finished ON private.outbox USING btree (COALESCE(sent_at, abandoned_at)) WHERE (COALESCE(sent_at, abandoned_at) IS NOT NULL);
+
+CREATE INDEX mail_in_line ON private.outbox USING btree (turn, "position") WHERE ((sent_at IS NULL) AND (abandoned_at IS NULL) AND (next_attempt_at IS NULL));
+
+CREATE INDEX mail_resting ON private.outbox USING btree (next_attempt_at) WHERE (next_attempt_at IS NOT NULL);
+
+CREATE INDEX outbox_about_id_idx ON private.outbox USING btree (about_id) WHERE (about_id IS NOT NULL);
+
 CREATE UNIQUE INDEX one_record_per_address ON public.profiles USING btree (email) WHERE (login_id IS NULL);
 
 CREATE INDEX profiles_email_idx ON public.profiles USING btree (email);
+
+CREATE TRIGGER take_a_turn BEFORE INSERT ON private.outbox FOR EACH ROW EXECUTE FUNCTION private.give_mail_its_turn();
 
 CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pinned_documents ON public.applications FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pinned_documents[*].file_key');
 
@@ -964,6 +1133,10 @@ REVOKE ALL ON FUNCTION "private"."forget_stored_file"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."forget_stored_file"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."give_mail_its_turn"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."give_mail_its_turn"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."invoice_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."invoice_alerts"(uuid) TO "postgres", "service_role";
@@ -987,6 +1160,10 @@ GRANT EXECUTE ON FUNCTION "private"."lock_addresses"() TO "postgres", "service_r
 REVOKE ALL ON FUNCTION "private"."lock_stored_file"(text, text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_stored_file"(text, text) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."mail_centre"(text, jsonb, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."mail_centre"(text, jsonb, uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."matches"(text, text[]) FROM PUBLIC;
 
@@ -1040,6 +1217,14 @@ REVOKE ALL ON FUNCTION "private"."track_file_uses"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."track_file_uses"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."withdraw_mail"(uuid, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."withdraw_mail"(uuid, text, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."printable_invoice"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."printable_invoice"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."unused_files"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."unused_files"() TO "postgres", "service_role";
@@ -1049,6 +1234,8 @@ REVOKE ALL ON FUNCTION "public"."upload_refusal"(text) FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION "public"."upload_refusal"(text) TO "authenticated", "postgres", "service_role";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."file_folders" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."pending_mail" TO "postgres";
 
 ALTER TABLE "public"."profiles" ADD COLUMN "search_text" text COLLATE pg_catalog."C" GENERATED ALWAYS AS (private.searchable(VARIADIC ARRAY[full_name, company_name, email, siren, private.phone_spellings(phone)])) STORED;
 

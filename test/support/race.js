@@ -1,4 +1,6 @@
-import { connections } from '../../dev/lib/database.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { connections, sql } from '../../dev/lib/database.js';
 
 /** An open transaction, on its own connection, that acts as a signed-in person. */
 export const beginAs = async ({ id }) => {
@@ -9,6 +11,7 @@ export const beginAs = async ({ id }) => {
     [id, JSON.stringify({ sub: id, role: 'authenticated' })],
   );
   return {
+    pid: connection.processID,
     rpc: async (name, args) => {
       const named = Object.keys(args).map((argument, index) => `${argument} => $${index + 1}`);
       const { rows } = await connection.query(
@@ -21,21 +24,37 @@ export const beginAs = async ({ id }) => {
   };
 };
 
+/** `{ result }`, or `{ code }`: a refusal's, or Postgres's for a fault such as a deadlock. */
+export const outcomeOf = (call) =>
+  call.then(
+    (result) => ({ result }),
+    (error) => ({ code: error.code.startsWith('PT') ? error.hint : error.code }),
+  );
+
+const areAllBlocked = async (runners) =>
+  (
+    await sql('select from unnest($1::int[]) pid where cardinality(pg_blocking_pids(pid)) = 0', [
+      runners.map(({ pid }) => pid),
+    ])
+  ).length === 0;
+
 /**
- * Fires `[person, rpc, args]` calls at the same moment over direct connections, where the API would
- * queue them. Each outcome is `{ result }`, or `{ code }`: a refusal's, or Postgres's for a deadlock.
+ * Runs `[person, rpc, args]` calls over direct connections, and gives their outcomes. None commits
+ * until each of the others has answered or waits for a lock, so they always overlap.
  */
 export const race = async (calls) => {
-  const transactions = await Promise.all(calls.map(([person]) => beginAs(person)));
-  return Promise.all(
-    calls.map(([, name, args], index) =>
-      transactions[index]
-        .rpc(name, args)
-        .then(
-          (result) => ({ result }),
-          (error) => ({ code: error.code.startsWith('PT') ? error.hint : error.code }),
-        )
-        .finally(transactions[index].end),
-    ),
-  );
+  const runners = await Promise.all(calls.map(([person]) => beginAs(person)));
+  runners.forEach(async (runner, index) => {
+    runner.outcome = await outcomeOf(runner.rpc(...calls[index].slice(1)));
+  });
+
+  for (let open = runners; open.length > 0; await sleep(1)) {
+    const answered = open.filter(({ outcome }) => outcome);
+    const running = open.filter(({ outcome }) => !outcome);
+    if (await areAllBlocked(running)) {
+      await Promise.all(answered.map(({ end }) => end()));
+      open = running;
+    }
+  }
+  return runners.map(({ outcome }) => outcome);
 };

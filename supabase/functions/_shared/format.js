@@ -3,24 +3,38 @@ import { formatIncompletePhoneNumber } from 'npm:libphonenumber-js@1.13.19';
 const LOCALES = { fr: 'fr-FR', en: 'en-IE' };
 const timeZone = 'Indian/Reunion';
 
+const formatters = new Map();
+
+// Building an Intl formatter costs far more than using one.
+const formatter = (Format, language, options) => {
+  const key = language + JSON.stringify(options);
+  if (!formatters.has(key)) formatters.set(key, new Format(LOCALES[language], options));
+  return formatters.get(key);
+};
+
 export const formatMoney = (cents, language = 'fr') =>
-  (cents / 100).toLocaleString(LOCALES[language], {
+  formatter(Intl.NumberFormat, language, {
     style: 'currency',
     currency: 'EUR',
     signDisplay: 'negative',
-  });
+  }).format(cents / 100);
 
 export const formatRate = (basisPoints) =>
-  (basisPoints / 10_000).toLocaleString(LOCALES.fr, { style: 'percent', maximumFractionDigits: 2 });
+  formatter(Intl.NumberFormat, 'fr', { style: 'percent', maximumFractionDigits: 2 }).format(
+    basisPoints / 10_000,
+  );
+
+const inReunion = (value, language, options) =>
+  formatter(Intl.DateTimeFormat, language, { ...options, timeZone }).format(new Date(value));
 
 /** An instant or a plain day. A plain day reads as midnight UTC, still that day on Réunion. */
 export const formatDate = (value, language = 'fr', dateStyle = 'long') => {
-  const words = new Date(value).toLocaleDateString(LOCALES[language], { dateStyle, timeZone });
+  const words = inReunion(value, language, { dateStyle });
   return language === 'fr' ? words.replace(/\b1 /, '1er ') : words;
 };
 
 export const formatTime = (value, language = 'fr') =>
-  new Date(value).toLocaleTimeString(LOCALES[language], { timeStyle: 'short', timeZone });
+  inReunion(value, language, { timeStyle: 'short' });
 
 /** A SIREN or SIRET in its printed groups. */
 export const formatRegistration = (digits) =>

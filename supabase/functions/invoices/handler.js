@@ -1,6 +1,6 @@
 import { serveActions } from '../_shared/http.js';
 import { journalCsv } from './journalCsv.js';
-import { pdf } from './pdf.js';
+import { pdf, pdfForMail } from './pdf.js';
 
 serveActions({
   issue: ({ userId, lines, dueDate, serviceDate, requestId }, { asCaller }) =>
@@ -17,4 +17,5 @@ serveActions({
     csv: journalCsv(await asCaller('billing_journal', { p_month: `${month}-01` })),
   }),
   pdf,
+  'pdf-for-mail': pdfForMail,
 });

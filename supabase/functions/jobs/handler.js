@@ -1,6 +1,6 @@
 import { serveJson } from '../_shared/http.js';
-import { notSignedIn, Refusal } from '../_shared/refusal.js';
-import { matchesSecret } from '../_shared/secrets.js';
+import { Refusal } from '../_shared/refusal.js';
+import { requireJobsSecret } from '../_shared/secrets.js';
 import accounts from './tasks/accounts.js';
 import domiciliation from './tasks/domiciliation.js';
 import housekeeping from './tasks/housekeeping.js';
@@ -19,9 +19,7 @@ const tasks = {
 };
 
 serveJson(async (request) => {
-  if (!matchesSecret(request.headers.get('x-jobs-secret'), Deno.env.get('JOBS_SECRET'))) {
-    throw notSignedIn();
-  }
+  requireJobsSecret(request);
   const done = {};
   const failed = [];
   for (const [name, task] of Object.entries(tasks)) {

@@ -1,14 +1,23 @@
-create function public.invoice_pdf_source(p_invoice_id uuid) returns jsonb
+-- All that an invoice's PDF and its credit note's are drawn from. Only the server may call it.
+create function public.printable_invoice(p_invoice_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
-  v_user uuid := private.require_user();
   v_source jsonb;
 begin
   select jsonb_build_object('invoice', i, 'credit_note', c) into v_source
   from public.invoices i left join public.credit_notes c on c.invoice_id = i.id
-  where i.id = p_invoice_id and (i.user_id = v_user or private.is_staff());
+  where i.id = p_invoice_id;
   if not found then perform private.refuse_not_found(); end if;
   return v_source;
+end $$;
+
+create function public.invoice_pdf_source(p_invoice_id uuid) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_user uuid := private.require_user();
+begin
+  return public.printable_invoice((
+    select id from public.invoices where id = p_invoice_id and (user_id = v_user or private.is_staff())));
 end $$;
 grant execute on function public.invoice_pdf_source to authenticated;
 

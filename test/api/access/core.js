@@ -37,6 +37,8 @@ export default {
   'rpc forget_old_requests': { allow: SERVER_ONLY },
   'rpc unused_files': { allow: SERVER_ONLY },
   'rpc keep_invoice_pdf': { allow: SERVER_ONLY },
+  'rpc printable_invoice': { allow: SERVER_ONLY },
+  'function invoices pdf-for-mail': { allow: SERVER_ONLY },
   'rpc invoice_pdf_source': {
     allow: OWNER_AND_STAFF,
     prepare: async ({ owner }) => ({ p_invoice_id: (await issueInvoice(owner)).id }),

@@ -9,6 +9,10 @@ import { letters, resources } from './letters/index.js';
 i18next.init({
   resources,
   initAsync: false,
+  parseMissingKeyHandler: (key, fallback) => {
+    if (fallback === undefined) throw new Error(`No words for ${key}`);
+    return fallback;
+  },
   // The HTML layout escapes every value itself.
   interpolation: { escapeValue: false },
 });
@@ -21,8 +25,8 @@ formatter.add('time', (value, language) => formatTime(value, language));
 
 const oneLine = (text) => text.replace(/[\r\n]+/g, ' ');
 
-/** A row of the outbox as a message for nodemailer. */
-export const composeMail = (mail, from) => {
+/** A row of the outbox as a message for nodemailer, with the `pdf` that it should carry. */
+export const composeMail = (mail, from, appUrl) => {
   const { id, language, kind, data, centre, recipient_name: name } = mail;
   const t = i18next.getFixedT(language);
   const letter = letters[kind](data, t);
@@ -33,6 +37,11 @@ export const composeMail = (mail, from) => {
     greeting: name ? t('greeting', { name }) : t('teamGreeting'),
     quote: letter.quote && { lines: letter.quote.split(/\r?\n/) },
     closing: letter.closing.filter(Boolean),
+    button: appUrl &&
+      letter.link !== undefined && {
+        label: t('open'),
+        url: `${appUrl.replace(/\/$/, '')}/${letter.link}`,
+      },
     contacts: [
       centre.address?.replaceAll('\n', ', '),
       centre.phone && formatPhone(centre.phone),
@@ -51,5 +60,7 @@ export const composeMail = (mail, from) => {
     subject: oneLine(letter.subject),
     text: Mustache.render(TEXT, view, {}, { escape: String }),
     html: Mustache.render(HTML, view),
+    attachments: letter.attachments || [],
+    pdf: letter.pdf,
   };
 };

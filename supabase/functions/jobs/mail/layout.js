@@ -18,6 +18,11 @@ export const TEXT = `{{greeting}}
 
 {{.}}
 {{/closing}}
+{{#button}}
+
+{{label}}
+{{url}}
+{{/button}}
 
 {{centreName}}
 {{#contacts}}
@@ -48,6 +53,9 @@ export const HTML = `<!doctype html>
     <blockquote style="${PANEL};background:#f1f4f9">{{#lines}}{{.}}<br>{{/lines}}</blockquote>
     {{/quote}}
     {{#closing}}<p>{{.}}</p>{{/closing}}
+    {{#button}}
+    <a href="{{url}}" style="${PANEL};display:inline-block;background:#17549c;color:#fff;text-decoration:none"><b>{{label}}</b></a>
+    {{/button}}
     <p style="margin-top:24px;padding-top:16px;border-top:1px solid #d9e0ea;color:#4a5568;font-size:14px">
       <b>{{centreName}}</b>{{#contacts}}<br>{{.}}{{/contacts}}
     </p>

@@ -1,4 +1,5 @@
 export default {
   greeting: 'Hello {{name}},',
   teamGreeting: 'Hello,',
+  open: 'Open in Varangue',
 };

@@ -1,4 +1,5 @@
 export default {
   greeting: 'Bonjour {{name}},',
   teamGreeting: 'Bonjour,',
+  open: 'Ouvrir dans Varangue',
 };
