@@ -1,15 +1,20 @@
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 
 import { PDFDocument } from '@cantoo/pdf-lib';
 
-/** A PDF whose trailer declares the standard password protection. */
-export const protectedPdf = async () => {
-  const pdf = await PDFDocument.create();
-  pdf.addPage();
-  const { context } = pdf;
-  context.trailerInfo.Encrypt = context.register(context.obj({ Filter: 'Standard', V: 2, R: 3 }));
-  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+/** A PDF saved again after `change(document)`. */
+export const altered = async (bytes, change) => {
+  const pdf = await PDFDocument.load(bytes);
+  await change(pdf);
+  return Buffer.from(await pdf.save());
 };
+
+/** A change that adds what a scan would: bytes that cannot be compressed. */
+export const weighing =
+  (megabytes) =>
+  ({ context }) =>
+    context.register(context.stream(randomBytes(Math.round(megabytes * 1024 ** 2))));
 
 /** The text of each page, with runs of white space as one space. */
 export const pdfPages = (bytes) =>

@@ -1,4 +1,5 @@
 import account from './account.json';
+import accounting from './accounting.json';
 import auth from './auth.json';
 import centre from './centre.json';
 import common from './common.json';
@@ -16,6 +17,7 @@ import staffRooms from './staffRooms.json';
 
 export default {
   account,
+  accounting,
   auth,
   centre,
   common,

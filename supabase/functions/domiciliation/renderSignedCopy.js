@@ -1,9 +1,8 @@
-import { PDFDocument } from 'npm:@cantoo/pdf-lib@2.11.1';
-
 import { formatDate, formatTime } from '../_shared/format.js';
 import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { PAGE } from '../_shared/pdf/look.js';
+import { openContract } from './openContract.js';
 import { INSET, writeCompany } from './panels.js';
 
 const FRAME = { width: 280, height: 130 };
@@ -31,20 +30,23 @@ const writeSignature = async (writer, signature) => {
   });
 };
 
-/** The contract as staff uploaded it, followed by a page with the evidence of its signing. */
+const describeContract = (pageCount) =>
+  pageCount
+    ? `Le contrat de ${pageCount} ${pageCount > 1 ? 'pages' : 'page'} qui précède cette page.`
+    : 'Le contrat conservé à part, trop lourd pour être joint, que son empreinte identifie.';
+
+/**
+ * The contract as staff uploaded it, followed by a page with the evidence of its signing. Release
+ * 1.0.0 approved contracts too heavy for that: theirs is the page alone.
+ */
 export const renderSignedCopy = async ({ file, centre, contract, signature }) => {
   const writer = await Writer.open(
     `Contrat de domiciliation signé, ${file.legal_name}`,
-    await PDFDocument.load(contract),
+    await openContract(file.contract_pdf_key, contract).catch(() => null),
   );
-  const pageCount = writer.pdf.getPageCount() - 1;
   writeLetterhead(writer, centre, 'Page de signature', [['Contrat de domiciliation', 'strong']]);
   writeCompany(writer, file);
-  writeFact(
-    writer,
-    'DOCUMENT SIGNÉ',
-    `Le contrat de ${pageCount} ${pageCount > 1 ? 'pages' : 'page'} qui précède cette page.`,
-  );
+  writeFact(writer, 'DOCUMENT SIGNÉ', describeContract(writer.pdf.getPageCount() - 1));
   writeFact(writer, 'EMPREINTE SHA-256 DU CONTRAT ORIGINAL', file.contract_sha256);
   writeFact(writer, 'SIGNATAIRE', `${file.signer_name}, depuis le compte ${file.signer_email}`);
   writeFact(

@@ -28,6 +28,10 @@ const takeFrom = (column, height) => {
   return { ...column, lines: column.lines.splice(0, count) };
 };
 
+// Packing a long contract's objects into streams takes ten times the CPU.
+export const savePdf = (pdf) =>
+  pdf.save({ useObjectStreams: false, objectsPerTick: Infinity, updateFieldAppearances: false });
+
 /**
  * Lays text out down A4 pages. `y` runs from the top of the page and `x` from the left margin.
  * A column is `{ x, width, align, texts }`, each text a `[words, style]` pair; blanks are skipped.
@@ -161,6 +165,6 @@ export class Writer {
         this.y + 8,
       );
     });
-    return this.pdf.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
+    return savePdf(this.pdf);
   }
 }
