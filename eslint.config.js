@@ -94,7 +94,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/{api,app,bundles,unit}/**/*.{js,jsx}'],
+    files: ['test/{api,app,bundles,unit,upgrade}/**/*.{js,jsx}'],
     languageOptions: { globals: globals.jest },
   },
 ]);

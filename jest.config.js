@@ -24,6 +24,11 @@ module.exports = {
       testMatch: ['<rootDir>/test/api/**/*.test.js'],
       setupFilesAfterEnv: ['<rootDir>/test/api/setup.js'],
     },
+    {
+      displayName: 'upgrade',
+      testMatch: ['<rootDir>/test/upgrade/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/upgrade/support/setup.js'],
+    },
     { displayName: 'bundles', testMatch: ['<rootDir>/test/bundles/*.test.js'] },
   ],
 };

@@ -26,6 +26,7 @@ const printAuthCodes = async () => {
 
 /** Starts all that stands in for a hosted project, and gives the app's settings for it. */
 export const startLocalCentre = async ({ forPhone }) => {
+  console.log('Starting the local Supabase…');
   await startStack();
   // An interrupted test may have left it stopped.
   await restoreClock();

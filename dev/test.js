@@ -16,7 +16,14 @@ const steps = {
     await run(['npx', 'eslint', '--max-warnings=0', '.']);
     await run(['npx', 'prettier', '--check', '.']);
   },
-  db: () => run(['supabase', ...supabaseArgs('test', 'db')]),
+  db: async () => {
+    await run(['node', 'dev/migration.js', '--check']);
+    await run(['supabase', ...supabaseArgs('test', 'db')]);
+  },
+  upgrade: async () => {
+    await run(['node', 'test/upgrade/support/upgrade.js']);
+    await jest('upgrade', '--silent');
+  },
   // The SDK warns about Node 20 once in every file.
   api: () => jest('api', '--silent'),
   app: () => jest('ios', 'android'),

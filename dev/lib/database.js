@@ -49,18 +49,27 @@ export const restoreClock = () => replaceClock('pg_catalog.now()');
 export const dayFromToday = async (days) =>
   (await one('select private.today() + $1::int as day', [days])).day;
 
+/** The tables that hold a centre's data. */
+export const centreTables = async () =>
+  (
+    await sql(`
+      select format('%I.%I', schemaname, tablename) as name from pg_tables
+      where schemaname in ('public', 'private')
+        or schemaname = 'auth' and tablename in ('users', 'identities', 'sessions', 'refresh_tokens')
+        or schemaname = 'storage' and tablename = 'objects'`)
+  ).map(({ name }) => name);
+
+/** Erases every row, then runs `refill`, in one transaction with the triggers off. */
+export const replaceRows = async (refill) =>
+  sql(`
+    begin;
+    set local session_replication_role = replica;
+    ${(await centreTables()).map((name) => `delete from ${name};`).join('')}
+    ${refill};
+    commit;`);
+
 /** Leaves the database as the migrations made it. */
 export const emptyCentre = async () => {
   await restoreClock();
-  const tables = await sql(`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname in ('public', 'private')
-      or schemaname = 'auth' and tablename in ('users', 'identities', 'sessions', 'refresh_tokens')
-      or schemaname = 'storage' and tablename = 'objects'`);
-  await sql(`
-    begin;
-    set local session_replication_role = replica;
-    ${tables.map(({ name }) => `delete from ${name};`).join('')}
-    insert into public.centre default values;
-    commit;`);
+  await replaceRows('insert into public.centre default values');
 };

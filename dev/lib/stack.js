@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { findProgram, stop } from './shell.js';
@@ -48,7 +49,7 @@ export const appSettings = () => ({
   EXPO_PUBLIC_SUPABASE_ANON_KEY: localStack().publicKey,
 });
 
-const writeFunctionSettings = (overrides) => {
+const writeFunctionSettings = (workdir, overrides) => {
   const settings = {
     JOBS_SECRET: secrets.jobs,
     PAYMENT_SECRET: secrets.payment,
@@ -59,7 +60,7 @@ const writeFunctionSettings = (overrides) => {
     ...overrides,
   };
   const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
-  writeFileSync('supabase/functions/.env', lines.join(''));
+  writeFileSync(`${workdir}/supabase/functions/.env`, lines.join(''));
 };
 
 const hasStatus = () => spawnSync('supabase', supabaseArgs('status')).status === 0;
@@ -79,18 +80,31 @@ const untilFunctionsAnswer = async () => {
   stop('The Edge Functions did not start. `supabase status` says where their log is.');
 };
 
+// Stacks that run side by side, or from an earlier release, each need a folder of their own.
+const copyProject = (migrations) => {
+  const workdir = `dist/stack-${basePort}`;
+  rmSync(workdir, { recursive: true, force: true });
+  cpSync('supabase', `${workdir}/supabase`, {
+    recursive: true,
+    filter: (path) =>
+      !migrations || dirname(path) !== 'supabase/migrations' || migrations.includes(basename(path)),
+  });
+  return workdir;
+};
+
 /**
- * Starts the local Supabase with every migration applied. `reset` rebuilds its database, and
- * `functionSettings` replace those of the Edge Functions.
+ * Starts the local Supabase with every migration applied, or only those named in `migrations`.
+ * `reset` rebuilds its database, and `functionSettings` replace those of the Edge Functions.
  */
-export const startStack = async ({ reset = false, functionSettings } = {}) => {
+export const startStack = async ({ reset = false, migrations, functionSettings } = {}) => {
   if (!findProgram('supabase'))
     stop('Install the Supabase CLI: https://supabase.com/docs/guides/local-development');
-  writeFunctionSettings(functionSettings);
-  console.log('Starting the local Supabase…');
+  const workdir = SUPABASE_PORT || migrations ? copyProject(migrations) : '.';
+  const cli = (...args) => supabaseCli(...args, '--workdir', workdir);
+  writeFunctionSettings(workdir, functionSettings);
   // A reset restarts a running stack by itself.
-  if (!reset || !hasStatus()) supabaseCli('start');
-  supabaseCli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
+  if (!reset || !hasStatus()) cli('start');
+  cli(...(reset ? ['db', 'reset'] : ['migration', 'up']));
   await untilFunctionsAnswer();
 };
 
