@@ -7,7 +7,7 @@ import { runJobs } from '../../dev/lib/stack.js';
 import { startProcessor, TEST_CARDS } from '../../dev/processor/index.js';
 import { sendNotice } from '../../dev/processor/notices.js';
 import { bookRoom, countRows, issueInvoice } from '../support/fixtures.js';
-import { invoiceNow, owedRefund, statusOf, voidInvoice } from '../support/invoices.js';
+import { invoiceNow, owedRefund, refundsOwed, statusOf, voidInvoice } from '../support/invoices.js';
 import { race } from '../support/race.js';
 
 let processor;
@@ -33,7 +33,6 @@ const success = ({ attemptId }, fields) => ({
 const failure = ({ attemptId }) => ({ outcome: 'failed', attemptId, message: 'Declined' });
 const release = ({ attemptId }) => client.invoke('payments', { action: 'release', attemptId });
 const detail = () => client.rpc('invoice_detail', { p_invoice_id: invoice.id });
-const refundsOwed = () => sql('select amount_cents, cause from refunds where refunded_at is null');
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 
 // The fake answers 404 on a path that it does not know.

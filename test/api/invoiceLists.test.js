@@ -1,7 +1,7 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { setClock } from '../../dev/lib/database.js';
 import { createFile } from '../../dev/lib/domiciliation.js';
-import { payInvoice } from '../../dev/lib/payments.js';
+import { payInvoice, recordPayment } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { bookRoom, issueInvoice } from '../support/fixtures.js';
 import { issueMany, owedRefund, voidInvoice } from '../support/invoices.js';
@@ -52,7 +52,36 @@ describe('lists', () => {
     expect(await found({ p_user_id: client.id })).toEqual([first.id]);
     expect(await found({ p_search: 'f-2027-00001' })).toEqual([first.id]);
     expect(await found({ p_search: 'ELODIE' })).toEqual([second.id]);
-    expect(await found({ p_search: '%' })).toEqual([second.id]);
+    expect(await found({ p_search: '100% pei' })).toEqual([second.id]);
+    expect(await found({ p_search: '%' })).toEqual([]);
+  });
+
+  test('a search takes words in any order, a phone, a credit note or a payment’s reference', async () => {
+    await issueInvoice(client);
+    const invoice = await issueInvoice(
+      await createPerson({
+        full_name: 'Jean-René D’Eurveilher',
+        company_name: "L'Atelier Ti-Kaz",
+        phone: '+262692445566',
+      }),
+    );
+    await recordPayment(staff, invoice, 1000, { p_reference: 'CHQ 0012345' });
+    await recordPayment(staff, invoice, 5510, { p_reference: 'VIR-SOLDE' });
+    await voidInvoice(invoice);
+
+    for (const typed of [
+      'jean rene',
+      'Eurveilher Jean',
+      'ti kaz',
+      '06.92.44.55.66',
+      '+262 692 44 55 66',
+      'A-2027-00001',
+      '0012345',
+      'vir-solde',
+    ]) {
+      const { items } = await staff.rpc('staff_invoices', { p_search: typed });
+      expect([typed, idsOf(items)]).toEqual([typed, [invoice.id]]);
+    }
   });
 
   test('an invoice names the booking, application or file that it bills', async () => {
@@ -74,8 +103,7 @@ describe('the month’s export', () => {
   test('holds invoices, payments, credit notes and refunds as French Excel reads them', async () => {
     const buyer = await createPerson({ full_name: '=1+1' });
     const { id } = await owedRefund(buyer, (invoice) =>
-      staff.rpcOnce('record_payment', {
-        p_invoice_id: invoice.id,
+      recordPayment(staff, invoice, 6510, {
         p_method: 'cheque',
         p_reference: '-2;"x"',
       }),

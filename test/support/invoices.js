@@ -24,3 +24,23 @@ export const issueMany = (client, count) =>
      from generate_series(1, $2::int) n`,
     [client.id, count],
   );
+
+/** Invoices of 65.10, oldest first. */
+export const issueInvoices = async (client, count) => {
+  const invoices = [];
+  while (invoices.length < count) invoices.push(await issueInvoice(client));
+  return invoices;
+};
+
+export const replaceInvoice = ({ id }, unitCents, sameTerms = false) =>
+  one(`select * from private.replace_invoice($1, $2, private.today() + 30, null, 'Changed', $3)`, [
+    id,
+    JSON.stringify([{ label: 'Service', qty: 1, unitCents }]),
+    sameTerms,
+  ]);
+
+export const balancesOf = (invoices) =>
+  Promise.all(invoices.map(async (invoice) => (await invoiceNow(invoice)).balance_cents));
+
+export const refundsOwed = () =>
+  sql('select amount_cents, cause from refunds where refunded_at is null order by position');

@@ -38,18 +38,37 @@ const ask = async (url, body, field) => {
   }
 };
 
-export const openSheet = async (session) =>
-  ask(`${await processorUrl()}/sessions`, { ...session, currency: 'EUR' }, 'sheetUrl');
+const protocolOf = (url) => typeof url === 'string' && URL.canParse(url) && new URL(url).protocol;
+
+/** The app opens what this gives, so it is a web page, and in the clear only if the adapter is. */
+export const openSheet = async (session) => {
+  const url = await processorUrl();
+  const sheetUrl = await ask(`${url}/sessions`, { ...session, currency: 'EUR' }, 'sheetUrl');
+  if (['https:', protocolOf(url)].includes(protocolOf(sheetUrl))) return sheetUrl;
+  console.error(`${url}/sessions gave a sheetUrl that is not an HTTPS address`);
+  throw new Refusal(502, 'processor_bad_sheet', 'The card processor gave no secure page');
+};
 
 export const payBack = async (refund) =>
   ask(`${await processorUrl()}/refunds`, refund, 'reference');
 
-/** Frees the invoice unless the attempt was paid, which only its notice may say to the database. */
-export const releaseAttempt = async (attemptId) => {
-  const url = await processorUrl();
+const release = async (url, attemptId) => {
   // Once the processor is switched off there is nobody to ask; a late notice would still count.
   const state = url ? await ask(`${url}/cancellations`, { attemptId }, 'state') : 'cancelled';
   const released = state === 'cancelled';
   if (released) await asService('close_payment_attempt', { p_attempt_id: attemptId });
   return released;
+};
+
+/**
+ * Frees each attempt's invoices unless it was paid, which only its notice may say to the database.
+ * Gives how many were freed. One that fails does not stop the others.
+ */
+export const releaseAttempts = async (attemptIds) => {
+  if (attemptIds.length === 0) return 0;
+  const url = await processorUrl();
+  const outcomes = await Promise.allSettled(attemptIds.map((id) => release(url, id)));
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+  return outcomes.filter(({ value: released }) => released).length;
 };

@@ -1,8 +1,9 @@
 import { serveActions } from '../_shared/http.js';
-import { refund } from './refund.js';
+import { refund, refundMany } from './refund.js';
 
 serveActions({
   'cancel-booking': ({ bookingId, reason }, { asCaller }) =>
     asCaller('cancel_booking', { p_booking_id: bookingId, p_reason: reason }),
   refund,
+  'refund-many': refundMany,
 });

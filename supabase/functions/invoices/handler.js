@@ -3,12 +3,13 @@ import { journalCsv } from './journalCsv.js';
 import { pdf, pdfForMail } from './pdf.js';
 
 serveActions({
-  issue: ({ userId, lines, dueDate, serviceDate, requestId }, { asCaller }) =>
+  issue: ({ userId, lines, dueDate, serviceDate, expectedTtcCents, requestId }, { asCaller }) =>
     asCaller('issue_invoice', {
       p_user_id: userId,
       p_lines: lines,
       p_due_date: dueDate,
       p_service_date: serviceDate,
+      p_expected_ttc_cents: expectedTtcCents,
       p_request_id: requestId,
     }),
   void: ({ invoiceId, reason }, { asCaller }) =>

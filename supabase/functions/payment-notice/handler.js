@@ -7,10 +7,10 @@ const outcomes = {
   succeeded: ({ attemptId, amountCents, currency, reference }) => {
     if (currency !== 'EUR') throw invalidInput('currency');
     if (!Number.isInteger(amountCents) || amountCents <= 0) throw invalidInput('amountCents');
-    return asService('confirm_card_payment', {
-      p_attempt_id: attemptId,
-      p_amount_cents: amountCents,
-      p_reference: reference,
+    const charge = { p_attempt_id: attemptId, p_amount_cents: amountCents, p_reference: reference };
+    return asService('confirm_card_payment', charge).catch(async (error) => {
+      if (error.code === 'reference_reused') await asService('report_reused_reference', charge);
+      throw error;
     });
   },
   failed: ({ attemptId, message }) =>

@@ -48,14 +48,3 @@ begin
     perform private.refuse('seller_identity_missing', 'Fill in the centre''s legal identity first');
   end if;
 end $$;
-
--- The card processor's address (docs/payments.md). No row means no processor. No API role can
--- write here, so staff cannot switch manual settlement back on.
-create table private.payment_processor (
-  id int primary key default 1 check (id = 1),
-  url text not null check (url ~ '^https?://.*[^/]$')
-);
-alter table private.payment_processor enable row level security;
-
-create function private.has_processor() returns boolean
-language sql stable as $$ select exists (select from private.payment_processor) $$;

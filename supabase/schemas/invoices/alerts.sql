@@ -5,7 +5,7 @@ begin
   return array(
     (select jsonb_build_object(
       'kind', 'overdue', 'id', id, 'params', jsonb_build_object('invoiceId', id),
-      'amount', total_ttc_cents, 'day', due_date)
+      'amount', balance_cents, 'day', due_date)
     from public.invoices
     where user_id = p_user_id and status in ('unpaid', 'processing') and due_date < private.today()
     order by due_date limit 1));

@@ -1,105 +1,150 @@
--- One opening of the processor's sheet. It is live until closed_at is set.
-create table private.payment_attempts (
-  id uuid primary key default gen_random_uuid(),
-  invoice_id uuid not null references public.invoices,
-  -- 1 for the invoice's first attempt.
-  number int not null,
-  created_at timestamptz not null default private.now(),
-  closed_at timestamptz,
-  failure_message text,
-  unique (invoice_id, number)
-);
-create unique index one_live_attempt on private.payment_attempts (invoice_id) where closed_at is null;
-alter table private.payment_attempts enable row level security;
-
-create function public.payment_processor_url() returns jsonb
-language sql stable security definer set search_path = '' as $$
-  select jsonb_build_object('url', (select url from private.payment_processor))
-$$;
-
--- Opens an attempt, or names the live one that the processor must give up first.
-create function public.begin_payment(p_invoice_id uuid) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_user uuid := private.require_user();
-  v_invoice public.invoices := private.lock_invoice(
-    (select id from public.invoices where id = p_invoice_id and user_id = v_user));
-  v_attempt private.payment_attempts;
+create function private.require_owed(i public.invoices) returns void
+language plpgsql set search_path = '' as $$
 begin
-  perform private.require_owed(v_invoice);
+  if i.status = 'paid' then
+    perform private.refuse('invoice_already_paid', 'This invoice is already paid', jsonb_build_object('number', i.number));
+  elsif i.status = 'void' then
+    perform private.refuse('invoice_is_void', 'This invoice is void', jsonb_build_object('number', i.number));
+  end if;
+end $$;
+
+-- Opens one attempt for what is left to pay on one invoice or several, or names the live attempts
+-- that the processor must give up first.
+create function public.begin_payment(p_invoice_id uuid default null, p_invoice_ids uuid[] default null)
+returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
+  v_ids uuid[] := coalesce(p_invoice_ids, array[p_invoice_id]);
+  v_live_ids uuid[];
+  v_attempt_id uuid;
+  v_attempt jsonb;
+begin
+  perform private.lock_invoices_to_pay(v_ids, private.require_user());
+  perform private.require_owed(i) from public.invoices i where id = any (v_ids) and balance_cents = 0;
   if not private.has_processor() then
     perform private.refuse('no_processor', 'Card payment is not set up');
   end if;
 
-  select * into v_attempt from private.payment_attempts where invoice_id = p_invoice_id and closed_at is null;
-  if found then return jsonb_build_object('live_attempt_id', v_attempt.id); end if;
+  v_live_ids := array(select distinct attempt_id from private.live_shares where invoice_id = any (v_ids));
+  if v_live_ids <> '{}' then return jsonb_build_object('live_attempt_ids', v_live_ids); end if;
 
   perform private.limit_per_hour('begin_payment', 120);
-  insert into private.payment_attempts (invoice_id, number)
-  select p_invoice_id, count(*) + 1 from private.payment_attempts where invoice_id = p_invoice_id
-  returning * into v_attempt;
-  update public.invoices set status = 'processing' where id = p_invoice_id;
-  return jsonb_build_object(
-    'id', v_attempt.id, 'number', v_attempt.number,
-    'amount_cents', v_invoice.total_ttc_cents, 'invoice_number', v_invoice.number);
+  insert into private.payment_attempts default values returning id into v_attempt_id;
+  with asked as (
+    update public.invoices i set status = 'processing' where id = any (v_ids)
+    returning id, number, position, balance_cents,
+      (select count(*) + 1 from private.attempt_shares where invoice_id = i.id) as attempt_number
+  ), shared as (
+    insert into private.attempt_shares (attempt_id, invoice_id, amount_cents, number)
+    select v_attempt_id, id, balance_cents, attempt_number from asked)
+  select jsonb_build_object(
+    'id', v_attempt_id, 'number', max(attempt_number),
+    'amount_cents', private.checked_payment_cents(sum(balance_cents)),
+    'invoice_number', min(number), 'invoice_numbers', jsonb_agg(number order by position))
+  into v_attempt from asked;
+  return v_attempt;
 end $$;
 
+-- How an attempt stands, for the sheet that waits on it.
 create function public.my_payment_attempt(p_attempt_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
-  v_live boolean;
+  v_attempt private.payment_attempts;
 begin
-  select a.closed_at is null into v_live
-  from private.payment_attempts a join public.invoices i on i.id = a.invoice_id
-  where a.id = p_attempt_id and i.user_id = v_user;
+  select * into v_attempt from private.payment_attempts
+  where id = p_attempt_id and v_user = (
+    select user_id from public.invoices
+    where id = (select invoice_id from private.attempt_shares where attempt_id = p_attempt_id limit 1));
   if not found then perform private.refuse_not_found(); end if;
-  return jsonb_build_object('live', v_live);
+  return jsonb_build_object(
+    'live', v_attempt.closed_at is null,
+    'failure_message', v_attempt.failure_message,
+    'payment', (
+      select private.receipt(p) from public.payments p where attempt_id = p_attempt_id order by created_at limit 1));
 end $$;
 
 grant execute on function public.begin_payment, public.my_payment_attempt to authenticated;
 
-create function private.lock_invoice_of_attempt(p_attempt_id uuid) returns public.invoices
-language sql set search_path = '' as $$
-  select private.lock_invoice((select invoice_id from private.payment_attempts where id = p_attempt_id))
-$$;
-
--- For an attempt that the processor says has failed or was not paid. News of one that is already
--- closed changes nothing, so a stale failure never disturbs a later attempt.
-create function public.close_payment_attempt(p_attempt_id uuid, p_failure_message text default null)
-returns void language plpgsql security definer set search_path = '' as $$
+-- Gives the shares as they stand once locked, since a replacement may have moved one meanwhile.
+create function private.lock_attempt(p_attempt_id uuid) returns private.share[]
+language plpgsql set search_path = '' as $$
 declare
-  v_invoice public.invoices := private.lock_invoice_of_attempt(p_attempt_id);
+  v_ids uuid[] := array(select invoice_id from private.attempt_shares where attempt_id = p_attempt_id);
+begin
+  if v_ids = '{}' then perform private.refuse_not_found(); end if;
+  perform private.lock_invoices(v_ids);
+  return array(
+    select (s.invoice_id, s.amount_cents)::private.share
+    from private.attempt_shares s join public.invoices i on i.id = s.invoice_id
+    where s.attempt_id = p_attempt_id order by i.position);
+end $$;
+
+-- News of an attempt that is already closed changes nothing, so it never disturbs a later one.
+create function private.close_attempt(p_attempt_id uuid, p_failure_message text default null) returns void
+language plpgsql set search_path = '' as $$
 begin
   update private.payment_attempts
   set closed_at = private.now(), failure_message = left(p_failure_message, 300)
   where id = p_attempt_id and closed_at is null;
-  if found and v_invoice.status = 'processing' then
-    update public.invoices set status = 'unpaid' where id = v_invoice.id;
+  if found then
+    update public.invoices set status = 'unpaid'
+    where status = 'processing'
+      and id = any (array(select invoice_id from private.attempt_shares where attempt_id = p_attempt_id));
   end if;
 end $$;
+
+-- For an attempt that the processor says has failed or was not paid.
+create function public.close_payment_attempt(p_attempt_id uuid, p_failure_message text default null)
+returns void language sql security definer set search_path = '' as $$
+  select private.lock_attempt(p_attempt_id);
+  select private.close_attempt(p_attempt_id, p_failure_message);
+$$;
 
 -- The processor's success notice. Its money counts however late it comes, and once however often.
 create function public.confirm_card_payment(p_attempt_id uuid, p_amount_cents int, p_reference text)
 returns void language plpgsql security definer set search_path = '' as $$
 declare
   v_reference text := private.required_text(p_reference, 'reference', 120);
-  v_invoice public.invoices := private.lock_invoice_of_attempt(p_attempt_id);
+  v_shares private.share[] := private.lock_attempt(p_attempt_id);
+  v_as_asked boolean := p_amount_cents = (select sum(cents) from unnest(v_shares));
+  v_known public.payments;
 begin
-  if exists (select from public.payments where method = 'card' and reference = v_reference) then
-    return;
+  select * into v_known from public.payments where method = 'card' and reference = v_reference;
+  if found then
+    if (v_known.attempt_id, v_known.amount_cents) = (p_attempt_id, p_amount_cents) then return; end if;
+    -- Release 1.0.0 noted a charge's invoice, but not its attempt.
+    if v_known.attempt_id is null and (v_shares[1]).invoice_id = (
+      select coalesce(replaced_by, id) from public.invoices where id = v_known.invoice_id) then return; end if;
+    perform private.refuse('reference_reused', 'Another charge already has this reference',
+      jsonb_build_object('reference', v_reference));
   end if;
-  perform private.receive_payment(v_invoice, p_amount_cents, 'card', v_reference, private.now());
-  perform public.close_payment_attempt(p_attempt_id);
+
+  if not v_as_asked then v_shares := array[((v_shares[1]).invoice_id, p_amount_cents)::private.share]; end if;
+  perform private.receive_payment(v_shares, 'card', v_reference, private.now(), p_attempt_id, v_as_asked);
+  perform private.close_attempt(p_attempt_id);
 end $$;
 
--- Attempts left for 30 minutes, or whose invoice was settled or voided under them. The order is
--- random so that a few that cannot be released never hold up the rest.
+-- A client may have been charged for a notice that was refused, so the centre hears of it, once.
+create function public.report_reused_reference(p_attempt_id uuid, p_amount_cents int, p_reference text)
+returns void language plpgsql security definer set search_path = '' as $$
+begin
+  update private.payment_attempts set reported_at = private.now() where id = p_attempt_id and reported_at is null;
+  if not found then return; end if;
+  perform private.mail_centre('reference_reused', jsonb_build_object(
+    'invoice', private.invoice_summary(i), 'buyer_name', private.buyer_name(i),
+    'amount_cents', p_amount_cents, 'reference', p_reference))
+  from public.invoices i
+  where id = (select invoice_id from private.attempt_shares where attempt_id = p_attempt_id limit 1);
+end $$;
+
+-- Attempts left for 30 minutes, or whose invoices were all settled or voided under them. The order
+-- is random so that a few that cannot be released never hold up the rest.
 create function public.abandoned_payment_attempts() returns jsonb
 language sql security definer set search_path = '' as $$
   select coalesce(jsonb_agg(id), '[]') from (
-    select a.id from private.payment_attempts a join public.invoices i on i.id = a.invoice_id
-    where a.closed_at is null
-      and (a.created_at <= private.now() - interval '30 minutes' or i.status <> 'processing')
+    select a.id from private.payment_attempts a
+    where a.closed_at is null and (a.created_at <= private.now() - interval '30 minutes' or (
+      select not bool_or(i.status = 'processing')
+      from private.attempt_shares s join public.invoices i on i.id = s.invoice_id where s.attempt_id = a.id))
     order by random() limit 20) batch
 $$;

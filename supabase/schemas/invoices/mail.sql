@@ -1,8 +1,21 @@
+-- Sends the client an invoice or, once it is void, its credit note.
+create function private.mail_invoice(i public.invoices) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if i.status = 'void' then
+    perform private.mail_client(i.user_id, 'invoice_voided',
+      jsonb_build_object('invoice', private.invoice_summary(i), 'reason', reason))
+    from public.credit_notes where invoice_id = i.id;
+  else
+    perform private.mail_client(i.user_id, 'invoice_issued',
+      jsonb_build_object('invoice', private.invoice_summary(i), 'iban', i.seller -> 'iban'));
+  end if;
+end $$;
+
 create function private.mail_issued_invoice() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  perform private.mail_client(new.user_id, 'invoice_issued',
-    jsonb_build_object('invoice', private.invoice_summary(new)));
+  perform private.mail_invoice(new);
   return null;
 end $$;
 
@@ -10,38 +23,40 @@ end $$;
 create trigger mail_when_issued after insert on public.invoices
 for each row when (new.kind not in ('room', 'stall')) execute function private.mail_issued_invoice();
 
-create function private.mail_settled_invoice() returns trigger
-language plpgsql security definer set search_path = '' as $$
+-- Refunds made within one run of the mail job share an e-mail.
+create function private.mail_refund(r public.refunds) returns void
+language plpgsql set search_path = '' as $$
+declare
+  v_user_id uuid := (select user_id from public.invoices where id = r.invoice_id);
+  v_refunds jsonb := jsonb_build_array(private.refund_item(r));
 begin
-  -- A reminder that still waits for the mail server has become untrue.
-  delete from private.outbox
-  where user_id = new.user_id and kind = 'invoice_overdue' and sent_at is null
-    and data -> 'invoice' ->> 'id' = new.id::text;
-  if new.status = 'paid' then
-    perform private.mail_client(new.user_id, 'invoice_paid',
-      jsonb_build_object('invoice', private.invoice_summary(new), 'payment_ref', new.payment_ref));
+  update private.outbox set data = jsonb_build_object('refunds', (data -> 'refunds') || v_refunds)
+  where id = (
+    select id from private.outbox
+    where user_id = v_user_id and kind = 'refund_made' and attempts = 0 and abandoned_at is null
+    limit 1 for update skip locked);
+  if not found then
+    perform private.mail_client(v_user_id, 'refund_made', jsonb_build_object('refunds', v_refunds));
   end if;
-  return null;
 end $$;
 
-create trigger mail_when_settled after update of status on public.invoices
-for each row when (new.status in ('paid', 'void') and old.status <> new.status)
-execute function private.mail_settled_invoice();
+create function public.email_invoice(p_invoice_id uuid, p_request_id uuid) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_first jsonb;
+  v_invoice public.invoices;
+  v_email text;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'email_invoice');
+  if v_first is not null then return v_first; end if;
+  v_invoice := private.lock_invoice(p_invoice_id);
+  select email into v_email from public.profiles where id = v_invoice.user_id;
+  if v_email is null then perform private.refuse('invoice_no_email', 'This client has no e-mail address'); end if;
 
-create table private.reminded_invoices (invoice_id uuid primary key references public.invoices);
-alter table private.reminded_invoices enable row level security;
+  perform private.limit_per_hour('email_invoice', 300);
+  perform private.mail_invoice(v_invoice);
+  return private.remember(p_request_id, jsonb_build_object('email', v_email));
+end $$;
 
--- One reminder for each overdue invoice. One that is being paid waits for the outcome.
-create function public.remind_overdue_invoices() returns bigint
-language sql security definer set search_path = '' as $$
-  with reminded as (
-    insert into private.reminded_invoices
-    select id from public.invoices i
-    where status = 'unpaid' and due_date < private.today()
-      and not exists (select from private.reminded_invoices where invoice_id = i.id)
-    order by id
-    on conflict do nothing returning invoice_id)
-  select count(private.mail_client(i.user_id, 'invoice_overdue',
-    jsonb_build_object('invoice', private.invoice_summary(i))))
-  from reminded join public.invoices i on i.id = invoice_id
-$$;
+grant execute on function public.email_invoice to authenticated;

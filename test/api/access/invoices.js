@@ -77,8 +77,29 @@ export default {
 
   'rpc record_payment': {
     allow: STAFF,
-    prepare: async (people) => ({ p_invoice_id: await invoiceId(people), ...byHand() }),
+    prepare: async (people) => ({
+      p_invoice_ids: [await invoiceId(people)],
+      p_amount_cents: 6510,
+      ...byHand(),
+    }),
   },
+  'rpc reverse_payment': {
+    allow: STAFF,
+    prepare: async (people) => ({
+      p_payment_id: (await transferRefund(people)).payment_id,
+      p_reason: 'Mistake',
+    }),
+  },
+  'rpc payable_invoices': { allow: STAFF, prepare: ({ owner }) => ({ p_user_id: owner.id }) },
+  'rpc email_invoice': {
+    allow: STAFF,
+    prepare: async (people) => ({
+      p_invoice_id: await invoiceId(people),
+      p_request_id: randomUUID(),
+    }),
+  },
+  'rpc late_clients': { allow: STAFF },
+  'rpc remind_clients': { allow: STAFF, prepare: () => ({ p_request_id: randomUUID() }) },
   'rpc begin_payment': {
     allow: OWNER,
     prepare: invoiceId,
@@ -101,12 +122,26 @@ export default {
   'rpc payment_processor_url': { allow: SERVER_ONLY },
   'rpc close_payment_attempt': { allow: SERVER_ONLY },
   'rpc confirm_card_payment': { allow: SERVER_ONLY },
+  'rpc report_reused_reference': { allow: SERVER_ONLY },
   'rpc abandoned_payment_attempts': { allow: SERVER_ONLY },
 
   'rpc staff_refunds': { allow: STAFF },
   'rpc record_refund': {
     allow: STAFF,
     prepare: async (people) => ({ p_refund_id: (await transferRefund(people)).id, ...byHand() }),
+  },
+  'rpc owed_refunds': { allow: STAFF },
+  'rpc record_refunds': {
+    allow: STAFF,
+    prepare: async (people) => ({ p_refund_ids: [(await transferRefund(people)).id], ...byHand() }),
+  },
+  'function cancellations refund-many': {
+    allow: STAFF,
+    prepare: cardRefund,
+    attempt: (caller, { id }) =>
+      withProcessor(() =>
+        caller.invoke('cancellations', { action: 'refund-many', refundIds: [id] }),
+      ),
   },
   'rpc claim_refund': {
     allow: STAFF,

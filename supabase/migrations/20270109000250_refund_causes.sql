@@ -1,0 +1,2 @@
+alter type public.refund_cause add value 'overpaid';
+alter type public.refund_cause add value 'replaced';
