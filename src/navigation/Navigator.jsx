@@ -4,6 +4,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import LayerHost from '../components/modals/LayerHost';
 import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
 import Tabs from './Tabs';
@@ -38,11 +39,13 @@ const Navigator = ({ userId }) => {
         linking={userId ? signedInLinks : signedOutLinks}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-          {(userId ? signedInRoutes : signedOutRoutes).map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <LayerHost>
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+            {(userId ? signedInRoutes : signedOutRoutes).map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </LayerHost>
       </NavigationContainer>
     </PersistQueryClientProvider>
   );

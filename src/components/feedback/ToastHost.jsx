@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import { colors, radius, shadows, space } from '../../constants/theme';
 import Row from '../layout/Row';
 import Stack from '../layout/Stack';
+import AboveLayers from '../modals/AboveLayers';
 import IconBadge from '../pills/IconBadge';
 import Text from '../text/Text';
 
@@ -25,7 +26,11 @@ const config = {
     ),
 };
 
-const ToastHost = () => <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+const ToastHost = () => (
+  <AboveLayers>
+    <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />
+  </AboveLayers>
+);
 
 const styles = StyleSheet.create({
   // Taps pass through, so the app bar under it stays usable.
