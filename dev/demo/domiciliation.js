@@ -41,7 +41,7 @@ const COMPANIES = [
       [10, 'job'],
       [8, 'pay'],
       [3, 'post', 'CCI Réunion'],
-      [1, 'post', 'Impôts', 'Recommandé avec avis de réception'],
+      [1, 'post', 'Impôts', 'Avec avis de réception', 'registered'],
     ],
   },
   {
@@ -64,7 +64,8 @@ const COMPANIES = [
         5,
         'post',
         'Direction de l’alimentation, de l’agriculture et de la forêt de La Réunion',
-        'Colis d’échantillons à conserver au frais, rangé dans le réfrigérateur de l’accueil.',
+        'Échantillons à conserver au frais, rangés dans le réfrigérateur de l’accueil.',
+        'parcel',
       ],
       [1, 'job'],
     ],
@@ -122,7 +123,7 @@ const actsOf = (client, staff, details) => ({
   // The jobs function would also send the e-mail of months gone by.
   job: (file) => sql('select advance_domiciliation($1)', [file.id]),
   pay: (file) => payInvoice(staff, file.invoices[0]),
-  post: (file, sender, note) => logMail(staff, file, sender, note),
+  post: (file, sender, note, kind) => logMail(staff, file, sender, { p_note: note, p_kind: kind }),
   collect: (file) =>
     Promise.all(file.mail.map(({ id }) => staff.rpc('mark_mail_collected', { p_notice_id: id }))),
 });

@@ -56,8 +56,50 @@ export const activateFile = (staff, file) =>
 export const rejectFile = (staff, file, reason = 'The extract is unreadable') =>
   staff.rpcOnce('reject_domiciliation', { p_file_id: file.id, p_reason: reason });
 
-export const logMail = (staff, file, sender = 'CGSS', note) =>
-  staff.rpcOnce('log_mail_notice', { p_file_id: file.id, p_sender: sender, p_note: note });
+export const logMail = (staff, file, sender = 'CGSS', args) =>
+  staff.rpcOnce('log_mail_notice', { p_file_id: file.id, p_sender: sender, ...args });
+
+/** A valid SIREN, different for each `serial`. */
+export const sampleSiren = (serial) => {
+  const digits = String(80_000_000 + serial);
+  const sum = [...digits].reduce(
+    (total, digit, place) => total + Number(place % 2 ? '0246813579'[digit] : digit),
+    0,
+  );
+  return digits + ((10 - (sum % 10)) % 10);
+};
+
+export const paperTerms = (terms) => ({
+  legal_name: 'Bichique Conseil',
+  legal_form: 'SARL',
+  registration_no: sampleSiren(0),
+  manager_name: 'Jérôme Boyer',
+  plan: 'monthly',
+  price_cents: 3500,
+  activated_on: '2024-10-31',
+  ...terms,
+});
+
+export const addPaperContract = (staff, client, terms, args) =>
+  staff.rpcOnce('add_paper_contract', {
+    p_user_id: client.id,
+    p_contract: paperTerms(terms),
+    ...args,
+  });
+
+/** Rows for `import_clients`, each a new client with a contract. */
+export const sampleImportRows = (count, firstSerial = 1) =>
+  Array.from({ length: count }, (_, index) => firstSerial + index).map((serial) => ({
+    full_name: `Gérant ${serial}`,
+    email: `gerant${serial}@example.test`,
+    phone: `+262692${String(serial).padStart(6, '0')}`,
+    company_name: `Société ${serial}`,
+    legal_form: 'SARL',
+    registration_no: sampleSiren(serial),
+    plan: 'monthly',
+    price_cents: 3000 + (serial % 1000),
+    activated_on: '2024-10-31',
+  }));
 
 /** Takes a new file through the real API as far as draft, submitted, approved, signed or active. */
 export const createFile = async (status, { client, staff }, details) => {

@@ -14,6 +14,7 @@ export const MAX_AMOUNT_CENTS = 100_000_000;
 export const MAX_ATTACHMENTS = 3;
 export const MAX_SUBMITTED_DOCUMENTS = 10;
 export const MAX_INVOICE_LINES = 100;
+export const MAX_IMPORT_ROWS = 2000;
 
 /** How often a screen in view refreshes itself, in milliseconds. */
 export const REFRESH_EVERY = {

@@ -110,7 +110,7 @@ test('staff find a submitted file by name or number, and never a draft', async (
       (file) => file.legal_name,
     );
 
-  for (const search of ['EPICES', '100%', '732 829'])
+  for (const search of ['EPICES', 'pei 100%', '732 829'])
     expect(await found(search)).toEqual(['Épices 100% péi']);
   await expect(staff.rpc('domiciliation_file', { p_file_id: draft.id })).rejects.toMatchObject({
     code: 'not_found',

@@ -75,7 +75,7 @@ test.each(['en', 'fr'])(
       en: ['Booking cancelled: Room A, 15 March 2040', /will refund €65\.10/],
       fr: ['Réservation annulée : Room A, le 15 mars 2040', /vous remboursera 65,10\s€/],
     }[language];
-    expect(subjectsFor(mails, client.email)).toHaveLength(15);
+    expect(subjectsFor(mails, client.email)).toHaveLength(16);
     expect(subjectsFor(mails, client.email)[2]).toBe(expected[0]);
     expect(mails.filter(({ to }) => to === client.email)[2].text).toMatch(expected[1]);
   },

@@ -17,6 +17,6 @@ export const writeCompany = (writer, file) =>
   writePanel(writer, [
     ['ENTREPRISE DOMICILIÉE', 'label'],
     [file.legal_name, 'name'],
-    [`${file.legal_form} · ${registrationOf(file.registration_no)}`],
+    [[file.legal_form, registrationOf(file.registration_no)].filter(Boolean).join(' · ')],
     [`Représentée par ${file.manager_name}`],
   ]);

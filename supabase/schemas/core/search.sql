@@ -4,10 +4,6 @@ language sql immutable set search_path = '' as $$
   select lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text))
 $$;
 
--- The LIKE pattern that finds p_text anywhere, its own % and _ taken literally.
-create function private.containing(p_text text) returns text
-language sql immutable as $$ select '%' || regexp_replace(p_text, '[\\%_]', '\\\&', 'g') || '%' $$;
-
 -- The one search rule: every word typed must appear, in any order, whatever its accents, case and
 -- punctuation. A table stores `searchable(...)` in a column with a trigram index, and its list
 -- filters on `matches(column, search_patterns(typed))`. Stored columns do not follow these

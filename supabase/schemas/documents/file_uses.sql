@@ -50,6 +50,9 @@ for each row execute function private.track_file_uses('shared', '$.pdf_key');
 create trigger use_files after insert or delete or update of photo_url on public.rooms
 for each row execute function private.track_file_uses('shared', '$.photo_url');
 
+create trigger use_files after insert or delete or update of photo_key on public.mail_notices
+for each row execute function private.track_file_uses('shared', '$.photo_key');
+
 -- The law keeps a signed dossier after its client has gone, but not its certificate.
 create trigger use_files after insert or delete
   or update of user_id, documents, contract_pdf_key, signature_key, signed_copy_key, certificate_key

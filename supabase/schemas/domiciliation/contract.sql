@@ -1,19 +1,3 @@
-create function public.reject_domiciliation(p_file_id uuid, p_reason text, p_request_id uuid)
-returns jsonb language plpgsql security definer set search_path = '' as $$
-begin
-  perform private.require_staff();
-  if private.replay(p_request_id, 'reject_domiciliation') is null then
-    perform private.require_domiciliation_allows(private.lock_domiciliation(p_file_id), 'decide');
-    update public.domiciliation_files set
-      status = 'rejected', staff_reason = private.required_text(p_reason, 'reason', 500),
-      contract_pdf_key = null, contract_sha256 = null
-    where id = p_file_id;
-    perform private.mail_domiciliation_decision(p_file_id);
-    perform private.remember(p_request_id, '{}');
-  end if;
-  return public.domiciliation_file(p_file_id);
-end $$;
-
 -- The domiciliation function asks this, as its caller, before it opens an uploaded contract.
 create function public.check_contract_upload(p_file_id uuid, p_key text) returns jsonb
 language plpgsql security definer set search_path = '' as $$
@@ -63,7 +47,7 @@ begin
     status = 'signed', signed_at = private.now(), signature_key = p_signature_key,
     signer_name = p.full_name, signer_email = p.email, consent_text = v_consent
   from public.profiles p where f.id = p_file_id and p.id = v_user;
-  perform private.mail_domiciliation_step(v_file, 'signed');
+  perform private.mail_domiciliation_step(p_file_id, 'signed');
   perform private.remember(p_request_id, '{}');
   return public.domiciliation_file(p_file_id);
 end $$;
@@ -79,8 +63,7 @@ begin
 end $$;
 
 grant execute on function
-  public.reject_domiciliation, public.check_contract_upload, public.sign_domiciliation,
-  public.domiciliation_pdf_source
+  public.check_contract_upload, public.sign_domiciliation, public.domiciliation_pdf_source
 to authenticated;
 
 create function public.keep_signed_copy(p_file_id uuid, p_key text) returns void

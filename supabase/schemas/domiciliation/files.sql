@@ -7,7 +7,8 @@ create table public.domiciliation_files (
   -- The law keeps a signed file after its client has gone.
   user_id uuid references public.profiles on delete set null,
   legal_name text not null check (char_length(legal_name) between 1 and 120),
-  legal_form text not null check (char_length(legal_form) between 1 and 120),
+  -- Only a contract signed on paper can lack it.
+  legal_form text check (char_length(legal_form) between 1 and 120),
   registration_no text not null,
   manager_name text not null check (char_length(manager_name) between 1 and 120),
   plan public.domiciliation_plan not null default 'monthly',
@@ -21,6 +22,11 @@ create table public.domiciliation_files (
   documents jsonb not null default '[]',
   price_cents int,
   submitted_at timestamptz,
+  -- The submission that staff last rejected, with their reason.
+  rejection jsonb,
+  -- Set when staff imported or entered a contract signed on paper. Its copy, which can also be a
+  -- picture, then goes in contract_pdf_key.
+  entered_at timestamptz,
   contract_pdf_key text,
   contract_sha256 text,
   signature_key text,
@@ -32,12 +38,18 @@ create table public.domiciliation_files (
   certificate_key text,
   activated_on date,
   next_renewal date,
+  -- The day that renewals count from, when it is not activated_on.
+  renews_from date,
   -- The last day of service, once notice is given or the file has ended.
   ends_on date,
+  -- The last day of the manager's ID, and the one after which a new ID was last asked for.
+  id_expires_on date,
+  id_requested_for date,
   created_at timestamptz not null default private.now()
 );
 create index on public.domiciliation_files (user_id);
 create index on public.domiciliation_files (status, next_renewal);
+create index domiciliation_sirens on public.domiciliation_files (left(registration_no, 9));
 
 -- One invoice for each period, however often the job runs.
 create table private.domiciliation_periods (
@@ -47,26 +59,12 @@ create table private.domiciliation_periods (
   primary key (file_id, starts_on)
 );
 
-create table public.mail_notices (
-  id uuid primary key default gen_random_uuid(),
-  file_id uuid not null references public.domiciliation_files on delete cascade,
-  received_at timestamptz not null default private.now(),
-  sender text not null check (char_length(sender) between 1 and 120),
-  note text check (char_length(note) <= 500),
-  collected_at timestamptz
-);
-create index on public.mail_notices (file_id, received_at, id);
-create index mail_notices_waiting on public.mail_notices (file_id) where collected_at is null;
-
 alter table public.domiciliation_files enable row level security;
 alter table private.domiciliation_periods enable row level security;
-alter table public.mail_notices enable row level security;
-grant select on public.domiciliation_files, public.mail_notices to authenticated;
+grant select on public.domiciliation_files to authenticated;
 create policy "Owner reads, and staff once it is submitted" on public.domiciliation_files
 for select to authenticated
 using (user_id = (select private.uid()) or status <> 'draft' and (select private.is_staff()));
-create policy "Readers of the file read" on public.mail_notices for select to authenticated
-using (exists (select from public.domiciliation_files f where f.id = file_id));
 
 create function private.stamp_domiciliation_status() returns trigger
 language plpgsql set search_path = '' as $$
@@ -127,16 +125,11 @@ begin
   return v_file;
 end $$;
 
-create function private.mail_domiciliation_decision(p_file_id uuid) returns void
-language sql set search_path = '' as $$
-  select private.mail_client(user_id, 'file_decided',
-    jsonb_build_object('status', status, 'legal_name', legal_name, 'reason', staff_reason))
-  from public.domiciliation_files where id = p_file_id
-$$;
-
-create function private.mail_domiciliation_step(f public.domiciliation_files, p_step text)
-returns void language sql set search_path = '' as $$
-  select private.mail_centre('file_received',
-    jsonb_build_object('step', p_step, 'legal_name', f.legal_name, 'client_name', full_name))
-  from public.profiles where id = f.user_id
-$$;
+create function private.lock_running_domiciliation(p_file_id uuid) returns public.domiciliation_files
+language plpgsql set search_path = '' as $$
+declare
+  v_file public.domiciliation_files := private.lock_domiciliation(p_file_id);
+begin
+  perform private.require_domiciliation_allows(v_file, 'serve');
+  return v_file;
+end $$;

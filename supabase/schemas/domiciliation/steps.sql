@@ -13,34 +13,46 @@ begin
   end if;
 end $$;
 
+-- A SIREN or a SIRET as its digits, or null when blank.
+create function private.optional_registration(p_typed text) returns text
+language plpgsql set search_path = '' as $$
+declare
+  v_number text := regexp_replace(
+    private.plain_letters(private.optional_text(p_typed, 'registration_no', 30)), '[\s.-]', '', 'g');
+begin
+  if not private.is_registration(v_number) then perform private.refuse_invalid('registration_no'); end if;
+  return v_number;
+end $$;
+
 -- Starts a draft, or with p_file_id corrects one.
 create function public.save_domiciliation_company(
   p_legal_name text, p_legal_form text, p_registration_no text, p_manager_name text,
-  p_request_id uuid, p_file_id uuid default null
+  p_request_id uuid, p_file_id uuid default null, p_was jsonb default null
 ) returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
   v_id uuid := private.replay(p_request_id, 'save_domiciliation_company') ->> 'id';
-  v_number text := regexp_replace(private.required_text(p_registration_no, 'registration_no', 30), '[\s.-]', '', 'g');
+  f public.domiciliation_files;
 begin
   if v_id is not null then return public.domiciliation_file(v_id); end if;
-  if not private.is_registration(v_number) then perform private.refuse_invalid('registration_no'); end if;
   perform private.lock_profile(v_user);
-  if p_file_id is not null then perform private.lock_own_domiciliation(p_file_id, v_user, 'edit'); end if;
-  perform private.require_room_for_company(v_user, p_file_id, v_number);
+  f.id := gen_random_uuid();
+  if p_file_id is not null then f := private.lock_own_domiciliation(p_file_id, v_user, 'edit'); end if;
+  f := private.merge_edit(f, jsonb_build_object(
+    'legal_name', private.required_text(p_legal_name, 'legal_name', 120),
+    'legal_form', private.required_text(p_legal_form, 'legal_form', 120),
+    'registration_no', private.required_text(private.optional_registration(p_registration_no), 'registration_no', 14),
+    'manager_name', private.required_text(p_manager_name, 'manager_name', 120)
+  ), case when p_file_id is not null then p_was end);
+  perform private.require_room_for_company(v_user, p_file_id, f.registration_no);
 
   insert into public.domiciliation_files (id, user_id, legal_name, legal_form, registration_no, manager_name)
-  values (
-    coalesce(p_file_id, gen_random_uuid()), v_user,
-    private.required_text(p_legal_name, 'legal_name', 120),
-    private.required_text(p_legal_form, 'legal_form', 120), v_number,
-    private.required_text(p_manager_name, 'manager_name', 120))
+  values (f.id, v_user, f.legal_name, f.legal_form, f.registration_no, f.manager_name)
   on conflict (id) do update set
     legal_name = excluded.legal_name, legal_form = excluded.legal_form,
-    registration_no = excluded.registration_no, manager_name = excluded.manager_name
-  returning id into v_id;
-  perform private.remember(p_request_id, jsonb_build_object('id', v_id));
-  return public.domiciliation_file(v_id);
+    registration_no = excluded.registration_no, manager_name = excluded.manager_name;
+  perform private.remember(p_request_id, jsonb_build_object('id', f.id));
+  return public.domiciliation_file(f.id);
 end $$;
 
 create function private.require_plan_price(p_plan public.domiciliation_plan) returns int
@@ -109,9 +121,11 @@ begin
 
   update public.domiciliation_files set
     status = 'submitted', submitted_at = private.now(), staff_reason = null, steps_done = 3,
-    document_ids = v_file.document_ids, documents = v_file.documents, price_cents = v_file.price_cents
+    document_ids = v_file.document_ids, documents = v_file.documents, price_cents = v_file.price_cents,
+    id_expires_on = private.id_expiry(v_file.documents)
   where id = p_file_id;
-  perform private.mail_domiciliation_step(v_file, 'submitted');
+  perform private.mail_domiciliation_step(p_file_id,
+    case when v_file.status = 'rejected' then 'resubmitted' else 'submitted' end);
   perform private.remember(p_request_id, '{}');
   return public.domiciliation_file(p_file_id);
 end $$;

@@ -3,7 +3,7 @@
 create function private.bill_domiciliation(f public.domiciliation_files) returns void
 language plpgsql set search_path = '' as $$
 declare
-  v_anchor date := coalesce(f.activated_on, f.next_renewal);
+  v_anchor date := coalesce(f.renews_from, f.activated_on, f.next_renewal);
   v_start date := f.next_renewal;
   v_next date;
   v_invoice public.invoices;
@@ -20,7 +20,8 @@ begin
         'company_name', f.legal_name, 'siren', left(f.registration_no, 9),
         'address', (select address from public.centre)));
     insert into private.domiciliation_periods values (f.id, v_start, v_invoice.id);
-    update public.domiciliation_files set activated_on = v_anchor, next_renewal = v_next where id = f.id;
+    update public.domiciliation_files set activated_on = coalesce(activated_on, v_anchor), next_renewal = v_next
+    where id = f.id;
     v_start := v_next;
   end loop;
 end $$;
@@ -31,10 +32,12 @@ declare
   v_file public.domiciliation_files;
 begin
   perform private.require_staff();
+  perform private.lock_companies();
   v_file := private.lock_domiciliation(p_file_id);
   if not private.domiciliation_allows(v_file.status, 'serve') then
     perform private.require_domiciliation_allows(v_file, 'activate');
     perform private.require_seller_identity();
+    perform private.require_only_contract(v_file);
     update public.domiciliation_files
     set status = 'active', activated_on = private.today(), next_renewal = private.today()
     where id = p_file_id returning * into v_file;
@@ -58,7 +61,7 @@ begin
   if v_file.status = 'active' and v_late is not null then
     update public.domiciliation_files set status = 'suspended' where id = p_file_id;
     perform private.mail_client(v_file.user_id, 'file_suspended',
-      jsonb_build_object('legal_name', v_file.legal_name, 'invoice', v_late));
+      private.dossier_heading(v_file) || jsonb_build_object('invoice', v_late));
   elsif v_file.status = 'suspended' and v_late is null then
     update public.domiciliation_files set status = 'active' where id = p_file_id;
   end if;
@@ -78,64 +81,7 @@ create trigger restore_domiciliation after update of status on public.invoices f
 when (new.kind = 'domiciliation' and old.status in ('unpaid', 'processing') and new.status in ('paid', 'void'))
 execute function private.restore_domiciliation();
 
-create function public.give_domiciliation_notice(p_file_id uuid) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_file public.domiciliation_files := private.lock_own_domiciliation(p_file_id, private.require_user(), 'serve');
-begin
-  if v_file.ends_on is null then
-    update public.domiciliation_files set ends_on = private.notice_ends_on(v_file) where id = p_file_id;
-    perform private.limit_per_hour('give_domiciliation_notice', 60);
-    perform private.mail_domiciliation_step(v_file, 'notice');
-  end if;
-  return public.domiciliation_file(p_file_id);
-end $$;
-
-create function public.withdraw_domiciliation_notice(p_file_id uuid) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_file public.domiciliation_files := private.lock_own_domiciliation(p_file_id, private.require_user(), 'serve');
-begin
-  if v_file.ends_on < private.today() then
-    perform private.refuse('domiciliation_status', 'This file is ended', '{"status": "ended"}');
-  end if;
-  update public.domiciliation_files set ends_on = null where id = p_file_id;
-  return public.domiciliation_file(p_file_id);
-end $$;
-
-create function private.close_domiciliation(f public.domiciliation_files, p_reason text) returns void
-language plpgsql set search_path = '' as $$
-begin
-  update public.domiciliation_files set
-    status = 'ended', ends_on = least(ends_on, private.today()), next_renewal = null, staff_reason = p_reason
-  where id = f.id;
-  update public.profiles set roles = coalesce(nullif(array_remove(roles, 'domiciled'), '{}'), '{visitor}')
-  where id = f.user_id and not exists (
-    select from public.domiciliation_files
-    where user_id = f.user_id and private.domiciliation_allows(status, 'serve'));
-  perform private.mail_domiciliation_decision(f.id);
-end $$;
-
--- Staff end a contract today. Periods that have begun stay due.
-create function public.end_domiciliation(p_file_id uuid, p_reason text) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_file public.domiciliation_files;
-begin
-  perform private.require_staff();
-  v_file := private.lock_domiciliation(p_file_id);
-  if v_file.status <> 'ended' then
-    perform private.require_domiciliation_allows(v_file, 'end');
-    perform private.bill_domiciliation(v_file);
-    perform private.close_domiciliation(v_file, private.required_text(p_reason, 'reason', 500));
-  end if;
-  return public.domiciliation_file(p_file_id);
-end $$;
-
-grant execute on function
-  public.activate_domiciliation, public.give_domiciliation_notice, public.withdraw_domiciliation_notice,
-  public.end_domiciliation
-to authenticated;
+grant execute on function public.activate_domiciliation to authenticated;
 
 create index domiciliation_invoices_owed on public.invoices (due_date)
 where kind = 'domiciliation' and status in ('unpaid', 'processing');

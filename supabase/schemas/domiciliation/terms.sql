@@ -38,11 +38,11 @@ begin
   return p_activated_on + make_interval(months => v_whole + v_months);
 end $$;
 
--- The last day of service if notice is given today: the end of a period, three months in at least.
+-- The last day of service after a termination today: the end of a period, three months in at least.
 create function private.notice_ends_on(f public.domiciliation_files) returns date
 language sql stable as $$
-  select private.renewal_after(f.activated_on, f.plan,
-    greatest(private.today(), (f.activated_on + interval '3 months')::date - 1)) - 1
+  select private.renewal_after(coalesce(f.renews_from, f.activated_on), f.plan,
+    greatest(private.today(), f.next_renewal - 1, (f.activated_on + interval '3 months')::date - 1)) - 1
 $$;
 
 create function private.suspends_domiciliation(i public.invoices) returns boolean
@@ -63,7 +63,7 @@ end $$;
 -- Judged from the dates, so that a late job never lets the centre certify what is no longer true.
 create function private.is_certifiable(f public.domiciliation_files) returns boolean
 language sql stable as $$
-  select f.status = 'active' and coalesce(f.ends_on >= private.today(), true)
+  select f.status = 'active' and f.user_id is not null and coalesce(f.ends_on >= private.today(), true)
     and private.late_domiciliation_invoices(f.id) = '[]'
 $$;
 

@@ -24,6 +24,7 @@ begin
       'on_closed_days', (select count(distinct booking_id) from private.bookings_hit),
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
+    'due_lists', private.due_lists(),
     'next_bookings', to_jsonb(array(
       select private.booking_json(b) || jsonb_build_object('client', private.client_summary(b.user_id))
       from public.bookings b

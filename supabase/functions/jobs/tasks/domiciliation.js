@@ -13,4 +13,8 @@ const advanceDomiciliations = async () => {
   return due.length;
 };
 
-export default { advanceDomiciliations };
+export default {
+  advanceDomiciliations,
+  announcePost: () => asService('announce_due_post'),
+  requestNewIds: () => asService('request_new_ids'),
+};
