@@ -4,13 +4,13 @@ import { chromiumOptions } from '../dev/lib/chromium.js';
 import { ports } from '../dev/lib/stack.js';
 
 export default defineConfig({
-  outputDir: '../test-results',
+  outputDir: `../test-results/${ports.web}`,
   // The tests share one database and its clock.
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
-  reporter: 'list',
+  reporter: 'dot',
   use: {
     baseURL: `http://127.0.0.1:${ports.web}`,
     viewport: { width: 390, height: 844 },
@@ -25,7 +25,8 @@ export default defineConfig({
   webServer: { command: 'node test/support/serveWeb.js', cwd: '..', port: ports.web },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screens', testDir: 'screens' },
+    { name: 'audit', testMatch: 'screens/audit.spec.js' },
+    { name: 'screens', testMatch: 'screens/screens.spec.js' },
     { name: 'bench', testDir: 'bench' },
   ],
 });

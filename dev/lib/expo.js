@@ -1,5 +1,5 @@
 import { run } from './shell.js';
-import { appSettings } from './stack.js';
+import { appSettings, ports } from './stack.js';
 
 export const EXPO_SETTINGS = {
   EXPO_OFFLINE: '1',
@@ -14,7 +14,10 @@ const exportApp = (folder, ...args) =>
     ...EXPO_SETTINGS,
   });
 
-export const exportWeb = () => exportApp('dist/web', '--platform', 'web');
+// A build holds its server's address, so each local stack has its own.
+export const WEB_BUILD = `dist/web-${ports.web}`;
+
+export const exportWeb = () => exportApp(WEB_BUILD, '--platform', 'web');
 
 // Hermes ships no bytecode compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];

@@ -23,6 +23,10 @@ export const supabaseCli = (...args) =>
 export const hostFromFunctions = () =>
   /docker/i.test(supabaseCli('--help')) ? 'host.docker.internal' : '127.0.0.1';
 
+/** The port of another stack that can run beside this one, on a CLI that takes one. */
+export const spareStackPort = (index) =>
+  supabaseCli('--help').includes('--port') ? String(basePort + 20 * (index + 1)) : undefined;
+
 export const requireLocal = (address) => {
   if (!['127.0.0.1', 'localhost', '[::1]'].includes(new URL(address).hostname)) {
     throw new Error('Demo data and tests only run against a local Supabase.');

@@ -16,6 +16,12 @@ const resource = (areas) => ({
   translation: { ...areas, errors: gathered(areas, 'errors'), alerts: gathered(areas, 'alerts') },
 });
 
+const reportMissing = (key) => {
+  // eslint-disable-next-line no-console -- It is a bug, and every test fails on this line.
+  console.error(`No translation for ${key}`);
+  return key;
+};
+
 const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
@@ -25,6 +31,7 @@ i18n.use(initReactI18next).init({
       .map((locale) => locale.languageCode)
       .find((code) => LANGUAGES.includes(code)) ?? 'fr',
   initAsync: false,
+  parseMissingKeyHandler: (key, fallback) => fallback ?? reportMissing(key),
   // React Native shows strings as text, so there is no markup to escape.
   interpolation: { escapeValue: false, defaultVariables: TERMS },
 });

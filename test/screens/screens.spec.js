@@ -1,61 +1,17 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test } from '@playwright/test';
 
-import { LOGINS } from '../../dev/demo/logins.js';
-import { signIn } from '../../dev/lib/people.js';
-import { openApp } from '../support/browser.js';
 import { accessibilityFaults, enlargeText, layoutFaults } from './audit.js';
 import scenes from './scenes/index.js';
+import { PHONE, settle, SMALL_PHONE, stage } from './stage.js';
 
-const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 568 };
 const LONG_PHONE = { width: 390, height: 1148 };
+const DESK = { width: 1280, height: 800 };
 const API = /\/(rest|functions)\/v1\//;
 
 const STATES = {
   loading: { before: (page) => page.route(API, () => {}), isBusy: true },
   error: { before: (page) => page.route(API, (route) => route.abort()) },
   offline: { after: (page) => page.context().setOffline(true) },
-};
-
-const wordsIn =
-  (language) =>
-  (key, values = {}) => {
-    const [area, ...path] = key.split('.');
-    const words = JSON.parse(readFileSync(`src/i18n/${language}/${area}.json`, 'utf8'));
-    return path
-      .reduce((branch, name) => branch[name], words)
-      .replace(/\{\{(\w+)\}\}/g, (_, name) => values[name]);
-  };
-
-const settle = async (page, isBusy) => {
-  await page.getByRole('heading').first().waitFor();
-  if (!isBusy) await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every(
-        (image) =>
-          image.complete ||
-          !image.checkVisibility() ||
-          image.getBoundingClientRect().top > innerHeight,
-      ),
-  );
-  await page.waitForTimeout(150);
-};
-
-const stage = async (browser, scene, state, language) => {
-  const page = await (await browser.newContext({ locale: language })).newPage();
-  await scene.before?.(page);
-  await state.before?.(page);
-  const person = scene.as && (await signIn(LOGINS[scene.as].email));
-  await openApp(page, person, typeof scene.path === 'function' ? await scene.path() : scene.path);
-  await settle(page, state.isBusy);
-  if (!state.before) await scene.act?.(page, wordsIn(language));
-  await settle(page, state.isBusy || scene.isBusy);
-  await state.after?.(page);
-  return page;
 };
 
 const saveSheet = async (page, name, columns) => {
@@ -74,7 +30,7 @@ const capture = (name, scene, state = {}) =>
     const faults = [];
     const shots = {};
     for (const language of ['fr', 'en']) {
-      const page = await stage(browser, scene, state, language);
+      const { page, faults: pageFaults } = await stage(browser, scene, { state, language });
       const shoot = async (variant, viewport) => {
         await page.setViewportSize(viewport);
         await settle(page, state.isBusy || scene.isBusy);
@@ -87,12 +43,14 @@ const capture = (name, scene, state = {}) =>
       };
       await shoot('320', SMALL_PHONE);
       await shoot('390', PHONE);
+      if (page.url().includes('/staff')) await shoot('1280', DESK);
       if (language === 'fr') {
-        faults.push(...(await accessibilityFaults(page)));
         await shoot('long', LONG_PHONE);
+        faults.push(...(await accessibilityFaults(page)));
         await enlargeText(page, 1.5);
         await shoot('large', LONG_PHONE);
       }
+      faults.push(...pageFaults);
       await page.context().close();
       await scene.after?.();
     }

@@ -23,6 +23,17 @@ export const recordCalls = (page) => {
   return calls;
 };
 
+/** A list that grows by each uncaught error in the page, and each translation that it lacks. */
+export const recordFaults = (page) => {
+  const faults = [];
+  page.on('pageerror', (error) => faults.push(error.message));
+  page.on(
+    'console',
+    (line) => line.text().startsWith('No translation') && faults.push(line.text()),
+  );
+  return faults;
+};
+
 /** Screens under the top one stay in the page, so text is looked for only where it shows. */
 export const text = (scope, words) =>
   scope.getByText(words, { exact: true }).filter({ visible: true });
