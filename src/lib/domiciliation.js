@@ -21,18 +21,17 @@ export const useShowFile = () => {
   return (file) => queryClient.setQueryData(['domiciliation_file', { p_file_id: file.id }], file);
 };
 
-export const useFileAction = (perform, onSuccess) => {
+export const useFileAction = (perform, options) => {
   const showFile = useShowFile();
-  return useAction(perform, {
-    onSuccess: (file) => {
-      showFile(file);
-      onSuccess?.(file);
-    },
-  });
+  return useAction(async (input, write) => {
+    const file = await perform(input, write);
+    showFile(file);
+    return file;
+  }, options);
 };
 
-export const saveCompany = (fileId, company) =>
-  rpcOnce('save_domiciliation_company', {
+export const saveCompany = (fileId, company, write) =>
+  rpcOnce(write, 'save_domiciliation_company', {
     p_file_id: fileId,
     p_legal_name: company.legalName,
     p_legal_form: company.legalForm,
@@ -46,13 +45,14 @@ export const savePlan = (fileId, plan) =>
 export const attachDocuments = (fileId, documentIds) =>
   rpc('save_domiciliation_documents', { p_file_id: fileId, p_document_ids: documentIds });
 
-export const submitFile = ({ id, price }) =>
-  rpcOnce('submit_domiciliation', { p_file_id: id, p_price_cents: price.ht_cents });
+export const submitFile = ({ id, price }, write) =>
+  rpcOnce(write, 'submit_domiciliation', { p_file_id: id, p_price_cents: price.ht_cents });
 
-export const deleteFile = (fileId) => rpcOnce('delete_domiciliation', { p_file_id: fileId });
+export const deleteFile = (fileId, write) =>
+  rpcOnce(write, 'delete_domiciliation', { p_file_id: fileId });
 
-export const signContract = (signing) =>
-  invokeOnce('domiciliation', { action: 'sign', ...signing });
+export const signContract = (signing, write) =>
+  invokeOnce(write, 'domiciliation', { action: 'sign', ...signing });
 
 /** `paper` is signed-copy or certificate. Gives `{ key }`. */
 export const fetchPaper = (fileId, paper) => invoke('domiciliation', { action: paper, fileId });
@@ -62,8 +62,8 @@ export const giveNotice = (fileId) => rpc('give_domiciliation_notice', { p_file_
 export const withdrawNotice = (fileId) =>
   rpc('withdraw_domiciliation_notice', { p_file_id: fileId });
 
-export const rejectFile = (fileId, reason) =>
-  rpcOnce('reject_domiciliation', { p_file_id: fileId, p_reason: reason });
+export const rejectFile = (fileId, reason, write) =>
+  rpcOnce(write, 'reject_domiciliation', { p_file_id: fileId, p_reason: reason });
 
 export const approveFile = async ({ id, client }, contract) =>
   invoke('domiciliation', {
@@ -77,8 +77,8 @@ export const activateFile = (fileId) => invoke('domiciliation', { action: 'activ
 export const endFile = (fileId, reason) =>
   rpc('end_domiciliation', { p_file_id: fileId, p_reason: reason });
 
-export const logMail = (fileId, { sender, note }) =>
-  rpcOnce('log_mail_notice', { p_file_id: fileId, p_sender: sender, p_note: note });
+export const logMail = (fileId, { sender, note }, write) =>
+  rpcOnce(write, 'log_mail_notice', { p_file_id: fileId, p_sender: sender, p_note: note });
 
 export const toggleCollected = (notice) =>
   rpc('mark_mail_collected', { p_notice_id: notice.id, p_collected: !notice.collected_at });

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { REFRESH_EVERY } from '../constants/limits';
@@ -85,26 +84,22 @@ const uploadAttachments = (files, clientId) =>
     })),
   );
 
-export const openThread = async ({ type, subject, body, files }) =>
-  rpcOnce('open_thread', {
+export const openThread = async ({ type, subject, body, files }, write) =>
+  rpcOnce(write, 'open_thread', {
     p_type: type,
     p_subject: subject,
     p_body: body,
     p_attachments: await uploadAttachments(files),
   });
 
-/** Gives the function that sends a reply and puts it in the conversation. */
-export const useSendMessage = (thread) => {
-  const queryClient = useQueryClient();
-  return async ({ body, files }) => {
-    const message = await rpcOnce('send_message', {
-      p_thread_id: thread.id,
-      p_body: body,
-      p_attachments: await uploadAttachments(files, thread.user_id),
-    });
-    showSent(queryClient, message);
-  };
+export const sendMessage = async (thread, { body, files }, write) => {
+  const message = await rpcOnce(write, 'send_message', {
+    p_thread_id: thread.id,
+    p_body: body,
+    p_attachments: await uploadAttachments(files, thread.user_id),
+  });
+  showSent(write.cache, message);
 };
 
-export const setThreadStatus = (threadId, status) =>
-  rpcOnce('set_thread_status', { p_thread_id: threadId, p_status: status });
+export const setThreadStatus = (threadId, status, write) =>
+  rpcOnce(write, 'set_thread_status', { p_thread_id: threadId, p_status: status });

@@ -51,8 +51,8 @@ export const useHoldAction = (eventId) => {
   });
 };
 
-export const submitApplication = (spot, { brandName, category, description, documentIds }) =>
-  rpcOnce('submit_application', {
+export const submitApplication = (spot, { brandName, category, description, documentIds }, write) =>
+  rpcOnce(write, 'submit_application', {
     p_spot_id: spot.id,
     p_price_cents: spot.price_cents,
     p_brand_name: brandName,

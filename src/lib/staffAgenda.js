@@ -22,8 +22,8 @@ export const useAgenda = (date) => {
   };
 };
 
-export const bookForClient = ({ client, room, date, slot, price }) =>
-  rpcOnce('book_for_client', {
+export const bookForClient = ({ client, room, date, slot, price }, write) =>
+  rpcOnce(write, 'book_for_client', {
     p_user_id: client.id,
     p_room_id: room.id,
     p_date: date,

@@ -1,4 +1,9 @@
 import { rpc } from './core/calls';
+import { patchPart } from './core/replies';
 
 /** `changes` is keyed by the columns of `centre`; the others keep their value. */
-export const updateCentre = (changes) => rpc('update_centre', { p_changes: changes });
+export const updateCentre = async (changes, write) => {
+  const centre = await rpc('update_centre', { p_changes: changes });
+  patchPart(write.cache, ['home'], 'centre', centre);
+  return centre;
+};

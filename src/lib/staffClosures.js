@@ -7,8 +7,8 @@ export const useClosures = () => useRpc('staff_closures');
 export const useBookingsHit = (closureId) =>
   useRpc('staff_bookings_hit', { p_closure_id: closureId });
 
-export const addClosure = ({ roomId, startDate, endDate, reason }) =>
-  rpcOnce('add_closure', {
+export const addClosure = ({ roomId, startDate, endDate, reason }, write) =>
+  rpcOnce(write, 'add_closure', {
     p_room_id: roomId,
     p_start_date: startDate,
     p_end_date: endDate ?? startDate,
@@ -19,5 +19,5 @@ export const deleteClosure = (id) => rpc('delete_closure', { p_closure_id: id })
 
 export const setOpenWeekdays = ({ weekdays }) => rpc('set_open_weekdays', { p_weekdays: weekdays });
 
-export const cancelBookingsHit = (bookingIds, reason) =>
-  rpcOnce('cancel_bookings_hit', { p_booking_ids: bookingIds, p_reason: reason });
+export const cancelBookingsHit = (bookingIds, reason, write) =>
+  rpcOnce(write, 'cancel_bookings_hit', { p_booking_ids: bookingIds, p_reason: reason });

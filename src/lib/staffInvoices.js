@@ -17,8 +17,14 @@ export const useStaffInvoices = ({ filter, userId, search }) =>
 
 export const useRefunds = (filter) => usePagedRpc('staff_refunds', { p_filter: filter });
 
-export const issueInvoice = ({ client, lines, serviceDate, dueDate }) =>
-  invokeOnce('invoices', { action: 'issue', userId: client.id, lines, serviceDate, dueDate });
+export const issueInvoice = ({ client, lines, serviceDate, dueDate }, write) =>
+  invokeOnce(write, 'invoices', {
+    action: 'issue',
+    userId: client.id,
+    lines,
+    serviceDate,
+    dueDate,
+  });
 
 export const voidInvoice = (invoiceId, reason) =>
   invoke('invoices', { action: 'void', invoiceId, reason });
@@ -29,11 +35,11 @@ const settlementArgs = ({ method, day, reference }) => ({
   p_reference: reference,
 });
 
-export const recordPayment = (invoiceId, settlement) =>
-  rpcOnce('record_payment', { p_invoice_id: invoiceId, ...settlementArgs(settlement) });
+export const recordPayment = (invoiceId, settlement, write) =>
+  rpcOnce(write, 'record_payment', { p_invoice_id: invoiceId, ...settlementArgs(settlement) });
 
-export const recordRefund = (refundId, settlement) =>
-  rpcOnce('record_refund', { p_refund_id: refundId, ...settlementArgs(settlement) });
+export const recordRefund = (refundId, settlement, write) =>
+  rpcOnce(write, 'record_refund', { p_refund_id: refundId, ...settlementArgs(settlement) });
 
 export const refundToCard = (refundId) => invoke('cancellations', { action: 'refund', refundId });
 

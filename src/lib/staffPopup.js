@@ -31,8 +31,8 @@ export const useStaffEvents = (period) => usePagedRpc('staff_events', { p_period
 
 export const useStaffEvent = (eventId, options) => useMapRpc('staff_event', eventId, options);
 
-export const saveEvent = (id, values) =>
-  rpcOnce('save_event', {
+export const saveEvent = (id, values, write) =>
+  rpcOnce(write, 'save_event', {
     p_event_id: id,
     p_title: values.title,
     p_description: values.description,

@@ -1874,6 +1874,9 @@ begin
 
   select * into v_first from private.requests
   where user_id = private.uid() and request_id = p_request_id;
+  if v_first.action = 'abandoned' then
+    perform private.refuse('request_abandoned', 'This request came after its sender had given it up');
+  end if;
   if v_first.action <> p_action then perform private.refuse_invalid('request_id'); end if;
   return v_first.result;
 end $function$;
@@ -3547,6 +3550,24 @@ AS $function$
   select count(*) from requested, private.mail_client(user_id, 'id_requested', data)
 $function$;
 
+CREATE OR REPLACE FUNCTION public.request_outcome(p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  if p_request_id is null then perform private.refuse_invalid('request_id'); end if;
+  insert into private.requests (user_id, request_id, action)
+  values (v_user, p_request_id, 'abandoned') on conflict do nothing;
+  if found then perform private.limit_per_hour('abandon_request', 300); end if;
+  return (
+    select jsonb_build_object('done', action <> 'abandoned') from private.requests
+    where user_id = v_user and request_id = p_request_id);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.reverse_payment(p_payment_id uuid, p_reason text)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4815,6 +4836,10 @@ GRANT EXECUTE ON FUNCTION "public"."report_reused_reference"(uuid, integer, text
 REVOKE ALL ON FUNCTION "public"."request_new_ids"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."request_new_ids"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."request_outcome"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."request_outcome"(uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."reverse_payment"(uuid, text) FROM PUBLIC;
 

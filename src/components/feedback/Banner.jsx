@@ -5,9 +5,9 @@ import Row from '../layout/Row';
 import Icon from '../text/Icon';
 import Text from '../text/Text';
 
-/** A strip under the app bar that says why the screen may be out of date. */
-const Banner = ({ icon, title, text, action }) => (
-  <Row role="status" gap="sm" style={styles.banner}>
+/** A strip at the top that says why what follows may not be what the server holds. */
+const Banner = ({ icon, title, text, action, style }) => (
+  <Row role="status" gap="sm" style={[styles.banner, style]}>
     <Icon name={icon} color="warning" />
     <Row wrap fill gap="xs" style={styles.texts}>
       <Text variant="label" color="warning">

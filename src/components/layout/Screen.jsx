@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { colors, space } from '../../constants/theme';
 import OfflineBanner from '../feedback/OfflineBanner';
+import Outcomes from '../feedback/Outcomes';
 import AppBar from './AppBar';
 import Stack from './Stack';
 
@@ -13,6 +14,7 @@ const Screen = ({ header, toolbar, footer, children, ...bar }) => (
   <KeyboardAvoidingView behavior="padding" style={styles.screen}>
     {header === undefined ? <AppBar {...bar} /> : header}
     <OfflineBanner />
+    <Outcomes />
     {Boolean(toolbar) && (
       <Stack gap="sm" style={styles.toolbar}>
         {toolbar}

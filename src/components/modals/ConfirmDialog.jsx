@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { colors, radius, size, space } from '../../constants/theme';
 import ActionButton from '../buttons/ActionButton';
 import Button from '../buttons/Button';
 import OfflineBanner from '../feedback/OfflineBanner';
-import Stack from '../layout/Stack';
-import IconBadge from '../pills/IconBadge';
-import Text from '../text/Text';
-import Overlay from './Overlay';
+import Dialog from './Dialog';
 import { useClosingAction } from './useClosingAction';
 
-/** Asks before it calls `perform`, and stays open with its error if that fails. */
+/**
+ * Asks before it calls `perform(write)`, and stays open with its error if that fails. A write that
+ * creates something needs the `form` that it belongs to, or else a `writeKey`.
+ */
 const ConfirmDialog = ({
   icon,
   tone = 'danger',
@@ -20,49 +18,51 @@ const ConfirmDialog = ({
   confirmLabel,
   cancelLabel,
   perform,
+  writeKey,
   onClose,
   children,
-  ...outcome
+  ...options
 }) => {
   const { t } = useTranslation();
-  const action = useClosingAction(perform, { onClose, ...outcome });
+  const action = useClosingAction((_input, write) => perform(write), {
+    key: writeKey,
+    label: confirmLabel,
+    onClose,
+    ...options,
+  });
+  // Once the write has left, backing out can no longer stop it.
+  const mayBeDone = ['checking', 'unknown'].includes(action.error?.outcome);
+  const close = () => {
+    if (!action.busy) onClose();
+  };
+
   return (
-    <Overlay label={title} justify="center" onClose={onClose}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Stack gap="sm" align="center">
-          <IconBadge icon={icon} tone={tone} size="lg" />
-          <Text variant="section" role="heading" align="center">
-            {title}
-          </Text>
-          <Text color="secondary" align="center">
-            {text}
-          </Text>
-        </Stack>
-        {children}
-        <OfflineBanner />
-        <Stack gap="sm">
+    <Dialog
+      icon={icon}
+      tone={tone}
+      title={title}
+      text={text}
+      onClose={close}
+      buttons={
+        <>
           <ActionButton
             action={action}
             label={confirmLabel}
             variant={tone === 'danger' ? 'destructive' : 'primary'}
           />
-          <Button variant="neutral" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
-        </Stack>
-      </ScrollView>
-    </Overlay>
+          <Button
+            variant="neutral"
+            label={mayBeDone ? t('common.close') : (cancelLabel ?? t('common.notNow'))}
+            disabled={action.busy}
+            onPress={close}
+          />
+        </>
+      }
+    >
+      {children}
+      <OfflineBanner />
+    </Dialog>
   );
 };
-
-const styles = StyleSheet.create({
-  dialog: {
-    flexGrow: 0,
-    width: '90%',
-    maxWidth: size.narrow,
-    marginBottom: space.xxl,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  content: { gap: space.lg, padding: space.xl },
-});
 
 export default ConfirmDialog;

@@ -1,22 +1,41 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionButton from '../buttons/ActionButton';
+import DiscardDialog from '../forms/DiscardDialog';
+import DraftNotice from '../forms/DraftNotice';
 import Sheet from './Sheet';
 import { useClosingAction } from './useClosingAction';
 
-/** A sheet whose button sends `form` to `perform`. `children` may be a function of that action. */
-const FormSheet = ({ form, perform, submitLabel, variant, done, onDone, children, ...sheet }) => {
+/**
+ * A sheet whose button sends `form` to `perform(values, write)`. It marks a restored draft and
+ * guards an edit. `children` may be a function of its action.
+ */
+const FormSheet = ({
+  form,
+  perform,
+  submitLabel,
+  variant,
+  label,
+  done,
+  onDone,
+  onClose,
+  children,
+  ...sheet
+}) => {
   const { t } = useTranslation();
-  const send = async (values) => {
-    const result = await perform(values);
-    // Even if the person has closed the sheet by then.
-    form.discardDraft();
-    return result;
-  };
-  const action = useClosingAction(send, { done, onDone, onClose: sheet.onClose });
+  const [isAsking, setAsking] = useState(false);
+  const action = useClosingAction(perform, {
+    form,
+    label: label ?? sheet.title,
+    done,
+    onDone,
+    onClose,
+  });
 
   return (
     <Sheet
+      onClose={() => (form.hasUnsavedEdit() ? setAsking(true) : onClose())}
       footer={
         <ActionButton
           action={action}
@@ -27,7 +46,11 @@ const FormSheet = ({ form, perform, submitLabel, variant, done, onDone, children
       }
       {...sheet}
     >
+      <DraftNotice form={form} />
       {typeof children === 'function' ? children(action) : children}
+      {isAsking && (
+        <DiscardDialog form={form} onDiscarded={onClose} onClose={() => setAsking(false)} />
+      )}
     </Sheet>
   );
 };

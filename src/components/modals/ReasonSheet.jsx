@@ -10,7 +10,7 @@ import FormSheet from './FormSheet';
 
 const schema = object({ reason: requiredText(MAX_LENGTH.reason) });
 
-/** Asks staff why they reject, cancel or void something, then calls `perform(reason)`. */
+/** Asks staff why they reject, cancel or void something, then calls `perform(reason, write)`. */
 const ReasonSheet = ({
   consequence,
   confirmLabel,
@@ -25,7 +25,8 @@ const ReasonSheet = ({
   return (
     <FormSheet
       form={form}
-      perform={({ reason }) => perform(reason)}
+      perform={({ reason }, write) => perform(reason, write)}
+      label={[confirmLabel, sheet.subtitle].filter(Boolean).join(' · ')}
       variant="destructive"
       submitLabel={confirmLabel}
       {...sheet}

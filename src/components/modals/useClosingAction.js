@@ -1,13 +1,12 @@
 import { useAction } from '../../lib/core/useAction';
-import { showSuccess } from '../feedback/toast';
 
-/** A modal's write. On success it shows the toast `done`, closes, and calls `onDone(result, input)`. */
-export const useClosingAction = (perform, { done, onDone, onClose, refresh }) =>
+/** A modal's `useAction`. On success it closes, then calls `onDone(result, input)`. */
+export const useClosingAction = (perform, { onDone, onClose, ...options }) =>
   useAction(perform, {
-    refresh,
+    ...options,
     onSuccess: (result, input) => {
-      if (done) showSuccess(done);
       onClose();
       onDone?.(result, input);
     },
+    onRecovered: onClose,
   });

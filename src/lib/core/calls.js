@@ -2,24 +2,35 @@ import { FunctionsHttpError } from '@supabase/supabase-js';
 
 import { settings } from '../../constants/settings';
 import { AppError } from './errors';
-import { withRequestId } from './requestIds';
 import { currentUserId, signOut } from './session';
 import { supabase } from './supabase';
 
+const listeners = { session_ended: signOut };
+
+/** Has `listener` called whenever the server gives the present user the refusal `code`. */
+export const onRefusal = (code, listener) => {
+  listeners[code] = listener;
+};
+
 const refusalFor = (callerId, code, details) => {
   // A late reply to the phone's previous user must not sign out the present one.
-  if (code === 'session_ended' && callerId === currentUserId()) signOut();
+  if (callerId === currentUserId()) listeners[code]?.();
   return new AppError(code, details);
 };
+
+// The call has left and no answer has come back, so the server may have acted on it.
+const unanswered = (code) => Object.assign(new AppError(code), { isUnanswered: true });
 
 /** Calls a SQL function. Gives its result or throws an AppError. */
 export const rpc = async (name, args) => {
   const callerId = currentUserId();
   const { data, error, status } = await supabase.rpc(name, args);
+  // Android reports a reply that was cut off as a 200 with half a body, or none.
+  if (status === 200 && data === null) throw unanswered('network');
   if (!error) return data;
   if (error.code?.startsWith('PT'))
     throw refusalFor(callerId, error.hint, JSON.parse(error.details));
-  throw new AppError(status ? 'server' : 'network');
+  throw unanswered(status ? 'server' : 'network');
 };
 
 /** Calls an Edge Function. Gives its result or throws an AppError. */
@@ -29,16 +40,16 @@ export const invoke = async (name, body) => {
     body,
     region: settings.functionsRegion,
   });
-  if (!error) return data;
-  if (!(error instanceof FunctionsHttpError)) throw new AppError('network');
+  if (data && typeof data === 'object') return data;
+  if (!(error instanceof FunctionsHttpError)) throw unanswered('network');
   // Only our own refusals carry details; the gateway's errors do not, and may not even be JSON.
   const { code, details } = await error.context.json().catch(() => ({}));
-  throw details ? refusalFor(callerId, code, details) : new AppError('server');
+  throw details ? refusalFor(callerId, code, details) : unanswered('server');
 };
 
-/** For writes that create something: a retry gets the first result instead of a second row. */
-export const rpcOnce = (name, args) =>
-  withRequestId([name, args], (requestId) => rpc(name, { ...args, p_request_id: requestId }));
+/** For a call that must not be performed twice. `write` is what `useAction` gives to `perform`. */
+export const rpcOnce = async (write, name, args) =>
+  rpc(name, { ...args, p_request_id: await write.takeRequestId() });
 
-export const invokeOnce = (name, body) =>
-  withRequestId([name, body], (requestId) => invoke(name, { ...body, requestId }));
+export const invokeOnce = async (write, name, body) =>
+  invoke(name, { ...body, requestId: await write.takeRequestId() });

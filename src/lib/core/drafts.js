@@ -2,29 +2,51 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const DRAFTS_VERSION = 1;
-const NOBODY = { ownerId: null, drafts: {} };
+import { fromFormat1 } from './draftsFormat1';
 
-const store = create(
-  persist(() => NOBODY, {
+const DRAFTS_VERSION = 2;
+
+// Both are kept by the key of their form. A draft is `{ changes, was, continues }`, and a request,
+// which is a write whose outcome is not known yet, is `{ id, label, at, sent }`.
+const NOTHING = { drafts: {}, requests: {} };
+
+const useStore = create(
+  persist(() => ({ ownerId: null, ...NOTHING }), {
     name: 'varangue.drafts',
     version: DRAFTS_VERSION,
+    migrate: fromFormat1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );
 
+/** What another person left on the phone is erased. */
 export const loadDrafts = async (userId) => {
-  await store.persist.rehydrate();
-  if (store.getState().ownerId !== userId) store.setState({ ownerId: userId, drafts: {} });
+  await useStore.persist.rehydrate();
+  if (useStore.getState().ownerId !== userId) useStore.setState({ ownerId: userId, ...NOTHING });
 };
 
-export const clearDrafts = () => store.setState(NOBODY);
+export const clearDrafts = () => useStore.setState({ ownerId: null, ...NOTHING });
 
-export const readDraft = (key) => store.getState().drafts[key];
+// A phone with no room left still works, from memory.
+const keepIn = (part) => (key, value) =>
+  Promise.allSettled([
+    useStore.setState((state) => {
+      const { [key]: _replaced, ...others } = state[part];
+      return { [part]: value ? { ...others, [key]: value } : others };
+    }),
+  ]);
 
-/** Keeps a JSON value on the phone until it is removed or its owner signs out. */
-export const saveDraft = (key, value) =>
-  store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: value } }));
+export const readDraft = (key) => useStore.getState().drafts[key];
 
-export const removeDraft = (key) => saveDraft(key, undefined);
+export const useHasDraft = (key) => useStore(({ drafts }) => key in drafts);
+
+export const saveDraft = keepIn('drafts');
+
+export const removeDraft = (key) => saveDraft(key, null);
+
+export const readRequests = () => useStore.getState().requests;
+
+export const saveRequest = keepIn('requests');
+
+export const removeRequest = (key) => saveRequest(key, null);

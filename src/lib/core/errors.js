@@ -16,6 +16,11 @@ export const isRefusal = (error) => error instanceof AppError && !FAULTS.include
 export const errorMessage = (error) =>
   i18n.t([`errors.${error.code}`, 'errors.server'], error instanceof AppError ? error.details : {});
 
-/** A second line, for the refusals that have one. */
-export const errorDetail = (error) =>
-  i18n.t(`errors.${error.code}_detail`, { ...error.details, defaultValue: '' });
+/** A fault of a write, with what is known of the write's fate: checking, unknown or none. */
+export const withOutcome = ({ code }, outcome) => Object.assign(new AppError(code), { outcome });
+
+/** A second line: what became of a write, or more about the refusals that have one. */
+export const errorDetail = ({ code, details, outcome }) =>
+  outcome
+    ? i18n.t(`common.writes.outcomes.${outcome}`)
+    : i18n.t(`errors.${code}_detail`, { ...details, defaultValue: '' });

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import ActionButton from '../../components/buttons/ActionButton';
-import { showSuccess } from '../../components/feedback/toast';
+import FormBody from '../../components/forms/FormBody';
 import ChoiceField from '../../components/inputs/ChoiceField';
 import TextField from '../../components/inputs/TextField';
 import BottomBar from '../../components/layout/BottomBar';
 import Screen from '../../components/layout/Screen';
-import ScrollBody from '../../components/layout/ScrollBody';
 import { MAX_LENGTH } from '../../constants/limits';
 import { size } from '../../constants/theme';
 import { useAction } from '../../lib/core/useAction';
@@ -20,28 +19,20 @@ import { BLANK_MESSAGE, newThreadDraftKey, threadSchema } from './components/mes
 
 const NewThreadScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const subject = route.params?.subject ?? '';
+  const { subject = '', body = '' } = route.params ?? {};
   const form = useSchemaForm(
     threadSchema,
-    { ...BLANK_MESSAGE, type: 'message', subject },
+    { ...BLANK_MESSAGE, type: 'message', subject, body },
     newThreadDraftKey(subject),
   );
   const type = useWatch({ control: form.control, name: 'type' });
 
-  const send = useAction(
-    async (values) => {
-      const thread = await openThread(values);
-      // Not left to onSuccess: the person may go back while the files upload.
-      form.discardDraft();
-      return thread;
-    },
-    {
-      onSuccess: (thread) => {
-        showSuccess(t('messages.new.sent'), t('messages.new.sentHint'));
-        navigation.replace('Thread', { threadId: thread.id });
-      },
-    },
-  );
+  const send = useAction(openThread, {
+    form,
+    label: t('messages.new.title'),
+    done: [t('messages.new.sent'), t('messages.new.sentHint')],
+    onSuccess: (thread) => navigation.replace('Thread', { threadId: thread.id }),
+  });
 
   return (
     <Screen
@@ -58,7 +49,7 @@ const NewThreadScreen = ({ navigation, route }) => {
         </BottomBar>
       }
     >
-      <ScrollBody>
+      <FormBody form={form}>
         <ChoiceField
           form={form}
           name="type"
@@ -88,7 +79,7 @@ const NewThreadScreen = ({ navigation, route }) => {
           style={styles.body}
         />
         <AttachmentsField form={form} uploading={send.busy} />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 };

@@ -59,7 +59,7 @@ const BookingScreen = ({ route }) => {
           consequence={cancelConsequence(cancelling)}
           confirmLabel={t('rooms.cancel.confirm')}
           draftKey={`cancel-booking:${cancelling.id}`}
-          perform={(reason) => cancelBooking(cancelling.id, reason)}
+          perform={(reason, write) => cancelBooking(cancelling.id, reason, write)}
           done={t('rooms.cancel.done')}
           onClose={close}
         />

@@ -6,6 +6,7 @@ import domiciliation from './domiciliation.js';
 import invoices from './invoices.js';
 import messages from './messages.js';
 import popup from './popup.js';
+import requests from './requests.js';
 import rooms from './rooms.js';
 
 /**
@@ -18,6 +19,7 @@ import rooms from './rooms.js';
  */
 export default {
   ...core,
+  ...requests,
   ...account,
   ...rooms,
   ...centre,

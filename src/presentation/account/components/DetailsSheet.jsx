@@ -5,20 +5,18 @@ import TextField from '../../../components/inputs/TextField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { saveDetails } from '../../../lib/account';
-import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../lib/core/useEditForm';
 import { formatPhone } from '../../../utils/identifiers';
 import { phoneRule, requiredText } from '../../../utils/rules';
 import NameField from '../../shared/account/NameField';
 
 const schema = object({ name: requiredText(MAX_LENGTH.name), phone: phoneRule() });
 
+const valuesOf = (profile) => ({ name: profile.full_name, phone: formatPhone(profile.phone) });
+
 const DetailsSheet = ({ profile, onClose }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(
-    schema,
-    { name: profile.full_name, phone: formatPhone(profile.phone) },
-    'personal-details',
-  );
+  const form = useEditForm(schema, profile, valuesOf, 'personal-details');
   return (
     <FormSheet
       title={t('account.details.title')}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { showSuccess } from '../../../components/feedback/toast';
 import ChoiceField from '../../../components/inputs/ChoiceField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { LANGUAGES } from '../../../i18n';
@@ -19,7 +18,7 @@ const LanguageSheet = ({ onClose }) => {
       form={form}
       perform={saveLanguage}
       // Worded after the change, so in the new language.
-      onDone={() => showSuccess(i18n.t('common.saved'))}
+      done={() => i18n.t('common.saved')}
       onClose={onClose}
     >
       <ChoiceField

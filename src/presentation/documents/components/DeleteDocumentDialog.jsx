@@ -11,7 +11,8 @@ const DeleteDocumentDialog = ({ item, onClose }) => {
       title={t('documents.confirmDelete.title')}
       text={t('documents.confirmDelete.text', { name: item.name })}
       confirmLabel={t('common.delete')}
-      perform={() => deleteDocument(item.id)}
+      writeKey={`delete-document:${item.id}`}
+      perform={(write) => deleteDocument(item.id, write)}
       done={t('documents.deleted')}
       onClose={onClose}
     />

@@ -13,7 +13,8 @@ const DeleteFileDialog = ({ file, onClose }) => {
       title={t('domiciliation.deletion.title')}
       text={t('domiciliation.deletion.text', { name: file.legal_name })}
       confirmLabel={t('common.delete')}
-      perform={() => deleteFile(file.id)}
+      writeKey={`domiciliation-delete:${file.id}`}
+      perform={(write) => deleteFile(file.id, write)}
       done={t('domiciliation.deletion.done')}
       onDone={() => navigation.popTo('Domiciliations')}
       onClose={onClose}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { showSuccess } from '../../../components/feedback/toast';
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
 import { giveNotice, useShowFile, withdrawNotice } from '../../../lib/domiciliation';
 
@@ -20,10 +19,8 @@ const NoticeDialog = ({ file, change, onClose }) => {
       text={t(`domiciliation.notice.${change}.text`, { day: file.notice_ends_on })}
       confirmLabel={t(`domiciliation.notice.${change}.confirm`)}
       perform={() => perform(file.id)}
-      onDone={(changed) => {
-        showFile(changed);
-        showSuccess(t(`domiciliation.notice.${change}.done`, { day: changed.ends_on }));
-      }}
+      done={(changed) => t(`domiciliation.notice.${change}.done`, { day: changed.ends_on })}
+      onDone={showFile}
       onClose={onClose}
     />
   );

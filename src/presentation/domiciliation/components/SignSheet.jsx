@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { boolean, object, string } from 'yup';
 
 import ActionButton from '../../../components/buttons/ActionButton';
-import { showSuccess } from '../../../components/feedback/toast';
 import CheckField from '../../../components/inputs/CheckField';
 import Sheet from '../../../components/modals/Sheet';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
@@ -20,14 +19,21 @@ const SignSheet = ({ file, onClose }) => {
   const { t, i18n } = useTranslation();
   const form = useSchemaForm(schema, { signature: '', consent: false });
   const sign = useFileAction(
-    ({ signature }) =>
-      signContract({
-        fileId: file.id,
-        contractSha256: file.contract_sha256,
-        consentLanguage: i18n.language,
-        signature,
-      }),
-    () => showSuccess(t('domiciliation.signing.done')),
+    ({ signature }, write) =>
+      signContract(
+        {
+          fileId: file.id,
+          contractSha256: file.contract_sha256,
+          consentLanguage: i18n.language,
+          signature,
+        },
+        write,
+      ),
+    {
+      key: `domiciliation-sign:${file.id}`,
+      label: t('domiciliation.signing.title'),
+      done: t('domiciliation.signing.done'),
+    },
   );
 
   return (

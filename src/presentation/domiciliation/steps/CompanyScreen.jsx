@@ -4,7 +4,7 @@ import { object } from 'yup';
 import TextField from '../../../components/inputs/TextField';
 import Stack from '../../../components/layout/Stack';
 import { MAX_LENGTH } from '../../../constants/limits';
-import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../lib/core/useEditForm';
 import { saveCompany } from '../../../lib/domiciliation';
 import { useViewer } from '../../../lib/home';
 import { formatRegistration } from '../../../utils/identifiers';
@@ -22,18 +22,19 @@ const schema = object({
   managerName: requiredText(MAX_LENGTH.name),
 });
 
-const CompanyForm = ({ file = {} }) => {
+const CompanyForm = ({ file }) => {
   const { t } = useTranslation();
   const profile = useViewer().data?.profile;
-  const form = useSchemaForm(
+  const form = useEditForm(
     schema,
-    {
-      legalName: file.legal_name ?? '',
-      legalForm: file.legal_form ?? '',
-      registrationNo: formatRegistration(file.registration_no),
-      managerName: file.manager_name ?? profile?.full_name ?? '',
-    },
-    `domiciliation-company:${file.id ?? 'new'}`,
+    file,
+    (stored) => ({
+      legalName: stored?.legal_name ?? '',
+      legalForm: stored?.legal_form ?? '',
+      registrationNo: formatRegistration(stored?.registration_no),
+      managerName: stored?.manager_name ?? profile?.full_name ?? '',
+    }),
+    `domiciliation-company:${file?.id ?? 'new'}`,
   );
   const field = (name) => ({
     form,
@@ -47,7 +48,7 @@ const CompanyForm = ({ file = {} }) => {
       form={form}
       title={t('domiciliation.company.title')}
       text={t('domiciliation.company.text')}
-      perform={(company) => saveCompany(file.id, company)}
+      perform={(company, write) => saveCompany(file?.id, company, write)}
     >
       <TextField {...field('legalName')} icon="business-outline" autoCapitalize="words" />
       <Stack gap="sm">

@@ -5,7 +5,6 @@ import ActionButton from '../../../components/buttons/ActionButton';
 import Button from '../../../components/buttons/Button';
 import PriceRows from '../../../components/cards/PriceRows';
 import Notice from '../../../components/feedback/Notice';
-import { showSuccess } from '../../../components/feedback/toast';
 import BottomBar from '../../../components/layout/BottomBar';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import IconText from '../../../components/text/IconText';
@@ -19,10 +18,11 @@ const Review = ({ file }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { blockers, documents } = file.draft;
-  const submit = useFileAction(
-    () => submitFile(file),
-    () => showSuccess(t('domiciliation.review.done')),
-  );
+  const submit = useFileAction((_input, write) => submitFile(file, write), {
+    key: `domiciliation-submit:${file.id}`,
+    label: t('domiciliation.review.submit'),
+    done: t('domiciliation.review.done'),
+  });
   const reopen = (route) => () => navigation.navigate(route, { fileId: file.id }, { pop: true });
 
   return (

@@ -11,7 +11,7 @@ import { carryDraftOver, replyDraftKey } from './messageForm';
 const ClosedBar = ({ thread, onManage }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDraft = Boolean(readDraft(replyDraftKey(thread))?.body);
+  const hasDraft = Boolean(readDraft(replyDraftKey(thread))?.changes.body);
   const startAnother = () => {
     carryDraftOver(thread);
     navigation.replace('NewThread', { subject: thread.subject });

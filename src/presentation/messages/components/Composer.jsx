@@ -7,11 +7,12 @@ import IconButton from '../../../components/buttons/IconButton';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import FileSources from '../../../components/files/FileSources';
 import PickedFile from '../../../components/files/PickedFile';
+import DraftNotice from '../../../components/forms/DraftNotice';
 import BottomBar from '../../../components/layout/BottomBar';
 import { space } from '../../../constants/theme';
 import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
-import { useSendMessage } from '../../../lib/messages';
+import { sendMessage } from '../../../lib/messages';
 import ComposerField from './ComposerField';
 import { BLANK_MESSAGE, replyDraftKey, replySchema } from './messageForm';
 import { useAttachments } from './useAttachments';
@@ -19,23 +20,17 @@ import { useAttachments } from './useAttachments';
 // Narrow enough for the next file to peek in on the smallest phone.
 const PICKED_FILE_WIDTH = 232;
 
-// The person may carry on while a message is on its way.
-const leftToSend = ({ body, files }, sent) => ({
-  body: body.replace(sent.body, '').trimStart(),
-  files: files.filter((file) => !sent.files.some(({ id }) => id === file.id)),
-});
-
 const Composer = ({ thread, onSent }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(replySchema, BLANK_MESSAGE, replyDraftKey(thread));
+  const form = useSchemaForm(replySchema, BLANK_MESSAGE, replyDraftKey(thread), {
+    continues: true,
+  });
   const { files, isFull, add, remove } = useAttachments(form);
   const [attaching, setAttaching] = useState(false);
-  const sendMessage = useSendMessage(thread);
-
-  // The draft goes even if the person has left the screen by then.
-  const send = useAction((values) => sendMessage(values).then(form.discardDraft), {
-    onSuccess: (_result, sent) => {
-      form.reset(leftToSend(form.getValues(), sent));
+  const send = useAction((values, write) => sendMessage(thread, values, write), {
+    form,
+    label: thread.subject,
+    onSuccess: () => {
       AccessibilityInfo.announceForAccessibility(t('messages.new.sent'));
       impactAsync(ImpactFeedbackStyle.Light);
       onSent();
@@ -53,6 +48,7 @@ const Composer = ({ thread, onSent }) => {
 
   return (
     <BottomBar>
+      <DraftNotice form={form} />
       <ErrorNotice error={send.error} />
       {files.length > 0 && (
         <ScrollView

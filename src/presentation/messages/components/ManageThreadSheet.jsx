@@ -6,10 +6,9 @@ import { ActivityIndicator } from 'react-native';
 import Menu from '../../../components/cards/Menu';
 import MenuRow from '../../../components/cards/MenuRow';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
-import { showSuccess } from '../../../components/feedback/toast';
 import Sheet from '../../../components/modals/Sheet';
+import { useClosingAction } from '../../../components/modals/useClosingAction';
 import { colors } from '../../../constants/theme';
-import { useAction } from '../../../lib/core/useAction';
 import { setThreadStatus, THREAD_STATUSES } from '../../../lib/messages';
 import { STATUS_LOOKS } from '../../shared/messages/threadLooks';
 
@@ -20,11 +19,11 @@ const ManageThreadSheet = ({ thread, onClose }) => {
   // Fixed on opening: the thread refreshes behind the sheet, and rows must not move under a thumb.
   const [choices] = useState(THREAD_STATUSES.filter((status) => status !== thread.status));
 
-  const change = useAction((status) => setThreadStatus(thread.id, status), {
-    onSuccess: ({ status }) => {
-      onClose();
-      showSuccess(t(`messages.manage.${status}.done`));
-    },
+  const change = useClosingAction((status, write) => setThreadStatus(thread.id, status, write), {
+    key: `thread-status:${thread.id}`,
+    label: t('messages.manage.changeStatus'),
+    done: ({ status }) => t(`messages.manage.${status}.done`),
+    onClose,
   });
   const openClient = () => {
     onClose();

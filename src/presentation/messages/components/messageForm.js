@@ -23,6 +23,7 @@ export const newThreadDraftKey = (subject) => `thread:${subject}`;
 /** What was being typed in a thread that has since closed opens the one that follows it. */
 export const carryDraftOver = (thread) => {
   const key = newThreadDraftKey(thread.subject);
-  saveDraft(key, { type: thread.type, ...readDraft(key), ...readDraft(replyDraftKey(thread)) });
+  const [begun, reply] = [key, replyDraftKey(thread)].map((other) => readDraft(other)?.changes);
+  saveDraft(key, { changes: { type: thread.type, ...begun, ...reply } });
   removeDraft(replyDraftKey(thread));
 };

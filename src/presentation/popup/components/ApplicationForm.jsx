@@ -4,10 +4,9 @@ import { array, object } from 'yup';
 
 import ActionButton from '../../../components/buttons/ActionButton';
 import Card from '../../../components/cards/Card';
-import { showSuccess } from '../../../components/feedback/toast';
+import FormBody from '../../../components/forms/FormBody';
 import TextField from '../../../components/inputs/TextField';
 import BottomBar from '../../../components/layout/BottomBar';
-import ScrollBody from '../../../components/layout/ScrollBody';
 import IconText from '../../../components/text/IconText';
 import Text from '../../../components/text/Text';
 import { MAX_LENGTH, MAX_SUBMITTED_DOCUMENTS } from '../../../constants/limits';
@@ -43,21 +42,22 @@ const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
   const navigation = useNavigation();
   const { event, last_details: last } = map;
   const spot = map.spots.find(({ id }) => id === spotId);
-  const obstacle = findObstacle(map, spot);
   // The draft belongs to the event, so it follows the client to another spot.
   const form = useSchemaForm(schema, startingValues(last), `application:${event.id}`);
 
-  const submit = useAction((values) => submitApplication(spot, values), {
-    onSuccess: () => {
-      form.discardDraft();
-      showSuccess(t('popup.form.sent'), t('popup.form.sentHint'));
-      navigation.replace('Applications');
-    },
+  const submit = useAction((values, write) => submitApplication(spot, values, write), {
+    form,
+    label: t('popup.form.submit'),
+    done: [t('popup.form.sent'), t('popup.form.sentHint')],
+    onSuccess: () => navigation.replace('Applications'),
   });
+
+  // The refreshed map can show the application before its own reply does.
+  const obstacle = !submit.pending && findObstacle(map, spot);
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         {spot && (
           <Card>
             <Text variant="overline" color="accent" numberOfLines={2}>
@@ -86,7 +86,7 @@ const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
         />
         <DocumentsField form={form} name="documentIds" />
         <IconText icon="receipt-outline">{t('popup.form.nothingToPay')}</IconText>
-      </ScrollBody>
+      </FormBody>
       <BottomBar>
         {obstacle ? (
           <Obstacle kind={obstacle} eventId={event.id} />

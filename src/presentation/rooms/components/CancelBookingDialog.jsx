@@ -14,7 +14,7 @@ const CancelBookingDialog = ({ booking, onClose }) => {
       text={cancelConsequence(booking)}
       confirmLabel={t('rooms.cancel.confirm')}
       cancelLabel={t('rooms.cancel.keep')}
-      perform={() => cancelBooking(booking.id)}
+      perform={(write) => cancelBooking(booking.id, undefined, write)}
       done={t('rooms.cancel.done')}
       onClose={onClose}
     >

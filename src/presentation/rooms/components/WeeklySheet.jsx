@@ -19,7 +19,7 @@ const SPANS = [4, 8];
 const WeeklySheet = ({ offer: { room, date, slot }, onClose }) => {
   const { t } = useTranslation();
   const preview = useWeeklyPreview({ roomId: room.id, date, slot });
-  const book = useBookAction(onClose);
+  const book = useBookAction(room.id, onClose);
   const [span, setSpan] = useState(SPANS[0]);
   const [skipped, setSkipped] = useState({});
 
@@ -31,7 +31,7 @@ const WeeklySheet = ({ offer: { room, date, slot }, onClose }) => {
   const clashes = book.sent ? 0 : shown.length - free.length;
 
   const edit = (change) => (value) => {
-    if (book.busy) return;
+    if (book.sent) return;
     book.reset();
     change(value);
   };

@@ -9,7 +9,7 @@ export const useSlotChoice = ({ roomId, ...opening }) => {
   const [pageDate, setPageDate] = useState(opening.date);
   const [{ date, slot }, setChoice] = useState(opening);
   const availability = useRoomAvailability(roomId, pageDate);
-  const book = useBookAction();
+  const book = useBookAction(roomId);
 
   const { room, days, bookable } = (!isRefusal(availability.error) && availability.data) || {};
   const day = days?.find((candidate) => candidate.date === date);
@@ -21,7 +21,7 @@ export const useSlotChoice = ({ roomId, ...opening }) => {
   const isOffered = day && !isTaken && (state === 'free' || book.sent);
 
   const choose = (choice) => {
-    if (book.busy) return;
+    if (book.sent) return;
     book.reset();
     setChoice(choice);
   };

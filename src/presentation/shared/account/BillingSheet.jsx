@@ -5,7 +5,7 @@ import TextField from '../../../components/inputs/TextField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { saveBilling } from '../../../lib/account';
-import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../lib/core/useEditForm';
 import { formatRegistration } from '../../../utils/identifiers';
 import { message, optionalText, registrationRule } from '../../../utils/rules';
 
@@ -17,17 +17,15 @@ const schema = object({
   registration: registrationRule(),
 });
 
+const valuesOf = (profile) => ({
+  company: profile.company_name ?? '',
+  address: profile.billing_address ?? '',
+  registration: formatRegistration(profile.siren),
+});
+
 const BillingSheet = ({ profile, onClose }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(
-    schema,
-    {
-      company: profile.company_name ?? '',
-      address: profile.billing_address ?? '',
-      registration: formatRegistration(profile.siren),
-    },
-    'billing',
-  );
+  const form = useEditForm(schema, profile, valuesOf, 'billing');
 
   return (
     <FormSheet

@@ -7,7 +7,7 @@ import DateField from '../../../components/inputs/DateField';
 import TextField from '../../../components/inputs/TextField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
-import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../lib/core/useEditForm';
 import { DOCUMENT_TYPES, saveDocument } from '../../../lib/documents';
 import { message, requiredText } from '../../../utils/rules';
 
@@ -21,13 +21,21 @@ const addSchema = editSchema.shape({
   file: mixed().required(message('documents.form.fileRequired')),
 });
 
+const valuesOf = ({ type = '', name = '', expires_on: expiresOn = null }) => ({
+  file: null,
+  type,
+  name,
+  expiresOn,
+});
+
 /** Edits `item`, or adds a document when it has no id; `{ type }` then preselects the type. */
 const DocumentSheet = ({ item, onSaved, onClose }) => {
   const { t } = useTranslation();
-  const { id, type = '', name = '', expires_on: expiresOn = null } = item;
-  const form = useSchemaForm(
+  const { id, type = '' } = item;
+  const form = useEditForm(
     id ? editSchema : addSchema,
-    { file: null, type, name, expiresOn },
+    id && item,
+    (stored) => valuesOf(stored ?? item),
     `document:${id ?? type}`,
   );
 
@@ -40,7 +48,7 @@ const DocumentSheet = ({ item, onSaved, onClose }) => {
       title={t(id ? 'documents.form.editTitle' : 'documents.add')}
       onClose={onClose}
       form={form}
-      perform={(values) => saveDocument({ id, ...values })}
+      perform={(values, write) => saveDocument({ id, ...values }, write)}
       done={t(id ? 'documents.updated' : 'documents.added')}
       onDone={onSaved}
     >

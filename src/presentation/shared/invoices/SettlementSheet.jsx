@@ -18,7 +18,7 @@ const schema = object({
   reference: optionalText(MAX_LENGTH.name),
 });
 
-/** Records a `payment` or a `refund` made outside the app, by calling `perform(id, settlement)`. */
+/** Records a `payment` or a `refund` made outside the app, with `perform(id, settlement, write)`. */
 const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, onClose }) => {
   const { t } = useTranslation();
   const today = useViewer().data?.today ?? null;
@@ -34,7 +34,7 @@ const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, o
       subtitle={invoiceNumber}
       onClose={onClose}
       form={form}
-      perform={(settlement) => perform(id, settlement)}
+      perform={(settlement, write) => perform(id, settlement, write)}
       submitLabel={t('invoices.settle.confirm', { amount })}
       done={t(`invoices.settle.${kind}.done`)}
     >

@@ -4,7 +4,7 @@ import { object } from 'yup';
 import TextField from '../../../components/inputs/TextField';
 import FormSheet from '../../../components/modals/FormSheet';
 import Text from '../../../components/text/Text';
-import { useSchemaForm } from '../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../lib/core/useEditForm';
 import { updateCentre } from '../../../lib/staffCentre';
 import { SECTIONS } from './sections';
 
@@ -13,11 +13,13 @@ const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
   const { t } = useTranslation();
   const fields = Object.entries(SECTIONS[section].fields);
   const byName = (pick) =>
-    Object.fromEntries(fields.map(([name, field]) => [name, pick(field, centre[name])]));
+    Object.fromEntries(fields.map(([name, field]) => [name, pick(field, name)]));
 
-  const form = useSchemaForm(
+  const form = useEditForm(
     object(byName(({ rule }) => rule)),
-    byName(({ show = String }, stored) => (stored === null ? '' : show(stored))),
+    centre,
+    (stored) =>
+      byName(({ show = String }, name) => (stored[name] === null ? '' : show(stored[name]))),
     `centre:${section}`,
   );
 

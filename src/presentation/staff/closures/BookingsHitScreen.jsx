@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
 import Notice from '../../../components/feedback/Notice';
-import { showSuccess } from '../../../components/feedback/toast';
 import BottomBar from '../../../components/layout/BottomBar';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
@@ -82,10 +81,8 @@ const BookingsHitScreen = ({ navigation, route }) => {
           confirmLabel={t('staffRooms.hits.confirm')}
           initialReason={reason ?? ''}
           draftKey={`bookings-hit:${closureId ?? 'all'}`}
-          perform={(typed) => cancelBookingsHit(cancelling, typed)}
-          onDone={({ cancelled }) =>
-            showSuccess(t('staffRooms.hits.cancelled', { count: cancelled }))
-          }
+          perform={(typed, write) => cancelBookingsHit(cancelling, typed, write)}
+          done={({ cancelled }) => t('staffRooms.hits.cancelled', { count: cancelled })}
           onClose={() => setCancelling(null)}
         />
       )}

@@ -25,8 +25,7 @@ const RoomEditorScreen = ({ navigation, route }) => {
       <QueryView query={rooms}>
         {() =>
           room ? (
-            // A fresher copy restarts the form under its draft, so a colleague's change is not undone.
-            <RoomForm key={JSON.stringify(room)} room={room} onSaved={navigation.goBack} />
+            <RoomForm room={room} onSaved={navigation.goBack} />
           ) : (
             <EmptyState
               icon="easel-outline"

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import ActionButton from '../../../../components/buttons/ActionButton';
+import FormBody from '../../../../components/forms/FormBody';
 import BottomBar from '../../../../components/layout/BottomBar';
-import ScrollBody from '../../../../components/layout/ScrollBody';
 import Stack from '../../../../components/layout/Stack';
 import Text from '../../../../components/text/Text';
 import { useFileAction } from '../../../../lib/domiciliation';
@@ -11,23 +11,26 @@ import { nextStepOf, STEPS, useStepIndex } from '../steps';
 
 const REVIEW = STEPS.at(-1);
 
-/** Saves a step with `perform(values)`, then goes on: straight to the review once all are filled. */
+/** Saves a step with `perform`, then goes on: straight to the review once all are filled. */
 const StepForm = ({ form, title, text, perform, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const following = STEPS[useStepIndex() + 1];
-  const save = useFileAction(perform, (file) => {
-    const params = { fileId: file.id };
-    form.discardDraft();
-    navigation.setParams(params);
-    navigation.navigate((nextStepOf(file) === REVIEW ? REVIEW : following).route, params, {
-      pop: true,
-    });
+  const save = useFileAction(perform, {
+    form,
+    label: title,
+    onSuccess: (file) => {
+      const params = { fileId: file.id };
+      navigation.setParams(params);
+      navigation.navigate((nextStepOf(file) === REVIEW ? REVIEW : following).route, params, {
+        pop: true,
+      });
+    },
   });
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <Stack gap="xs">
           <Text variant="heading" role="heading">
             {title}
@@ -35,7 +38,7 @@ const StepForm = ({ form, title, text, perform, children }) => {
           <Text color="secondary">{text}</Text>
         </Stack>
         {children}
-      </ScrollBody>
+      </FormBody>
       <BottomBar>
         <ActionButton
           action={save}

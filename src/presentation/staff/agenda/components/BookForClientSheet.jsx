@@ -4,7 +4,6 @@ import { mixed, object, string } from 'yup';
 
 import Card from '../../../../components/cards/Card';
 import PriceRows from '../../../../components/cards/PriceRows';
-import { showSuccess } from '../../../../components/feedback/toast';
 import ChoiceField from '../../../../components/inputs/ChoiceField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import IconText from '../../../../components/text/IconText';
@@ -22,11 +21,10 @@ const schema = object({
 
 const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(
-    schema,
-    { client: null, slot: tappedSlot },
-    `staff-booking:${room.id}:${date}:${tappedSlot}`,
-  );
+  const form = useSchemaForm(schema, {}, `staff-booking:${room.id}:${date}:${tappedSlot}`, {
+    // Each opening is another caller, so nothing comes back from a draft.
+    given: { client: null, slot: tappedSlot },
+  });
   const slot = useWatch({ control: form.control, name: 'slot' });
   const price = slotPrice(room, slot);
 
@@ -36,11 +34,9 @@ const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
       subtitle={t('staffRooms.agenda.roomOnDay', { room: room.name, date })}
       onClose={onClose}
       form={form}
-      perform={(values) => bookForClient({ ...values, room, date, price })}
+      perform={(values, write) => bookForClient({ ...values, room, date, price }, write)}
       submitLabel={t('staffRooms.agenda.confirm', { amount: price.ttc_cents })}
-      onDone={(_booking, { client }) =>
-        showSuccess(t('staffRooms.agenda.booked', { name: client.full_name }))
-      }
+      done={(_booking, { client }) => t('staffRooms.agenda.booked', { name: client.full_name })}
     >
       <ClientField form={form} name="client" />
       <ChoiceField

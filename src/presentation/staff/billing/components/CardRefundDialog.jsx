@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { showSuccess } from '../../../../components/feedback/toast';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { refundToCard } from '../../../../lib/staffInvoices';
 
@@ -14,9 +13,10 @@ const CardRefundDialog = ({ refund, onClose }) => {
       text={t('invoices.refunds.confirm.text', { name: refund.buyer_name })}
       confirmLabel={t('invoices.refunds.confirm.action')}
       perform={() => refundToCard(refund.id)}
-      onDone={({ reference }) =>
-        showSuccess(t('invoices.refunds.sent'), t('invoices.detail.reference', { reference }))
-      }
+      done={({ reference }) => [
+        t('invoices.refunds.sent'),
+        t('invoices.detail.reference', { reference }),
+      ]}
       onClose={onClose}
     />
   );

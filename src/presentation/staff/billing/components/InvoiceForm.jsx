@@ -4,10 +4,9 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/buttons/Button';
-import { showSuccess } from '../../../../components/feedback/toast';
+import FormBody from '../../../../components/forms/FormBody';
 import DateField from '../../../../components/inputs/DateField';
 import Screen from '../../../../components/layout/Screen';
-import ScrollBody from '../../../../components/layout/ScrollBody';
 import { MAX_INVOICE_LINES } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { addDays } from '../../../../utils/time';
@@ -31,6 +30,7 @@ const InvoiceForm = ({ client = null, centre, today }) => {
       dueDate: addDays(today, centre.payment_days),
     },
     `new-invoice:${client?.id ?? ''}`,
+    { given: client && { client } },
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
@@ -42,19 +42,12 @@ const InvoiceForm = ({ client = null, centre, today }) => {
   };
   const review = () => form.handleSubmit(setChecked, showErrors)();
 
-  const showIssued = ({ id, number }) => {
-    form.discardDraft();
-    setChecked(null);
-    showSuccess(t('invoices.new.issued', { number }));
-    navigation.replace('Invoice', { invoiceId: id });
-  };
-
   return (
     <Screen
       title={t('invoices.new.title')}
       footer={<TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={review} />}
     >
-      <ScrollBody ref={body}>
+      <FormBody form={form} ref={body}>
         <ClientField form={form} name="client" />
         {fields.map(({ id }, index) => (
           <LineCard
@@ -74,12 +67,13 @@ const InvoiceForm = ({ client = null, centre, today }) => {
         )}
         <DateField form={form} name="serviceDate" label={t('invoices.dates.service')} />
         <DateField form={form} name="dueDate" label={t('invoices.dates.due')} min={today} />
-      </ScrollBody>
+      </FormBody>
       {checked && (
         <IssueDialog
+          form={form}
           draft={checked}
           rate={centre.vat_rate_bp}
-          onIssued={showIssued}
+          onIssued={({ id }) => navigation.replace('Invoice', { invoiceId: id })}
           onClose={() => setChecked(null)}
         />
       )}

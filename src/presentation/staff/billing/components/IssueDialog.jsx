@@ -5,7 +5,7 @@ import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { issueInvoice } from '../../../../lib/staffInvoices';
 import { previewPrice } from '../../../../utils/invoicePreview';
 
-const IssueDialog = ({ draft, rate, onIssued, onClose }) => {
+const IssueDialog = ({ form, draft, rate, onIssued, onClose }) => {
   const { t } = useTranslation();
   const { client, lines, dueDate } = draft;
 
@@ -17,7 +17,9 @@ const IssueDialog = ({ draft, rate, onIssued, onClose }) => {
       text={t('invoices.new.confirm.text', { day: dueDate })}
       confirmLabel={t('invoices.new.confirm.action')}
       cancelLabel={t('common.edit')}
-      perform={() => issueInvoice(draft)}
+      form={form}
+      perform={(write) => issueInvoice(draft, write)}
+      done={({ number }) => t('invoices.new.issued', { number })}
       onDone={onIssued}
       onClose={onClose}
     >

@@ -6,7 +6,7 @@ import Menu from '../../../../components/cards/Menu';
 import CheckRow from '../../../../components/inputs/CheckRow';
 import Field from '../../../../components/inputs/Field';
 import FormSheet from '../../../../components/modals/FormSheet';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../../lib/core/useEditForm';
 import { setOpenWeekdays } from '../../../../lib/staffClosures';
 import { message } from '../../../../utils/rules';
 import { toggled } from '../../../../utils/toggled';
@@ -14,9 +14,11 @@ import { weekdayName, WEEKDAYS } from './closureWords';
 
 const schema = object({ weekdays: array().min(1, message('staffRooms.closures.oneWeekday')) });
 
+const valuesOf = (centre) => ({ weekdays: centre.open_weekdays });
+
 const WeekdaysSheet = ({ weekdays, onSaved, onClose }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { weekdays });
+  const form = useEditForm(schema, { open_weekdays: weekdays }, valuesOf, 'weekdays');
   const {
     field: { value: open, onChange },
     fieldState: { error },

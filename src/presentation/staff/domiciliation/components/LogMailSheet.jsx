@@ -28,7 +28,7 @@ const LogMailSheet = ({ file, onClose }) => {
       subtitle={file.legal_name}
       onClose={onClose}
       form={form}
-      perform={(notice) => logMail(file.id, notice)}
+      perform={(notice, write) => logMail(file.id, notice, write)}
       submitLabel={t('domiciliation.logging.confirm')}
       done={t('domiciliation.logging.done')}
       onDone={showFile}

@@ -15,7 +15,7 @@ const StopSheet = ({ file, task, onClose }) => {
       consequence={t(`domiciliation.${task}.consequence`)}
       confirmLabel={t(`domiciliation.${task}.confirm`)}
       draftKey={`domiciliation-${task}:${file.id}`}
-      perform={(reason) => TASKS[task](file.id, reason)}
+      perform={(reason, write) => TASKS[task](file.id, reason, write)}
       done={t(`domiciliation.${task}.done`)}
       onClose={onClose}
     />

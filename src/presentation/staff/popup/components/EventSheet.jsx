@@ -6,7 +6,7 @@ import DateField from '../../../../components/inputs/DateField';
 import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../../lib/core/useEditForm';
 import { EVENT_LIMITS, saveEvent } from '../../../../lib/staffPopup';
 import { message, optionalText, REQUIRED, requiredText } from '../../../../utils/rules';
 import { inReunion, toDay } from '../../../../utils/time';
@@ -48,9 +48,10 @@ const valuesOf = (event) => ({
 /** Edits `event`, or adds one without it. */
 const EventSheet = ({ event, ...props }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(
+  const form = useEditForm(
     schema,
-    event ? valuesOf(event) : BLANK,
+    event,
+    (stored) => (stored ? valuesOf(stored) : BLANK),
     `event:${event?.id ?? 'new'}`,
   );
   const startDate = useWatch({ control: form.control, name: 'startDate' });
@@ -61,7 +62,7 @@ const EventSheet = ({ event, ...props }) => {
       title={t(event ? 'popup.manage.edit' : 'popup.manage.add')}
       form={form}
       done={t('common.saved')}
-      perform={(values) => saveEvent(event?.id, values)}
+      perform={(values, write) => saveEvent(event?.id, values, write)}
       {...props}
     >
       <TextField {...field('title')} />

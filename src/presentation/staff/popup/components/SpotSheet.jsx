@@ -5,7 +5,7 @@ import ActionButton from '../../../../components/buttons/ActionButton';
 import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { useClosingAction } from '../../../../components/modals/useClosingAction';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../../lib/core/useEditForm';
 import { EVENT_LIMITS, removeSpot, saveSpot } from '../../../../lib/staffPopup';
 import { formatMoneyInput, formatNumber } from '../../../../utils/format';
 import { requiredText } from '../../../../utils/rules';
@@ -13,23 +13,27 @@ import TermsFields, { TERMS_RULES } from './TermsFields';
 
 const schema = object({ label: requiredText(EVENT_LIMITS.label), ...TERMS_RULES });
 
+const valuesOf = (spot) => ({
+  label: spot.label,
+  width: formatNumber(spot.width_m),
+  depth: formatNumber(spot.depth_m),
+  price: formatMoneyInput(spot.price_cents),
+});
+
 /** Changes or removes a free spot, or adds one that has no id yet. */
 const SpotSheet = ({ eventId, spot, onClose }) => {
   const { t } = useTranslation();
   const { id, label } = spot;
-  const form = useSchemaForm(
+  const form = useEditForm(
     schema,
-    {
-      label,
-      width: formatNumber(spot.width_m),
-      depth: formatNumber(spot.depth_m),
-      price: formatMoneyInput(spot.price_cents),
-    },
+    id && spot,
+    (stored) => valuesOf(stored ?? spot),
     `spot:${id ?? [eventId, spot.row, spot.col]}`,
   );
   const remove = useClosingAction(() => removeSpot(id), {
+    label: t('popup.editor.remove'),
     done: t('popup.editor.removed', { label }),
-    onDone: form.discardDraft,
+    onDone: form.discard,
     onClose,
   });
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../../components/buttons/ActionButton';
 import Button from '../../../../components/buttons/Button';
 import Notice from '../../../../components/feedback/Notice';
-import { showSuccess } from '../../../../components/feedback/toast';
+import FormBody from '../../../../components/forms/FormBody';
 import CheckField from '../../../../components/inputs/CheckField';
 import TextField from '../../../../components/inputs/TextField';
 import BottomBar from '../../../../components/layout/BottomBar';
-import ScrollBody from '../../../../components/layout/ScrollBody';
 import { useAction } from '../../../../lib/core/useAction';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../../lib/core/useEditForm';
 import { useViewer } from '../../../../lib/home';
 import { saveRoom } from '../../../../lib/staffRooms';
 import SettingsSheet from '../../../shared/settings/SettingsSheet';
@@ -22,22 +21,24 @@ const RoomForm = ({ room, onSaved }) => {
   const { t } = useTranslation();
   const centre = useViewer().data?.centre;
   const [askingIdentity, setAskingIdentity] = useState(false);
-  const form = useSchemaForm(roomSchema, roomValues(room), `room:${room?.id ?? 'new'}`);
+  const form = useEditForm(roomSchema, room, roomValues, `room:${room?.id ?? 'new'}`);
 
-  const save = useAction((values) => saveRoom({ id: room?.id, ...withTypedEquipment(values) }), {
-    onSuccess: (saved) => {
-      form.discardDraft();
-      showSuccess(t('staffRooms.rooms.saved'), saved.name);
-      onSaved();
+  const save = useAction(
+    (values, write) => saveRoom({ id: room?.id, ...withTypedEquipment(values) }, write),
+    {
+      form,
+      label: room?.name ?? t('staffRooms.rooms.new'),
+      done: (saved) => [t('staffRooms.rooms.saved'), saved.name],
+      onSuccess: () => onSaved(),
+      onError: ({ code }) => setAskingIdentity(code === 'seller_identity_missing'),
     },
-    onError: ({ code }) => setAskingIdentity(code === 'seller_identity_missing'),
-  });
+  );
 
   const field = (name) => ({ form, name, label: t(`staffRooms.rooms.form.${name}`) });
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         {centre?.has_seller_identity === false && (
           <Notice tone="warning" text={t('staffRooms.rooms.form.identityFirst')}>
             <Button
@@ -60,7 +61,7 @@ const RoomForm = ({ room, onSaved }) => {
         <TextField {...field('description')} optional multiline />
         <EquipmentField {...field('equipment')} typedName="otherEquipment" />
         <CheckField {...field('active')} detail={t('staffRooms.rooms.form.activeHint')} />
-      </ScrollBody>
+      </FormBody>
       <BottomBar>
         <ActionButton
           action={save}
