@@ -58,6 +58,16 @@ test('the week runs from Monday to Sunday and counts half-days', async () => {
   ]);
 });
 
+test('the whole week holds each of its days', async () => {
+  await bookRoom(client, { room, date: THURSDAY });
+  await staff.rpc('add_closure', closureArgs('2040-03-09'));
+  const [{ days }] = (await staff.rpc('staff_agenda', { p_date: THURSDAY, p_whole_week: true }))
+    .rooms;
+
+  expect(days).toHaveLength(7);
+  for (const day of days) expect((await agenda(day.date)).rooms).toMatchObject([day]);
+});
+
 test('a hidden room shows only on the days when it is booked', async () => {
   await bookRoom(client, { room, date: THURSDAY });
   await sql('update rooms set active = false');

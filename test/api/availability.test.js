@@ -85,6 +85,17 @@ test('the filters keep the rooms that are free and big enough', async () => {
   expect(await found({ p_date: '2040-03-05' })).toEqual([]);
 });
 
+test('the equipment filter keeps the rooms that have all of it', async () => {
+  await createRoom({ name: 'Both', equipment: ['wifi', 'projector', 'Piano'] });
+  await createRoom({ name: 'One', equipment: ['wifi'] });
+  await createRoom({ equipment: ['wifi', 'projector', 'screen'], active: false });
+
+  const { items, equipment } = await client.rpc('list_rooms', {
+    p_equipment: ['projector', 'wifi'],
+  });
+  expect([names(items), equipment.sort()]).toEqual([['Both'], ['Piano', 'projector', 'wifi']]);
+});
+
 test('alternatives are rooms as big on that day, and the nearest free days', async () => {
   const room = await createRoom();
   await createRoom({ name: 'Smaller', capacity: 6 });

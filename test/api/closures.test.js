@@ -23,8 +23,12 @@ const close = (date, args) => staff.rpc('add_closure', closureArgs(date, args));
 const idsOf = (rows) => rows.map(({ id }) => id).sort();
 const hitIds = async (closure) =>
   idsOf((await staff.rpc('staff_bookings_hit', { p_closure_id: closure?.id })).items);
-const cancel = (bookings) =>
-  staff.rpcOnce('cancel_bookings_hit', { p_booking_ids: idsOf(bookings), p_reason: 'Cyclone' });
+const cancel = (bookings, args) =>
+  staff.rpcOnce('cancel_bookings_hit', {
+    p_booking_ids: idsOf(bookings),
+    p_reason: 'Cyclone',
+    ...args,
+  });
 
 test('a closure covers its room from its first day to its last, until it is removed', async () => {
   const closure = await close(THURSDAY, { p_end_date: FRIDAY, p_room_id: room.id });
@@ -58,6 +62,90 @@ test('closing cancels nothing; staff cancel what they tick, and the rest stays f
     bookings_hit: 1,
     items: [{ id: closure.id, bookings_hit: 1 }],
   });
+});
+
+test('an honoured booking stays honoured, and closing Sundays lists only Sundays', async () => {
+  const dropped = await bookRoom(client, { room, date: THURSDAY });
+  const kept = await bookRoom(client, { room, date: THURSDAY, slot: 'PM' });
+  const sunday = await bookRoom(client, { room, date: '2040-03-11' });
+  await bookRoom(client, { room, date: FRIDAY });
+  const closure = await close(THURSDAY);
+  await close(FRIDAY);
+  await cancel([dropped], { p_honoured_ids: [kept.id] });
+
+  const { closed_weekdays: weekdays } = await staff.rpc('set_open_weekdays', {
+    p_weekdays: [1, 2, 3, 4, 5, 6],
+  });
+  expect(idsOf((await staff.rpc('staff_bookings_hit', { p_weekdays: weekdays })).items)).toEqual([
+    sunday.id,
+  ]);
+  expect(await cancel([kept, sunday])).toEqual({ cancelled: 1 });
+  expect(await staff.rpc('staff_bookings_hit', { p_closure_id: closure.id })).toMatchObject({
+    total: 0,
+    items: [{ id: kept.id, honoured: true }],
+  });
+  expect((await staff.rpc('staff_home')).counts.on_closed_days).toBe(1);
+
+  const flood = await close(THURSDAY, { p_reason: 'Flood' });
+  expect(await staff.rpc('staff_bookings_hit', { p_closure_id: flood.id })).toMatchObject({
+    total: 1,
+    items: [{ id: kept.id, honoured: false, honoured_before: true }],
+  });
+});
+
+test('a blocked half-day leaves the other half alone, and its note stays with staff', async () => {
+  await bookRoom(client, { room, date: THURSDAY });
+  const block = { p_room_id: room.id, p_slot: 'PM', p_reason: 'Mr Payet, at the desk' };
+  expect(await close(THURSDAY, block)).toMatchObject({ bookings_hit: 0 });
+  await close(FRIDAY, block);
+  await close('2040-03-05', block);
+
+  const calendar = await client.rpc('room_availability', { p_room_id: room.id, p_from: FRIDAY });
+  expect(calendar.days[0].slots).toEqual({ AM: 'free', PM: 'closed', DAY: 'closed' });
+  expect(JSON.stringify(calendar)).not.toContain('Payet');
+  await expect(bookRoom(client, { room, date: FRIDAY, slot: 'DAY' })).rejects.toMatchObject({
+    code: 'room_closed',
+  });
+  expect((await staff.rpc('staff_agenda', { p_date: '2040-03-05' })).rooms).toMatchObject([
+    {
+      closed: false,
+      idle_slots: ['AM'],
+      closures: [
+        {
+          slot: 'PM',
+          line: { label: 'Location Room A, le 05/03/2040, après-midi', unitCents: 6000 },
+        },
+      ],
+    },
+  ]);
+});
+
+test('a closure names the others that would keep its time closed', async () => {
+  await close(THURSDAY, { p_end_date: FRIDAY, p_reason: 'Works', p_room_id: room.id });
+  await close(FRIDAY, { p_reason: 'Holiday' });
+  await close(THURSDAY, { p_reason: 'Paint', p_room_id: (await createRoom()).id });
+  const { items } = await staff.rpc('staff_closures');
+  expect(Object.fromEntries(items.map(({ reason, overlaps }) => [reason, overlaps]))).toEqual({
+    Works: ['Holiday'],
+    Holiday: ['Works'],
+    Paint: [],
+  });
+});
+
+test('public holidays are closed together, once', async () => {
+  await bookRoom(client, { room, date: '2040-05-01' });
+  const days = ['2040-05-01', '2040-12-20'].map((date) => ({ date, reason: 'Holiday' }));
+  const closeAll = () => staff.rpcOnce('close_days', { p_days: days });
+  expect(await closeAll()).toEqual({ closed: 2, bookings_hit: 1 });
+  expect(await closeAll()).toEqual({ closed: 0, bookings_hit: 0 });
+});
+
+test('two colleagues who each close a weekday close both', async () => {
+  const seen = [1, 2, 3, 4, 5, 6, 7];
+  await staff.rpc('set_open_weekdays', { p_weekdays: [1, 2, 3, 4, 5, 6], p_seen: seen });
+  expect(
+    await staff.rpc('set_open_weekdays', { p_weekdays: [1, 2, 3, 4, 5, 7], p_seen: seen }),
+  ).toMatchObject({ open_weekdays: [1, 2, 3, 4, 5], closed_weekdays: [6] });
 });
 
 test('closing at midday spares the morning that has already been used', async () => {
@@ -95,6 +183,7 @@ test('the bookings hit and the agenda’s free half-days agree with the booking 
     fc.record({
       from: fc.nat(13),
       length: fc.nat(3),
+      slot: fc.constantFrom('AM', 'PM', 'DAY'),
       roomId: fc.constantFrom(null, ...rooms.map(({ id }) => id)),
     }),
     { maxLength: 3 },
@@ -105,14 +194,15 @@ test('the bookings hit and the agenda’s free half-days agree with the booking 
     fc.asyncProperty(closures, weekdays, async (ranges, open) => {
       await sql('delete from closures');
       await staff.rpc('set_open_weekdays', { p_weekdays: open });
-      for (const { from, length, roomId } of ranges) {
+      for (const { from, length, slot, roomId } of ranges) {
         await close(await dayFromToday(from), {
           p_end_date: await dayFromToday(from + length),
           p_room_id: roomId,
+          p_slot: slot,
         });
       }
       expect(await hitIds()).toEqual(
-        idsOf(await sql('select id from bookings where private.is_closed(room_id, date)')),
+        idsOf(await sql('select id from bookings where private.is_closed(room_id, date, slot)')),
       );
 
       const { week } = await staff.rpc('staff_agenda', { p_date: THURSDAY });
@@ -120,7 +210,7 @@ test('the bookings hit and the agenda’s free half-days agree with the booking 
         expect(free).toBe(
           await countRows(
             `rooms, unnest('{AM,PM}'::slot[]) half
-             where not private.is_closed(id, $1) and not private.is_taken(id, $1, half)`,
+             where not private.is_closed(id, $1, half) and not private.is_taken(id, $1, half)`,
             [date],
           ),
         );

@@ -56,6 +56,20 @@ test('a new price, a new name or a retired room leaves bookings and invoices as 
   expect((await staff.rpc('staff_rooms')).items).toMatchObject([{ name: 'Cilaos', active: false }]);
 });
 
+test('an edit keeps a colleague’s change, and is refused where both changed one field', async () => {
+  await setUpCentre();
+  const was = await save();
+  const edit = (args) => save({ p_room_id: was.id, p_was: was, ...args });
+  await edit({ p_price_day_cents: 12000, p_active: false });
+
+  expect(await edit({ p_name: 'Cilaos' })).toMatchObject({
+    name: 'Cilaos',
+    price_day_cents: 12000,
+    active: false,
+  });
+  await expect(edit({ p_price_day_cents: 11000 })).rejects.toMatchObject({ code: 'edit_clash' });
+});
+
 test('every field is checked, and equipment is tidied', async () => {
   await setUpCentre();
   for (const [args, code] of [

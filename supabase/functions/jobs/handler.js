@@ -7,9 +7,11 @@ import housekeeping from './tasks/housekeeping.js';
 import mail from './tasks/mail.js';
 import payments from './tasks/payments.js';
 import popup from './tasks/popup.js';
+import rooms from './tasks/rooms.js';
 
 // Mail comes last, so that it carries what the other tasks have just queued.
 const tasks = {
+  ...rooms,
   ...popup,
   ...payments,
   ...domiciliation,

@@ -4,6 +4,7 @@ language plpgsql stable set search_path = '' as $$
 begin
   return to_jsonb(
     private.popup_alerts(p_user_id)
+    || private.room_alerts(p_user_id)
     || private.invoice_alerts(p_user_id)
     || private.domiciliation_alerts(p_user_id));
 end $$;

@@ -1,20 +1,3 @@
--- Bookings that are not over and still stand where private.is_closed holds, once for each cause.
--- closure_id is null when the cause is a closed weekday.
-create view private.bookings_hit (booking_id, closure_id) as
-with standing as not materialized (
-  select id, room_id, date from public.bookings
-  where status = 'confirmed' and date >= (select private.today())
-    -- Always true, but it tells the planner how few rows are left.
-    and date < (select upper(private.booking_window()))
-    and (date > (select private.today()) or private.slot_end(date, slot) > private.now())
-)
-select b.id, c.id from standing b join public.closures c
-  on b.date between c.start_date and c.end_date and (c.room_id is null or c.room_id = b.room_id)
-where c.end_date >= (select private.today())
-union all
-select b.id, null from standing b, public.centre
-where date_part('isodow', b.date)::int <> all (open_weekdays);
-
 -- Waits for the bookings under way and holds back new ones, so that each is either refused or
 -- among the bookings hit. Null means every room.
 create function private.lock_rooms(p_room_id uuid) returns void
@@ -24,6 +7,17 @@ begin
   if not found and p_room_id is not null then perform private.refuse_not_found(); end if;
 end $$;
 
+-- The reasons of the other closures that would keep some of this one's time closed without it.
+create function private.overlapping_reasons(c public.closures, p_today date) returns text[]
+language plpgsql stable set search_path = '' as $$
+begin
+  return array(
+    select distinct other.reason from public.closures other
+    where other.id <> c.id and other.end_date >= greatest(c.start_date, p_today) and other.start_date <= c.end_date
+      and (other.room_id = c.room_id) is not false and private.slot_halves(other.slot) && private.slot_halves(c.slot)
+    order by 1 limit 3);
+end $$;
+
 create function public.staff_closures() returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -31,47 +25,83 @@ declare
 begin
   perform private.require_staff();
   return (
-    with hits as (select * from private.bookings_hit)
+    with hits as (select * from private.closed_bookings)
     select jsonb_build_object(
       'today', v_today,
       'open_weekdays', (select open_weekdays from public.centre),
-      'bookings_hit', (select count(distinct booking_id) from hits),
-      'rooms', array(
-        select jsonb_build_object('id', id, 'name', name) from public.rooms
-        order by not active, capacity, name, id),
+      'bookings_hit', (select count(distinct booking_id) from hits where not honoured),
+      'rooms', private.room_names(),
       'items', array(
         select to_jsonb(c) || jsonb_build_object(
           'room_name', r.name, 'has_begun', c.start_date <= v_today,
-          'bookings_hit', (select count(*) from hits where closure_id = c.id))
+          'overlaps', private.overlapping_reasons(c, v_today),
+          'bookings_hit', (select count(*) from hits where closure_id = c.id and not honoured),
+          'bookings_honoured', (select count(*) from hits where closure_id = c.id and honoured))
         from public.closures c left join public.rooms r on r.id = c.room_id
         where c.end_date >= v_today order by c.start_date, c.end_date, c.id)));
 end $$;
 
--- Closes one room, or all of them. The bookings it hits stand until staff cancel them.
-create function public.add_closure(
-  p_start_date date, p_end_date date, p_reason text, p_request_id uuid, p_room_id uuid default null
-) returns jsonb language plpgsql security definer set search_path = '' as $$
+-- The bookings that a closure hits stand until staff cancel them.
+create function private.close(
+  p_room_id uuid, p_start_date date, p_end_date date, p_slot public.slot, p_reason text
+) returns uuid language plpgsql set search_path = '' as $$
 declare
   v_today date := private.today();
+  v_id uuid;
+begin
+  if (p_start_date between v_today and p_end_date and p_end_date <= v_today + interval '2 years') is not true then
+    perform private.refuse('closure_dates', 'A closure lies within the next two years', p_status => 400);
+  end if;
+  if p_slot is null then perform private.refuse_invalid('slot'); end if;
+  perform private.lock_rooms(p_room_id);
+  if (select count(*) from public.closures where end_date >= v_today) >= 200 then
+    perform private.refuse('too_many_closures', 'The limit is 200 closures to come', '{"max": 200}');
+  end if;
+
+  insert into public.closures (room_id, start_date, end_date, slot, reason)
+  values (p_room_id, p_start_date, p_end_date, p_slot, private.required_text(p_reason, 'reason', 500))
+  returning id into v_id;
+  return v_id;
+end $$;
+
+-- Closes one room, or all of them, for whole days or for one half of each.
+create function public.add_closure(
+  p_start_date date, p_end_date date, p_reason text, p_request_id uuid, p_room_id uuid default null,
+  p_slot public.slot default 'DAY'
+) returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
   v_first jsonb;
   v_id uuid;
 begin
   perform private.require_staff();
   v_first := private.replay(p_request_id, 'add_closure');
   if v_first is not null then return v_first; end if;
-  if (p_start_date between v_today and p_end_date and p_end_date <= v_today + interval '2 years') is not true then
-    perform private.refuse('closure_dates', 'A closure lies within the next two years', p_status => 400);
-  end if;
-  perform private.lock_rooms(p_room_id);
-  if (select count(*) from public.closures where end_date >= v_today) >= 200 then
-    perform private.refuse('too_many_closures', 'The limit is 200 closures to come', '{"max": 200}');
-  end if;
-
-  insert into public.closures (room_id, start_date, end_date, reason)
-  values (p_room_id, p_start_date, p_end_date, private.required_text(p_reason, 'reason', 500))
-  returning id into v_id;
+  v_id := private.close(p_room_id, p_start_date, p_end_date, p_slot, p_reason);
   return private.remember(p_request_id, jsonb_build_object(
     'id', v_id, 'bookings_hit', (select count(*) from private.bookings_hit where closure_id = v_id)));
+end $$;
+
+-- Closes every room on each of p_days, [{ date, reason }], unless a closure already does.
+create function public.close_days(p_days jsonb, p_request_id uuid) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_first jsonb;
+  v_ids uuid[];
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'close_days');
+  if v_first is not null then return v_first; end if;
+  if jsonb_typeof(p_days) is distinct from 'array' then perform private.refuse_invalid('days'); end if;
+  if jsonb_array_length(p_days) not between 1 and 30 then perform private.refuse_invalid('days'); end if;
+
+  perform private.lock_rooms(null);
+  v_ids := array(
+    select private.close(null, date, date, 'DAY', min(reason))
+    from jsonb_to_recordset(p_days) as day (date date, reason text)
+    where not exists (select from private.closures_on(null, date) where slot = 'DAY') group by date);
+  return private.remember(p_request_id, jsonb_build_object(
+    'closed', cardinality(v_ids),
+    'bookings_hit', (select count(*) from private.bookings_hit where closure_id = any (v_ids))));
 end $$;
 
 create function public.delete_closure(p_closure_id uuid) returns jsonb
@@ -82,54 +112,29 @@ begin
   return '{}';
 end $$;
 
-create function public.set_open_weekdays(p_weekdays int[]) returns jsonb
+-- With p_seen, the weekdays that the person started from, only those that they changed are applied.
+create function public.set_open_weekdays(p_weekdays int[], p_seen int[] default null) returns jsonb
 language plpgsql security definer set search_path = '' as $$
+declare
+  v_open int[];
+  v_closed int[];
 begin
   perform private.require_staff();
-  if (cardinality(p_weekdays) between 1 and 7 and p_weekdays <@ '{1,2,3,4,5,6,7}') is not true then
-    perform private.refuse_invalid('weekdays');
-  end if;
+  if (p_weekdays <@ '{1,2,3,4,5,6,7}') is not true then perform private.refuse_invalid('weekdays'); end if;
   perform private.lock_rooms(null);
-  update public.centre set open_weekdays = array(select distinct unnest(p_weekdays) order by 1) where id = 1;
-  return jsonb_build_object('bookings_hit', (select count(*) from private.bookings_hit where closure_id is null));
-end $$;
+  update public.centre set open_weekdays = array(
+    select day from generate_series(1, 7) day
+    where day = any (case when (day = any (p_weekdays)) = (day = any (p_seen)) then open_weekdays else p_weekdays end))
+  where id = 1 returning open_weekdays into v_open;
+  if v_open = '{}' then perform private.refuse_invalid('weekdays'); end if;
 
--- The first hundred bookings hit by one closure, or by any closed day. Cancelling them brings the next.
-create function public.staff_bookings_hit(p_closure_id uuid default null) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_ids uuid[];
-begin
-  perform private.require_staff();
-  v_ids := array(
-    select distinct booking_id from private.bookings_hit where p_closure_id is null or closure_id = p_closure_id);
-  return jsonb_build_object(
-    'total', cardinality(v_ids),
-    'reason', (select reason from public.closures where id = p_closure_id),
-    'items', array(
-      select e.entry from private.agenda_entries e
-      where e.id = any (v_ids) order by e.date, lower(e.halves), e.id limit 100));
-end $$;
-
--- Of the bookings that staff ticked, cancels those still hit: a day reopened meanwhile keeps its own.
-create function public.cancel_bookings_hit(p_booking_ids uuid[], p_reason text, p_request_id uuid)
-returns jsonb language plpgsql security definer set search_path = '' as $$
-declare
-  v_first jsonb;
-  v_ids uuid[];
-begin
-  perform private.require_staff();
-  v_first := private.replay(p_request_id, 'cancel_bookings_hit');
-  if v_first is not null then return v_first; end if;
-  if (cardinality(p_booking_ids) between 1 and 100) is not true then
-    perform private.refuse_invalid('booking_ids');
-  end if;
-  v_ids := array(select distinct booking_id from private.bookings_hit where booking_id = any (p_booking_ids));
-  perform private.cancel_bookings(v_ids, private.required_text(p_reason, 'reason', 500));
-  return private.remember(p_request_id, jsonb_build_object('cancelled', cardinality(v_ids)));
+  v_closed := array(
+    select day from generate_series(1, 7) day where day <> all (p_weekdays) and (day = any (p_seen)) is not false);
+  return jsonb_build_object('open_weekdays', v_open, 'closed_weekdays', v_closed, 'bookings_hit', (
+    select count(*) from private.closed_bookings
+    where closure_id is null and not honoured and extract(isodow from date)::int = any (v_closed)));
 end $$;
 
 grant execute on function
-  public.staff_closures, public.add_closure, public.delete_closure, public.set_open_weekdays,
-  public.staff_bookings_hit, public.cancel_bookings_hit
+  public.staff_closures, public.add_closure, public.close_days, public.delete_closure, public.set_open_weekdays
 to authenticated;
