@@ -30,6 +30,8 @@ DROP INDEX "public"."domiciliation_search";
 
 DROP INDEX "public"."invoices_by_due_date";
 
+DROP INDEX "public"."invoices_issued_on_idx";
+
 DROP INDEX "public"."invoices_owed";
 
 DROP INDEX "public"."payments_paid_at_idx";
@@ -37,6 +39,8 @@ DROP INDEX "public"."payments_paid_at_idx";
 DROP VIEW "private"."agenda_entries";
 
 DROP VIEW "private"."bookings_hit";
+
+DROP VIEW "private"."centre_texts";
 
 DROP VIEW "private"."due_mail";
 
@@ -132,7 +136,11 @@ DROP FUNCTION "public"."staff_bookings_hit"(uuid);
 
 DROP FUNCTION "public"."unused_files"();
 
+DROP FUNCTION "public"."update_centre"(jsonb);
+
 ALTER TABLE "private"."outbox" ALTER COLUMN "next_attempt_at" DROP DEFAULT;
+
+ALTER TABLE "public"."centre" ALTER COLUMN "payment_terms" DROP DEFAULT;
 
 ALTER TABLE "private"."payment_attempts" DROP COLUMN "invoice_id";
 
@@ -145,6 +153,14 @@ DROP TABLE "private"."shared_files";
 ALTER TABLE "private"."allocations" ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE "private"."attempt_shares" ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."exported_months" ("month" date NOT NULL, "exported_at" timestamp with time zone NOT NULL, "line_count" integer NOT NULL, CONSTRAINT "exported_months_pkey" PRIMARY KEY (month));
+
+ALTER TABLE "private"."exported_months" ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."former_client_accounts" ("invoice_id" uuid NOT NULL, "account" text NOT NULL, CONSTRAINT "former_client_accounts_pkey" PRIMARY KEY (invoice_id));
+
+ALTER TABLE "private"."former_client_accounts" ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "private"."invitations" ("user_id" uuid NOT NULL, "email" text NOT NULL, CONSTRAINT "invitations_pkey" PRIMARY KEY (user_id, email), "sent_at" timestamp with time zone NOT NULL DEFAULT private.now());
 
@@ -183,6 +199,30 @@ ALTER TABLE "public"."bookings" ADD COLUMN "cancel_ended_at" timestamp with time
 ALTER TABLE "public"."bookings" ADD COLUMN "reminded" boolean NOT NULL DEFAULT false;
 
 ALTER TABLE "public"."bookings" ADD COLUMN "honoured_despite" uuid[] NOT NULL DEFAULT '{}'::uuid[];
+
+ALTER TABLE "public"."centre" ADD COLUMN "vat_basis" text NOT NULL DEFAULT 'receipts'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_clients" text NOT NULL DEFAULT '411000'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_room" text NOT NULL DEFAULT '706100'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_stall" text NOT NULL DEFAULT '706200'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_domiciliation" text NOT NULL DEFAULT '706300'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_other" text NOT NULL DEFAULT '706800'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_vat_pending" text NOT NULL DEFAULT '445740'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_vat_collected" text NOT NULL DEFAULT '445710'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_transfer" text NOT NULL DEFAULT '512000'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_card" text NOT NULL DEFAULT '511500'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_cheque" text NOT NULL DEFAULT '511200'::text;
+
+ALTER TABLE "public"."centre" ADD COLUMN "account_cash" text NOT NULL DEFAULT '530000'::text;
 
 ALTER TABLE "public"."closures" ADD COLUMN "slot" public.slot NOT NULL DEFAULT 'DAY'::public.slot;
 
@@ -226,9 +266,21 @@ ALTER TABLE "public"."mail_notices" ALTER COLUMN "sender" DROP NOT NULL;
 
 ALTER TABLE "public"."profiles" ALTER COLUMN "email" DROP NOT NULL;
 
+ALTER TABLE "public"."centre" ALTER COLUMN "early_payment_terms" SET DEFAULT 'Pas d’escompte pour paiement anticipé.'::text;
+
+ALTER TABLE "public"."centre" ALTER COLUMN "late_penalty_terms" SET DEFAULT 'Pénalités de retard : taux directeur de la BCE majoré de 10 points.'::text;
+
+ALTER TABLE "public"."centre" ALTER COLUMN "recovery_fee_terms" SET DEFAULT 'Indemnité forfaitaire pour frais de recouvrement due par les professionnels : 40 €.'::text;
+
 ALTER TABLE "public"."profiles" ALTER COLUMN "id" SET DEFAULT gen_random_uuid();
 
 CREATE TYPE "private"."share" AS ("invoice_id" uuid, "cents" integer);
+
+CREATE OR REPLACE FUNCTION private.account_code(p_user_id uuid)
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$ select 'C' || upper(right(p_user_id::text, 11)) $function$;
 
 CREATE OR REPLACE FUNCTION private.add_client(p_details jsonb)
  RETURNS public.profiles
@@ -958,6 +1010,18 @@ begin
       else exists (select from private.present_on(v_new_year)) end));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.e_invoice_gaps(p_seller jsonb)
+ RETURNS text[]
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$
+  select array(
+    select field
+    from unnest(array[
+      'legal_name', 'siret', 'vat_number', 'early_payment_terms', 'late_penalty_terms', 'recovery_fee_terms']) field
+    where p_seller ->> field is null)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.end_watches(p_user_id uuid, p_room_id uuid, p_dates date[], p_slot public.slot)
  RETURNS void
  LANGUAGE plpgsql
@@ -1315,6 +1379,17 @@ begin
   from private.next_number('F') n
   returning * into v_invoice;
   return v_invoice;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.keep_client_account()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  insert into private.former_client_accounts values (old.id, private.account_code(old.user_id));
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.known_clients(p_emails text[], p_sirens text[], p_phones text[])
@@ -1785,6 +1860,71 @@ begin
       case when new.raw_user_meta_data ->> 'language' = 'en' then 'en' else 'fr' end);
   end if;
   return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.month_days(p_month date)
+ RETURNS daterange
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_first date := date_trunc('month', p_month::timestamp);
+begin
+  if isfinite(p_month) is not true then perform private.refuse_invalid('month'); end if;
+  return daterange(v_first, (v_first + interval '1 month')::date);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.month_journal(p_days daterange)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    with entries (rank, type, day, invoice_id, number, sign, cash_cents, method, note) as (
+      select case sign when 1 then 1 else 3 end, case sign when 1 then 'invoice' else 'credit_note' end,
+        day, invoice_id, number, sign, null::int, null::public.payment_method, reason
+      from private.sales
+      union all
+      -- A reversal is a negative payment.
+      select case kind when 'refund' then 4 else 2 end, case kind when 'refund' then kind else 'payment' end,
+        day, invoice_id, reference, null, cash_cents, method, note
+      from private.money_movements where cash_cents <> 0)
+    select coalesce(jsonb_agg(jsonb_strip_nulls(jsonb_build_object(
+      'type', e.type, 'day', e.day, 'number', e.number, 'invoice_id', i.id, 'invoice_number', i.number,
+      'buyer_name', i.buyer_name, 'siren', i.siren, 'client_account', i.client_account,
+      'activity', i.activity, 'label', coalesce(e.note, i.label),
+      'ht_cents', e.sign * i.total_ht_cents, 'vat_rate_bp', abs(e.sign) * i.vat_rate_bp,
+      'vat_cents', e.sign * i.vat_cents, 'ttc_cents', e.sign * i.total_ttc_cents, 'on_debits', i.on_debits,
+      'due_date', case when e.type = 'invoice' then i.due_date end,
+      'cash_cents', e.cash_cents, 'method', e.method))
+      order by e.day, e.rank, e.number, e.cash_cents < 0, i.position), '[]')
+    from entries e join private.booked_invoices i on i.id = e.invoice_id
+    where e.day >= lower(p_days) and e.day < upper(p_days));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.month_movements(p_days daterange)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'type', m.kind, 'id', coalesce(m.refund_id, m.payment_id), 'day', m.day, 'method', m.method,
+      'reference', m.reference, 'cash_cents', m.cash_cents, 'allocated_cents', m.allocated_cents,
+      'invoice_number', i.number, 'buyer_name', i.buyer_name, 'client_account', i.client_account,
+      'on_debits', i.on_debits, 'vat_rate_bp', i.vat_rate_bp,
+      'vat_cents', private.vat_within(earlier.cents + m.allocated_cents, i.vat_cents, i.total_ttc_cents)
+        - private.vat_within(earlier.cents, i.vat_cents, i.total_ttc_cents))
+    from private.money_movements m join private.booked_invoices i on i.id = m.invoice_id, lateral (
+      select coalesce(sum(amount_cents), 0) as cents from private.allocations
+      where invoice_id = m.invoice_id and position < m.position) earlier
+    where m.day >= lower(p_days) and m.day < upper(p_days)
+    order by m.day, m.position, i.position, m.refund_id));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.movements(p_quarter date)
@@ -2822,8 +2962,9 @@ AS $function$
   select jsonb_build_object(
     'name', c.name, 'legal_name', c.legal_name, 'legal_form', c.legal_form,
     'capital_cents', c.capital_cents, 'siret', c.siret, 'rcs_city', c.rcs_city,
-    'vat_number', c.vat_number, 'address', c.address, 'email', c.email,
-    'phone', c.phone, 'payment_terms', c.payment_terms, 'mediator', c.mediator)
+    'vat_number', c.vat_number, 'vat_basis', c.vat_basis, 'address', c.address, 'email', c.email,
+    'phone', c.phone, 'early_payment_terms', c.early_payment_terms, 'late_penalty_terms', c.late_penalty_terms,
+    'recovery_fee_terms', c.recovery_fee_terms, 'payment_terms', c.payment_terms, 'mediator', c.mediator)
 $function$;
 
 CREATE OR REPLACE FUNCTION private.series_ahead(p_series_id uuid, p_today date)
@@ -3086,6 +3227,14 @@ AS $function$
   select * from public.mail_notices
   where collected_at is null
     and received_at < private.reunion_instant((p_day - interval '3 months')::date + 1, '00:00')
+$function$;
+
+CREATE OR REPLACE FUNCTION private.vat_within(p_paid_cents bigint, p_vat_cents bigint, p_ttc_cents bigint)
+ RETURNS bigint
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$
+  select coalesce((2 * p_paid_cents * p_vat_cents + p_ttc_cents) / nullif(2 * p_ttc_cents, 0), 0)
 $function$;
 
 CREATE OR REPLACE FUNCTION private.void_invoice(p_invoice_id uuid, p_reason text)
@@ -3366,34 +3515,9 @@ CREATE OR REPLACE FUNCTION public.billing_journal(p_month date)
  SECURITY DEFINER
  SET search_path TO ''
 AS $function$
-declare
-  v_from date := date_trunc('month', p_month::timestamp);
-  v_until date := v_from + interval '1 month';
 begin
   perform private.require_staff();
-  if p_month is null then perform private.refuse_invalid('month'); end if;
-  return (
-    with entries (rank, type, day, invoice_id, number, sign, cash_cents, method, note) as (
-      select 1, 'invoice', issued_on, id, number, 1, null::int, null::public.payment_method, null::text
-      from public.invoices where issued_on >= v_from and issued_on < v_until
-      union all
-      select 3, 'credit_note', issued_on, invoice_id, number, -1, null, null, reason
-      from public.credit_notes where issued_on >= v_from and issued_on < v_until
-      union all
-      -- A reversal is a negative payment.
-      select case kind when 'refund' then 4 else 2 end, case kind when 'refund' then kind else 'payment' end,
-        day, invoice_id, reference, null, cash_cents, method, note
-      from private.money_movements where cash_cents <> 0 and day >= v_from and day < v_until)
-    select coalesce(jsonb_agg(jsonb_strip_nulls(jsonb_build_object(
-      'type', e.type, 'day', e.day, 'number', e.number, 'invoice_number', i.number,
-      'buyer_name', private.buyer_name(i), 'siren', i.buyer ->> 'siren',
-      'label', coalesce(e.note, i.lines -> 0 ->> 'label'),
-      'ht_cents', e.sign * i.total_ht_cents, 'vat_rate_bp', abs(e.sign) * i.vat_rate_bp,
-      'vat_cents', e.sign * i.vat_cents, 'ttc_cents', e.sign * i.total_ttc_cents,
-      'due_date', case when e.type = 'invoice' then i.due_date end,
-      'cash_cents', e.cash_cents, 'method', e.method))
-      order by e.day, e.rank, e.number, e.cash_cents < 0, i.position), '[]')
-    from entries e join public.invoices i on i.id = e.invoice_id);
+  return private.month_journal(private.month_days(p_month));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.book_for_client(p_user_id uuid, p_room_id uuid, p_date date, p_slot public.slot, p_request_id uuid, p_price_cents integer DEFAULT NULL::integer, p_vat_rate_bp integer DEFAULT NULL::integer, p_options jsonb DEFAULT NULL::jsonb, p_more_dates date[] DEFAULT '{}'::date[])
@@ -3903,6 +4027,41 @@ begin
   return private.remember(p_request_id, jsonb_build_object('email', v_email));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.export_month(p_month date)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  -- Counted before the lines are read, so that one added meanwhile shows as a change.
+  v_summary jsonb := public.month_summary(p_month);
+  v_count int := v_summary ->> 'line_count';
+begin
+  if v_count > 8000 then
+    perform private.refuse('month_too_large', 'A month is exported up to 8,000 lines', '{"max": 8000}', 400);
+  end if;
+  insert into private.exported_months values ((v_summary ->> 'month')::date, private.now(), v_count)
+  on conflict (month) do update set exported_at = excluded.exported_at, line_count = excluded.line_count;
+  -- One statement, so that the journal and the movements see the same moment.
+  return (
+    select jsonb_build_object(
+      'centre', c, 'journal', private.month_journal(days), 'movements', private.month_movements(days))
+    from public.centre c, private.month_days(p_month) days);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.exported_months()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  return (
+    select coalesce(jsonb_object_agg(to_char(month, 'YYYY-MM'), exported_at), '{}') from private.exported_months);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.finish_post_batch()
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4302,6 +4461,30 @@ begin
   return jsonb_build_object('due', private.due_lists());
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.month_summary(p_month date)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_staff uuid := private.require_staff();
+  v_days daterange := private.month_days(p_month);
+begin
+  return (
+    select jsonb_build_object(
+      'month', lower(v_days), 'invoices', sold.invoices, 'credit_notes', sold.count - sold.invoices,
+      'ht_cents', sold.cents, 'cash_cents', cashed.cents, 'line_count', sold.count + cashed.count,
+      'exported_at', e.exported_at, 'has_changed', coalesce(e.line_count <> sold.count + cashed.count, false))
+    from (
+      select count(*), count(*) filter (where sign > 0) as invoices, coalesce(sum(sign * ht_cents), 0) as cents
+      from private.sales where day >= lower(v_days) and day < upper(v_days)
+    ) sold cross join (
+      select count(*), coalesce(sum(cash_cents), 0) as cents
+      from private.money_movements where cash_cents <> 0 and day >= lower(v_days) and day < upper(v_days)
+    ) cashed left join private.exported_months e on e.month = lower(v_days));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.move_booking(p_booking_id uuid, p_room_id uuid, p_date date, p_slot public.slot, p_request_id uuid, p_price_cents integer DEFAULT NULL::integer, p_vat_rate_bp integer DEFAULT NULL::integer, p_options jsonb DEFAULT NULL::jsonb, p_revision integer DEFAULT NULL::integer)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4531,7 +4714,9 @@ AS $function$
 declare
   v_source jsonb;
 begin
-  select jsonb_build_object('invoice', i, 'credit_note', c) into v_source
+  select jsonb_build_object(
+    'invoice', to_jsonb(i) || jsonb_build_object('is_electronic', private.e_invoice_gaps(i.seller) = '{}'),
+    'credit_note', c) into v_source
   from public.invoices i left join public.credit_notes c on c.invoice_id = i.id
   where i.id = p_invoice_id;
   if not found then perform private.refuse_not_found(); end if;
@@ -5498,6 +5683,36 @@ begin
   return '{}';
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.update_centre(p_changes jsonb, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v public.centre;
+begin
+  perform private.require_staff();
+  if jsonb_typeof(p_changes) is distinct from 'object' then perform private.refuse_invalid('changes'); end if;
+  select * into v from public.centre for no key update;
+  v := private.merge_edit(v, (
+    select jsonb_object_agg(key, private.checked_setting(key, value)) from jsonb_each_text(p_changes)), p_was);
+
+  if not private.is_registration(v.siret) then
+    perform private.refuse_invalid('siret');
+  end if;
+  if not private.has_iban_key(v.iban) then perform private.refuse_invalid('iban'); end if;
+  if right(v.vat_number, 9) <> left(v.siret, 9) then
+    perform private.refuse('vat_number_mismatch', 'The VAT number is another company''s', p_status => 400);
+  end if;
+
+  execute format('update public.centre set (%1$s) = (select %1$s from (select ($1).*) v) where id = 1', (
+    select string_agg(field, ', ')
+    from (select field from private.centre_texts union all select field from private.centre_numbers) settings))
+  using v;
+  return to_jsonb(v);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.upload_refusal(p_key text)
  RETURNS text
  LANGUAGE plpgsql
@@ -5582,6 +5797,8 @@ begin
   return public.domiciliation_file(p_file_id);
 end $function$;
 
+ALTER TABLE "private"."former_client_accounts" ADD CONSTRAINT "former_client_accounts_invoice_id_fkey" FOREIGN KEY (invoice_id) REFERENCES public.invoices(id);
+
 ALTER TABLE "private"."invitations" ADD CONSTRAINT "invitations_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."outbox" ADD CONSTRAINT "outbox_about_id_fkey" FOREIGN KEY (about_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
@@ -5595,6 +5812,8 @@ ALTER TABLE "private"."slot_watches" ADD CONSTRAINT "slot_watches_user_id_fkey" 
 ALTER TABLE "public"."bookings" ADD CONSTRAINT "bookings_note_check" CHECK ((char_length(note) <= 500));
 
 ALTER TABLE "public"."bookings" ADD CONSTRAINT "bookings_people_check" CHECK ((people > 0));
+
+ALTER TABLE "public"."centre" ADD CONSTRAINT "centre_vat_basis_check" CHECK ((vat_basis = ANY (ARRAY['receipts'::text, 'debits'::text])));
 
 ALTER TABLE "public"."invoices" ADD CONSTRAINT "invoices_check1" CHECK (((paid_cents >= 0) AND (paid_cents <= total_ttc_cents)));
 
@@ -5627,6 +5846,37 @@ CREATE VIEW "private"."agenda_entries" AS  SELECT b.id,
    FROM (public.bookings b
      JOIN public.rooms r ON ((r.id = b.room_id)))
   WHERE (b.status = 'confirmed'::public.booking_status);
+
+CREATE VIEW "private"."booked_invoices" AS  SELECT i.id,
+    i.number,
+    i."position",
+    i.issued_on,
+    i.due_date,
+    i.kind AS activity,
+    ((i.lines -> 0) ->> 'label'::text) AS label,
+    i.total_ht_cents,
+    i.vat_rate_bp,
+    i.vat_cents,
+    i.total_ttc_cents,
+    (i.seller @> '{"vat_basis": "debits"}'::jsonb) AS on_debits,
+    private.buyer_name(i.*) AS buyer_name,
+    (i.buyer ->> 'siren'::text) AS siren,
+    COALESCE(private.account_code(i.user_id), ( SELECT former_client_accounts.account
+           FROM private.former_client_accounts
+          WHERE (former_client_accounts.invoice_id = i.id)), 'CANCIENS'::text) AS client_account
+   FROM public.invoices i;
+
+CREATE VIEW "private"."centre_texts" AS  SELECT texts.column1 AS field,
+    texts.column2 AS required,
+    texts.column3 AS max_length,
+    texts.column4 AS pattern
+   FROM ( VALUES ('name'::text,true,120,NULL::text), ('legal_name'::text,true,120,NULL::text), ('legal_form'::text,true,120,NULL::text), ('siret'::text,true,14,'^[0-9]{14}$'::text), ('address'::text,true,300,NULL::text), ('rcs_city'::text,false,120,NULL::text), ('vat_number'::text,false,13,'^FR[0-9A-Z]{2}[0-9]{9}$'::text), ('email'::text,false,254,'^[^@\s]+@[^@\s]+\.[^@\s]+$'::text), ('phone'::text,false,16,'^\+[0-9]{6,15}$'::text), ('iban'::text,false,34,'^[A-Z]{2}[0-9]{2}[0-9A-Z]{11,30}$'::text), ('bic'::text,false,11,'^[A-Z]{6}[0-9A-Z]{2}([0-9A-Z]{3})?$'::text), ('vat_basis'::text,true,8,'^(receipts|debits)$'::text), ('early_payment_terms'::text,true,500,NULL::text), ('late_penalty_terms'::text,true,500,NULL::text), ('recovery_fee_terms'::text,true,500,NULL::text), ('payment_terms'::text,false,500,NULL::text), ('mediator'::text,false,500,NULL::text), ('approval_number'::text,false,120,NULL::text), ('terms_url'::text,false,500,'^https://[^\s/]+\.\S+$'::text), ('privacy_url'::text,false,500,'^https://[^\s/]+\.\S+$'::text)) texts
+UNION ALL
+ SELECT ('account_'::text || name.name) AS field,
+    true AS required,
+    12 AS max_length,
+    '^[1-7][0-9]{2}[0-9A-Z]*$'::text AS pattern
+   FROM unnest(ARRAY['clients'::text, 'room'::text, 'stall'::text, 'domiciliation'::text, 'other'::text, 'vat_pending'::text, 'vat_collected'::text, 'transfer'::text, 'card'::text, 'cheque'::text, 'cash'::text]) name(name);
 
 CREATE VIEW "private"."closed_bookings" AS  WITH standing AS NOT MATERIALIZED (
          SELECT bookings.id,
@@ -5726,7 +5976,8 @@ CREATE VIEW "private"."money_movements" AS  SELECT (a.kind)::text AS kind,
             ELSE NULL::text
         END AS note,
     a.cash_cents,
-    a.amount_cents AS allocated_cents
+    a.amount_cents AS allocated_cents,
+    a."position"
    FROM (private.allocations a
      LEFT JOIN public.payments p ON ((p.id = a.payment_id)))
 UNION ALL
@@ -5739,7 +5990,8 @@ UNION ALL
     refunds.reference,
     NULL::text AS note,
     (- refunds.amount_cents) AS cash_cents,
-    0 AS allocated_cents
+    0 AS allocated_cents,
+    NULL::bigint AS "position"
    FROM public.refunds
   WHERE (refunds.refunded_at IS NOT NULL);
 
@@ -5756,6 +6008,25 @@ CREATE VIEW "private"."reminders_due" AS  SELECT i.user_id
    FROM (public.invoices i
      LEFT JOIN private.reminded_invoices r ON ((r.invoice_id = i.id)))
   WHERE (private.is_late(i.*) AND ((r.covered_until IS NULL) OR (((i.due_date + 8) >= (r.covered_until + 1)) AND ((i.due_date + 8) <= private.today())) OR ((i.kind = 'domiciliation'::public.invoice_kind) AND (((private.suspension_day(i.*) - 3) >= (r.covered_until + 1)) AND ((private.suspension_day(i.*) - 3) <= private.today())))));
+
+CREATE VIEW "private"."sales" AS  SELECT invoices.issued_on AS day,
+    invoices.id AS invoice_id,
+    invoices.number,
+    NULL::text AS reason,
+    1 AS sign,
+    invoices.kind AS activity,
+    invoices.total_ht_cents AS ht_cents
+   FROM public.invoices
+UNION ALL
+ SELECT c.issued_on AS day,
+    i.id AS invoice_id,
+    c.number,
+    c.reason,
+    '-1'::integer AS sign,
+    i.kind AS activity,
+    i.total_ht_cents AS ht_cents
+   FROM (public.credit_notes c
+     JOIN public.invoices i ON ((i.id = c.invoice_id)));
 
 CREATE INDEX allocations_day_idx ON private.allocations USING btree (day);
 
@@ -5792,6 +6063,8 @@ CREATE INDEX domiciliation_departures ON public.domiciliation_files USING btree 
 CREATE INDEX domiciliation_ids_to_request ON public.domiciliation_files USING btree (id_expires_on) WHERE ((status = ANY (ARRAY['active'::public.domiciliation_status, 'suspended'::public.domiciliation_status])) AND (id_requested_for IS DISTINCT FROM id_expires_on));
 
 CREATE INDEX domiciliation_sirens ON public.domiciliation_files USING btree ("left"(registration_no, 9));
+
+CREATE INDEX invoices_by_day ON public.invoices USING btree (issued_on, kind) INCLUDE (total_ht_cents);
 
 CREATE INDEX invoices_by_due_date ON public.invoices USING btree (due_date, "position") INCLUDE (balance_cents) WHERE (status = ANY (ARRAY['unpaid'::public.invoice_status, 'processing'::public.invoice_status]));
 
@@ -5831,6 +6104,8 @@ CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF user_id, documents,
 
 CREATE TRIGGER keep_as_issued BEFORE DELETE OR UPDATE OF number, kind, lines, total_ht_cents, vat_rate_bp, vat_cents, total_ttc_cents, issued_on, seller, buyer, replaces, carried_cents ON public.invoices FOR EACH ROW EXECUTE FUNCTION private.refuse_rewrite();
 
+CREATE TRIGGER keep_client_account AFTER UPDATE OF user_id ON public.invoices FOR EACH ROW WHEN (((old.user_id IS NOT NULL) AND (new.user_id IS NULL))) EXECUTE FUNCTION private.keep_client_account();
+
 CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pdf_key ON public.invoices FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pdf_key');
 
 CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF photo_key ON public.mail_notices FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.photo_key');
@@ -5856,6 +6131,10 @@ CREATE POLICY "Add to an open folder" ON "storage"."objects" FOR INSERT TO "auth
 CREATE POLICY "Clients read their folders, and staff what is shared or theirs" ON "storage"."objects" FOR SELECT TO "authenticated" USING (((bucket_id = 'files'::text) AND ((split_part(name, '/'::text, 1) = (( SELECT private.uid() AS uid))::text) OR (( SELECT private.is_staff() AS is_staff) AND ((owner_id = (( SELECT auth.uid() AS uid))::text) OR private.is_shared_with_staff(name)))) AND (NOT private.is_released(name))));
 
 CREATE POLICY "Staff read room photos" ON "storage"."objects" FOR SELECT TO "authenticated" USING (((bucket_id = 'room-photos'::text) AND ( SELECT private.is_staff() AS is_staff)));
+
+REVOKE ALL ON FUNCTION "private"."account_code"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."account_code"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."add_client"(jsonb) FROM PUBLIC;
 
@@ -5985,6 +6264,10 @@ REVOKE ALL ON FUNCTION "private"."due_lists"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."due_lists"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."e_invoice_gaps"(jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."e_invoice_gaps"(jsonb) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) TO "postgres", "service_role";
@@ -6072,6 +6355,10 @@ GRANT EXECUTE ON FUNCTION "private"."is_removable"(public.domiciliation_files) T
 REVOKE ALL ON FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb, public.invoices, integer) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb, public.invoices, integer) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."keep_client_account"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."keep_client_account"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."known_clients"(text[], text[], text[]) FROM PUBLIC;
 
@@ -6176,6 +6463,18 @@ GRANT EXECUTE ON FUNCTION "private"."max_refunds_together"() TO "postgres", "ser
 REVOKE ALL ON FUNCTION "private"."merge_edit"(anyelement, jsonb, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."merge_edit"(anyelement, jsonb, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."month_days"(date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."month_days"(date) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."month_journal"(daterange) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."month_journal"(daterange) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."month_movements"(daterange) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."month_movements"(daterange) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."movements"(date) FROM PUBLIC;
 
@@ -6445,6 +6744,10 @@ REVOKE ALL ON FUNCTION "private"."uncollected_post"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."uncollected_post"(date) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."vat_within"(bigint, bigint, bigint) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."vat_within"(bigint, bigint, bigint) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."waiting_post"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."waiting_post"(uuid) TO "postgres", "service_role";
@@ -6553,6 +6856,14 @@ REVOKE ALL ON FUNCTION "public"."email_invoice"(uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."email_invoice"(uuid, uuid) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."export_month"(date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."export_month"(date) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."exported_months"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."exported_months"() TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."finish_post_batch"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."finish_post_batch"() TO "authenticated", "postgres", "service_role";
@@ -6604,6 +6915,10 @@ GRANT EXECUTE ON FUNCTION "public"."log_mail_notice"(uuid, text, uuid, text, tex
 REVOKE ALL ON FUNCTION "public"."mark_list_sent"(text, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."mark_list_sent"(text, date) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."month_summary"(date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."month_summary"(date) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."move_booking"(uuid, uuid, date, public.slot, uuid, integer, integer, jsonb, integer) FROM PUBLIC;
 
@@ -6737,6 +7052,10 @@ REVOKE ALL ON FUNCTION "public"."unwatch_slot"(uuid, date, public.slot) FROM PUB
 
 GRANT EXECUTE ON FUNCTION "public"."unwatch_slot"(uuid, date, public.slot) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."update_centre"(jsonb, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."update_centre"(jsonb, jsonb) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."upload_refusal"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."upload_refusal"(text) TO "authenticated", "postgres", "service_role";
@@ -6744,6 +7063,10 @@ GRANT EXECUTE ON FUNCTION "public"."upload_refusal"(text) TO "authenticated", "p
 REVOKE ALL ON FUNCTION "public"."watch_slot"(uuid, date, public.slot) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."watch_slot"(uuid, date, public.slot) TO "authenticated", "postgres", "service_role";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."exported_months" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."former_client_accounts" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."invitations" TO "postgres";
 
@@ -6759,7 +7082,11 @@ GRANT USAGE ON TYPE "private"."share" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."agenda_entries" TO "postgres";
 
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."booked_invoices" TO "postgres";
+
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."bookings_hit" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."centre_texts" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."closed_bookings" TO "postgres";
 
@@ -6778,6 +7105,8 @@ GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "pr
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."pending_mail" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."reminders_due" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."sales" TO "postgres";
 
 CREATE VIEW "private"."invitable_clients" AS  SELECT p.id,
     p.email,

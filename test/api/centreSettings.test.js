@@ -22,6 +22,10 @@ const SETTINGS = {
   bic: 'PSSTFRPPXXX',
   vat_rate_bp: 210,
   payment_days: 0,
+  vat_basis: 'debits',
+  early_payment_terms: 'Escompte de 1 %.',
+  late_penalty_terms: 'Trois fois le taux légal.',
+  recovery_fee_terms: 'Indemnité de 40 €.',
   payment_terms: 'À réception.',
   mediator: 'Médiation Océan Indien',
   terms_url: 'https://example.test/cgv',
@@ -30,6 +34,17 @@ const SETTINGS = {
   domiciliation_monthly_cents: 3900,
   domiciliation_yearly_cents: 39000,
   approval_number: '974-2026-014',
+  account_clients: '411CLI',
+  account_room: '7061',
+  account_stall: '7062',
+  account_domiciliation: '7063',
+  account_other: '7088',
+  account_vat_pending: '44574',
+  account_vat_collected: '44571',
+  account_transfer: '512',
+  account_card: '5115',
+  account_cheque: '5112',
+  account_cash: '531',
 };
 
 const update = (staff, changes) => staff.rpc('update_centre', { p_changes: changes });
@@ -66,6 +81,9 @@ test('the server refuses what the forms would', async () => {
     ['payment_days', 61],
     ['max_unpaid_bookings', 0],
     ['domiciliation_monthly_cents', -1],
+    ['vat_basis', 'never'],
+    ['late_penalty_terms', ''],
+    ['account_room', '=706'],
     ['open_weekdays', [1]],
     ['id', 2],
   ]) {
@@ -116,4 +134,22 @@ test('two forms saved at once both count', async () => {
     [await createStaff(), 'update_centre', { p_changes: { payment_days: 15 } }],
   ]);
   expect(await stored()).toMatchObject({ name: 'Le Barachois', payment_days: 15 });
+});
+
+test('a form saves only what was changed in it, and is refused where a colleague changed the same', async () => {
+  const staff = await createStaff();
+  const opened = await stored();
+  const save = (changes) =>
+    staff.rpc('update_centre', {
+      p_changes: { vat_rate_bp: 850, payment_days: 30, ...changes },
+      p_was: opened,
+    });
+  await update(staff, { vat_rate_bp: 210 });
+
+  expect(await save({ payment_days: 15 })).toMatchObject({ vat_rate_bp: 210, payment_days: 15 });
+  await expect(save({ vat_rate_bp: 2000 })).rejects.toMatchObject({
+    code: 'edit_clash',
+    details: { fields: ['vat_rate_bp'] },
+  });
+  expect(await stored()).toMatchObject({ vat_rate_bp: 210, payment_days: 15 });
 });

@@ -146,3 +146,28 @@ test.each([
   expect(text).toContain('SIREN 732 829 320');
   expect(text).toContain('Total TTC 65,10 €');
 });
+
+test('the server says how a text would print, where that differs from what was typed', async () => {
+  const client = await createPerson();
+  const print = (texts) => client.invoke('invoices', { action: 'printed', texts });
+  expect(await print(['陈美玲 Ah-Kiem', '\u202DThảo  Łódź', '☕', null])).toEqual({
+    texts: ['ChenMeiLing Ah-Kiem', null, '', null],
+  });
+  await expect(print(['a'.repeat(301)])).rejects.toMatchObject({ code: 'invalid_input' });
+});
+
+test.each([
+  ['+262262123456', '+262 262 12 34 56'],
+  ['+33612345678', '+33 6 12 34 56 78'],
+  ['+23052512345', '+23052512345'],
+])('the centre’s phone %s prints as %s', async (phone, printed) => {
+  await sql('update centre set phone = $1 where id = 1', [phone]);
+  const client = await createPerson();
+  expect((await pagesOf(client, await issueInvoice(client)))[0]).toContain(printed);
+});
+
+test('a free invoice asks for no payment', async () => {
+  const client = await createPerson();
+  const free = await issueInvoice(client, { lines: [{ label: 'Offert', qty: 1, unitCents: 0 }] });
+  expect((await pagesOf(client, free))[0]).not.toMatch(/À régler|IBAN/);
+});

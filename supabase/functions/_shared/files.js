@@ -8,10 +8,10 @@ export const readFile = async (key) => {
   return new Uint8Array(await data.arrayBuffer());
 };
 
+/** Never overwrites: of two requests that render the same paper at once, the first one's stays. */
 export const storePdf = async (key, bytes) => {
-  const options = { contentType: 'application/pdf', upsert: true };
-  const { error } = await bucket().upload(key, bytes, options);
-  if (error) throw error;
+  const { error } = await bucket().upload(key, bytes, { contentType: 'application/pdf' });
+  if (error && error.statusCode !== '409') throw error;
 };
 
 // Storage removes at most 1,000 keys a call.

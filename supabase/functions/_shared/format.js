@@ -1,5 +1,3 @@
-import { formatIncompletePhoneNumber } from 'npm:libphonenumber-js@1.13.19';
-
 const LOCALES = { fr: 'fr-FR', en: 'en-IE' };
 const timeZone = 'Indian/Reunion';
 
@@ -42,4 +40,8 @@ export const formatRegistration = (digits) =>
 
 export const formatIban = (iban) => iban.replace(/.{4}(?=.)/g, '$& ');
 
-export const formatPhone = (phone) => formatIncompletePhoneNumber(phone);
+/** French numbers, overseas ones included, go in pairs. Any other stays as it is dialled. */
+export const formatPhone = (phone) =>
+  phone
+    .replace(/^(\+33|\+(?:262|59[046]))(\d+)(\d\d)(\d\d)(\d\d)$/, '$1 $2 $3 $4 $5')
+    .replace(/^\+33 \d/, '$& ');

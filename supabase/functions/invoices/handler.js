@@ -1,6 +1,7 @@
 import { serveActions } from '../_shared/http.js';
-import { journalCsv } from './journalCsv.js';
+import { exportMonth } from './export/exportMonth.js';
 import { pdf, pdfForMail } from './pdf.js';
+import { printed } from './printed.js';
 
 serveActions({
   issue: ({ userId, lines, dueDate, serviceDate, expectedTtcCents, requestId }, { asCaller }) =>
@@ -14,9 +15,8 @@ serveActions({
     }),
   void: ({ invoiceId, reason }, { asCaller }) =>
     asCaller('void_invoice', { p_invoice_id: invoiceId, p_reason: reason }),
-  export: async ({ month }, { asCaller }) => ({
-    csv: journalCsv(await asCaller('billing_journal', { p_month: `${month}-01` })),
-  }),
+  export: exportMonth,
   pdf,
   'pdf-for-mail': pdfForMail,
+  printed,
 });

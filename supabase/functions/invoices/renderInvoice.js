@@ -1,19 +1,17 @@
-import {
-  formatDate,
-  formatIban,
-  formatMoney,
-  formatRate,
-  formatRegistration,
-} from '../_shared/format.js';
+import { embedFacturX } from 'npm:@cantoo/pdf-lib@2.11.1';
+
+import { formatDate, formatMoney, formatRate, formatRegistration } from '../_shared/format.js';
 import { Writer } from '../_shared/pdf/Writer.js';
 import { legalLineOf, writeLetterhead } from '../_shared/pdf/letterhead.js';
 import { CONTENT_WIDTH } from '../_shared/pdf/look.js';
 import { writeTable } from '../_shared/pdf/table.js';
+import { invoiceXml } from './facturX/invoiceXml.js';
+import { writeTerms } from './writeTerms.js';
 
 const INSET = 12;
 const RIGHT_BOX = { x: 260, width: CONTENT_WIDTH - 260 };
 const RIGHT_TEXT = { x: RIGHT_BOX.x + INSET, width: RIGHT_BOX.width - 2 * INSET };
-const TOTALS_HEIGHT = 100;
+const TOTAL_HEIGHT = 28;
 
 const writeParties = (writer, { buyer }, facts) =>
   writer.row(
@@ -61,69 +59,66 @@ const writeLines = (writer, { lines, vat_rate_bp: rate }, money) =>
     lines,
   );
 
-const writeTotals = (writer, invoice, money) => {
-  const total = (label, cents, style) => [
+const writeTotals = (writer, invoice, money, carried) => {
+  const { total_ttc_cents: ttc } = invoice;
+  const totals = [
+    ['Total HT', invoice.total_ht_cents],
+    [`TVA ${formatRate(invoice.vat_rate_bp)}`, invoice.vat_cents],
+    ['Total TTC', ttc],
+  ];
+  if (carried) totals.push(['Déjà réglé', carried], ['Reste à payer', ttc - carried]);
+  const cells = ([label, cents], style) => [
     { ...RIGHT_TEXT, texts: [[label, style]] },
     { ...RIGHT_TEXT, align: 'right', texts: [[money(cents), style]] },
   ];
-  writer.makeRoom(TOTALS_HEIGHT);
-  writer.row(total('Total HT', invoice.total_ht_cents), { padding: 3 });
-  writer.row(total(`TVA ${formatRate(invoice.vat_rate_bp)}`, invoice.vat_cents), {
-    padding: 3,
-    after: 6,
-  });
-  writer.row(total('Total TTC', invoice.total_ttc_cents, 'total'), {
+
+  writer.makeRoom(totals.length * TOTAL_HEIGHT);
+  for (const total of totals.slice(0, -1)) writer.row(cells(total), { padding: 3 });
+  writer.y += 6;
+  writer.row(cells(totals.at(-1), 'total'), {
     padding: 9,
     background: { ...RIGHT_BOX, color: 'primary' },
     after: 28,
   });
 };
 
-const writeTerms = (writer, { seller, number, due_date: dueDate }) => {
-  const bank =
-    seller.iban &&
-    [`IBAN ${formatIban(seller.iban)}`, seller.bic && `BIC ${seller.bic}`]
-      .filter(Boolean)
-      .join(' · ');
-  writer.row(
+const cited = (invoice) => invoice && `${invoice.number} du ${formatDate(invoice.issued_on)}`;
+
+const factsOf = (invoice, creditNote) =>
+  [
+    ...(creditNote
+      ? [
+          ['ANNULE LA FACTURE', cited(invoice)],
+          ['MOTIF', creditNote.reason],
+        ]
+      : [
+          ['REMPLACE LA FACTURE', cited(invoice.replaces)],
+          ['DATE DE LA PRESTATION', formatDate(invoice.service_date)],
+          ['ÉCHÉANCE', formatDate(invoice.due_date)],
+        ]),
+    ['NATURE DE L’OPÉRATION', 'Prestation de services'],
     [
-      {
-        texts: [
-          ['RÈGLEMENT', 'label'],
-          [`À régler au plus tard le ${formatDate(dueDate)}, en rappelant la référence ${number}.`],
-          [seller.by_card ? 'Par carte bancaire, dans l’application Varangue.' : bank, 'strong'],
-        ],
-      },
+      'TVA',
+      invoice.seller.vat_basis === 'debits' &&
+        'Option pour le paiement de la taxe d’après les débits',
     ],
-    { after: 10 },
-  );
-  writer.paragraph(seller.payment_terms, 'small', 4);
-  writer.paragraph(seller.mediator && `Médiateur de la consommation : ${seller.mediator}`, 'small');
-};
+  ].filter(([, value]) => value);
 
 /** An invoice as it was issued or, given its credit note, the document that reverses it. */
 export const renderInvoice = async (invoice, creditNote) => {
   const { number, issued_on: issuedOn } = creditNote ?? invoice;
   const title = creditNote ? 'Avoir' : 'Facture';
   const money = (cents) => formatMoney(creditNote ? -cents : cents);
-  const facts = creditNote
-    ? [
-        ['ANNULE LA FACTURE', `${invoice.number} du ${formatDate(invoice.issued_on)}`],
-        ['MOTIF', creditNote.reason],
-      ]
-    : [
-        ['DATE DE LA PRESTATION', formatDate(invoice.service_date)],
-        ['ÉCHÉANCE', formatDate(invoice.due_date)],
-      ];
 
   const writer = await Writer.open(`${title} ${number}`);
   writeLetterhead(writer, invoice.seller, title, [
     [`N° ${number}`, 'strong'],
     [`Date d’émission : ${formatDate(issuedOn)}`, 'muted'],
   ]);
-  writeParties(writer, invoice, [...facts, ['NATURE DE L’OPÉRATION', 'Prestation de services']]);
+  writeParties(writer, invoice, factsOf(invoice, creditNote));
   writeLines(writer, invoice, money);
-  writeTotals(writer, invoice, money);
+  writeTotals(writer, invoice, money, creditNote ? 0 : invoice.carried_cents);
   if (!creditNote) writeTerms(writer, invoice);
+  if (invoice.is_electronic) await embedFacturX(writer.pdf, invoiceXml(invoice, creditNote));
   return writer.finish(legalLineOf(invoice.seller), number);
 };

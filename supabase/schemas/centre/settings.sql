@@ -1,5 +1,6 @@
 -- What staff may change, and within what bounds. Opening weekdays have a function of their own.
-create view private.centre_texts (field, required, max_length, pattern) as values
+create view private.centre_texts (field, required, max_length, pattern) as
+select * from (values
   ('name', true, 120, null),
   ('legal_name', true, 120, null),
   ('legal_form', true, 120, null),
@@ -11,11 +12,20 @@ create view private.centre_texts (field, required, max_length, pattern) as value
   ('phone', false, 16, '^\+[0-9]{6,15}$'),
   ('iban', false, 34, '^[A-Z]{2}[0-9]{2}[0-9A-Z]{11,30}$'),
   ('bic', false, 11, '^[A-Z]{6}[0-9A-Z]{2}([0-9A-Z]{3})?$'),
-  ('payment_terms', true, 500, null),
+  ('vat_basis', true, 8, '^(receipts|debits)$'),
+  ('early_payment_terms', true, 500, null),
+  ('late_penalty_terms', true, 500, null),
+  ('recovery_fee_terms', true, 500, null),
+  ('payment_terms', false, 500, null),
   ('mediator', false, 500, null),
   ('approval_number', false, 120, null),
   ('terms_url', false, 500, '^https://[^\s/]+\.\S+$'),
-  ('privacy_url', false, 500, '^https://[^\s/]+\.\S+$');
+  ('privacy_url', false, 500, '^https://[^\s/]+\.\S+$')) texts
+union all
+select 'account_' || name, true, 12, '^[1-7][0-9]{2}[0-9A-Z]*$'
+from unnest(array[
+  'clients', 'room', 'stall', 'domiciliation', 'other', 'vat_pending', 'vat_collected',
+  'transfer', 'card', 'cheque', 'cash']) name;
 
 create view private.centre_numbers (field, required, least_value, greatest_value) as values
   ('capital_cents', false, 0, 100000000000),
@@ -57,8 +67,8 @@ language sql immutable strict set search_path = '' as $$
   from string_to_table(substr(p_iban, 5) || left(p_iban, 4), null) with ordinality s (sign, place)
 $$;
 
--- p_changes holds only the columns to change, so two people on different forms undo nothing.
-create function public.update_centre(p_changes jsonb) returns jsonb
+-- p_changes holds one form's columns, and p_was the settings that it opened on.
+create function public.update_centre(p_changes jsonb, p_was jsonb default null) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   v public.centre;
@@ -66,8 +76,8 @@ begin
   perform private.require_staff();
   if jsonb_typeof(p_changes) is distinct from 'object' then perform private.refuse_invalid('changes'); end if;
   select * into v from public.centre for no key update;
-  v := jsonb_populate_record(v, (
-    select jsonb_object_agg(key, private.checked_setting(key, value)) from jsonb_each_text(p_changes)));
+  v := private.merge_edit(v, (
+    select jsonb_object_agg(key, private.checked_setting(key, value)) from jsonb_each_text(p_changes)), p_was);
 
   if not private.is_registration(v.siret) then
     perform private.refuse_invalid('siret');
@@ -77,15 +87,10 @@ begin
     perform private.refuse('vat_number_mismatch', 'The VAT number is another company''s', p_status => 400);
   end if;
 
-  update public.centre set
-    name = v.name, legal_name = v.legal_name, legal_form = v.legal_form, capital_cents = v.capital_cents,
-    siret = v.siret, rcs_city = v.rcs_city, vat_number = v.vat_number, address = v.address,
-    email = v.email, phone = v.phone, iban = v.iban, bic = v.bic, vat_rate_bp = v.vat_rate_bp,
-    payment_days = v.payment_days, payment_terms = v.payment_terms, mediator = v.mediator,
-    terms_url = v.terms_url, privacy_url = v.privacy_url, max_unpaid_bookings = v.max_unpaid_bookings,
-    domiciliation_monthly_cents = v.domiciliation_monthly_cents,
-    domiciliation_yearly_cents = v.domiciliation_yearly_cents, approval_number = v.approval_number
-  where id = 1;
+  execute format('update public.centre set (%1$s) = (select %1$s from (select ($1).*) v) where id = 1', (
+    select string_agg(field, ', ')
+    from (select field from private.centre_texts union all select field from private.centre_numbers) settings))
+  using v;
   return to_jsonb(v);
 end $$;
 

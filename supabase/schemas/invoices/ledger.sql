@@ -32,11 +32,11 @@ from private.allocations group by invoice_id, payment_id having sum(amount_cents
 create view private.money_movements as
 select a.kind::text, a.day, a.invoice_id, a.payment_id, null::uuid as refund_id, p.method, p.reference,
   case when a.kind = 'reversal' then (select reason from public.payments where reverses = p.id) end as note,
-  a.cash_cents, a.amount_cents as allocated_cents
+  a.cash_cents, a.amount_cents as allocated_cents, a.position
 from private.allocations a left join public.payments p on p.id = a.payment_id
 union all
 select 'refund', private.reunion_date(refunded_at), invoice_id, payment_id, id, method, reference, null,
-  -amount_cents, 0
+  -amount_cents, 0, null
 from public.refunds where refunded_at is not null;
 
 -- Brings locked invoices in step with the ledger. The refunds of a replaced invoice count on its

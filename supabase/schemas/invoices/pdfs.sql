@@ -4,7 +4,9 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_source jsonb;
 begin
-  select jsonb_build_object('invoice', i, 'credit_note', c) into v_source
+  select jsonb_build_object(
+    'invoice', to_jsonb(i) || jsonb_build_object('is_electronic', private.e_invoice_gaps(i.seller) = '{}'),
+    'credit_note', c) into v_source
   from public.invoices i left join public.credit_notes c on c.invoice_id = i.id
   where i.id = p_invoice_id;
   if not found then perform private.refuse_not_found(); end if;

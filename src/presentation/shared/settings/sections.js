@@ -12,7 +12,15 @@ import {
   REQUIRED,
   requiredText,
 } from '../../../utils/rules';
-import { bicRule, ibanRule, linkRule, siretRule, vatNumberRule, vatRateRule } from './settingRules';
+import {
+  accountRule,
+  bicRule,
+  ibanRule,
+  linkRule,
+  siretRule,
+  vatNumberRule,
+  vatRateRule,
+} from './settingRules';
 
 const MAX_CAPITAL_CENTS = 100_000_000_000;
 const MAX_PAYMENT_DAYS = 60;
@@ -22,6 +30,14 @@ const CODE = { autoCapitalize: 'characters', autoCorrect: false };
 const AMOUNT = { kind: 'amount', show: formatMoneyInput };
 const PLAN_PRICE = { ...AMOUNT, rule: amountRule({ minCents: 1 }), unit: 'eurosHt' };
 const LINK = { rule: linkRule(), kind: 'url', placeholder: 'https://' };
+
+const MENTIONS = ['early_payment_terms', 'late_penalty_terms', 'recovery_fee_terms'];
+const ACCOUNTS = [
+  ...['clients', 'room', 'stall', 'domiciliation', 'other', 'vat_pending', 'vat_collected'],
+  ...['transfer', 'card', 'cheque', 'cash'],
+].map((name) => `account_${name}`);
+
+const alike = (names, field) => Object.fromEntries(names.map((name) => [name, field]));
 
 /**
  * The settings forms. A field is named after its column: `rule` reads what is typed, `show` writes
@@ -93,9 +109,25 @@ export const SECTIONS = {
         rule: integerRule(1, MAX_UNPAID_BOOKINGS).required(REQUIRED),
         kind: 'digits',
       },
-      payment_terms: { rule: requiredText(MAX_LENGTH.description), multiline: true, rows: 6 },
-      mediator: { rule: optionalText(MAX_LENGTH.description), multiline: true },
     },
+  },
+  mentions: {
+    icon: 'document-text-outline',
+    summary: (centre, t) => [
+      MENTIONS.every((name) => centre[name]) && t('centre.settings.sections.mentions.summary'),
+    ],
+    fields: {
+      ...alike(MENTIONS, { rule: requiredText(MAX_LENGTH.description), multiline: true }),
+      ...alike(['payment_terms', 'mediator'], {
+        rule: optionalText(MAX_LENGTH.description),
+        multiline: true,
+      }),
+    },
+  },
+  accounts: {
+    icon: 'calculator-outline',
+    summary: (centre, t) => [t('centre.settings.sections.accounts.summary', centre)],
+    fields: alike(ACCOUNTS, { ...CODE, rule: accountRule().required(REQUIRED) }),
   },
   domiciliation: {
     icon: 'home-outline',

@@ -19,6 +19,9 @@ export const ibanRule = () => codeRule('iban', isValidIBAN);
 
 export const bicRule = () => codeRule('bic', isValidBIC);
 
+export const accountRule = () =>
+  codeRule('account', (code) => /^[1-7]\d\d[\dA-Z]{0,9}$/.test(code));
+
 /** A French VAT number ends with the SIREN of the form's `siret`. */
 export const vatNumberRule = () =>
   codeRule(

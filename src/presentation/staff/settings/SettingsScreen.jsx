@@ -14,6 +14,7 @@ import LetterheadCard from './components/LetterheadCard';
 const GROUPS = {
   centre: ['identity', 'contact', 'links'],
   sales: ['bank', 'billing', 'domiciliation'],
+  books: ['mentions', 'accounts'],
 };
 
 const SettingsScreen = () => {

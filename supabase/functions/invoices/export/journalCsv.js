@@ -1,12 +1,5 @@
-import { frenchDay, hundredths, toCsv } from '../_shared/csv.js';
-
-const TYPES = {
-  invoice: 'Facture',
-  credit_note: 'Avoir',
-  payment: 'Paiement',
-  refund: 'Remboursement',
-};
-const METHODS = { card: 'Carte', transfer: 'Virement', cheque: 'Chèque', cash: 'Espèces' };
+import { frenchDay, hundredths, toCsv } from '../../_shared/csv.js';
+import { ACTIVITIES, METHODS, TYPES } from './words.js';
 
 const COLUMNS = {
   Date: (entry) => frenchDay(entry.day),
@@ -23,6 +16,7 @@ const COLUMNS = {
   Échéance: (entry) => frenchDay(entry.due_date),
   Encaissé: (entry) => hundredths(entry.cash_cents),
   Mode: (entry) => METHODS[entry.method],
+  Activité: (entry) => ACTIVITIES[entry.activity],
 };
 
 export const journalCsv = (entries) => toCsv(COLUMNS, entries);

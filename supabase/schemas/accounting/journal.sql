@@ -1,0 +1,55 @@
+-- Each invoice and credit note on its own date. The export and the figures both add this up.
+create view private.sales (day, invoice_id, number, reason, sign, activity, ht_cents) as
+select issued_on, id, number, null, 1, kind, total_ht_cents from public.invoices
+union all
+select c.issued_on, i.id, c.number, c.reason, -1, i.kind, i.total_ht_cents
+from public.credit_notes c join public.invoices i on i.id = c.invoice_id;
+
+create index invoices_by_day on public.invoices (issued_on, kind) include (total_ht_cents);
+create index on public.credit_notes (issued_on);
+
+create function private.month_days(p_month date) returns daterange
+language plpgsql stable set search_path = '' as $$
+declare
+  v_first date := date_trunc('month', p_month::timestamp);
+begin
+  if isfinite(p_month) is not true then perform private.refuse_invalid('month'); end if;
+  return daterange(v_first, (v_first + interval '1 month')::date);
+end $$;
+
+-- Invoices, credit notes, payments and refunds by their Réunion date. It is one value, because a
+-- reply made of rows stops at 1,000.
+create function private.month_journal(p_days daterange) returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return (
+    with entries (rank, type, day, invoice_id, number, sign, cash_cents, method, note) as (
+      select case sign when 1 then 1 else 3 end, case sign when 1 then 'invoice' else 'credit_note' end,
+        day, invoice_id, number, sign, null::int, null::public.payment_method, reason
+      from private.sales
+      union all
+      -- A reversal is a negative payment.
+      select case kind when 'refund' then 4 else 2 end, case kind when 'refund' then kind else 'payment' end,
+        day, invoice_id, reference, null, cash_cents, method, note
+      from private.money_movements where cash_cents <> 0)
+    select coalesce(jsonb_agg(jsonb_strip_nulls(jsonb_build_object(
+      'type', e.type, 'day', e.day, 'number', e.number, 'invoice_id', i.id, 'invoice_number', i.number,
+      'buyer_name', i.buyer_name, 'siren', i.siren, 'client_account', i.client_account,
+      'activity', i.activity, 'label', coalesce(e.note, i.label),
+      'ht_cents', e.sign * i.total_ht_cents, 'vat_rate_bp', abs(e.sign) * i.vat_rate_bp,
+      'vat_cents', e.sign * i.vat_cents, 'ttc_cents', e.sign * i.total_ttc_cents, 'on_debits', i.on_debits,
+      'due_date', case when e.type = 'invoice' then i.due_date end,
+      'cash_cents', e.cash_cents, 'method', e.method))
+      order by e.day, e.rank, e.number, e.cash_cents < 0, i.position), '[]')
+    from entries e join private.booked_invoices i on i.id = e.invoice_id
+    where e.day >= lower(p_days) and e.day < upper(p_days));
+end $$;
+
+create function public.billing_journal(p_month date) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.require_staff();
+  return private.month_journal(private.month_days(p_month));
+end $$;
+
+grant execute on function public.billing_journal to authenticated;
