@@ -5902,7 +5902,7 @@ CREATE VIEW "private"."closed_bookings" AS  WITH standing AS NOT MATERIALIZED (
             b.date,
             b.halves,
             b.honoured_despite,
-            NULL::uuid
+            NULL::uuid AS closure_id
            FROM standing b,
             public.centre
           WHERE ((date_part('isodow'::text, b.date))::integer <> ALL (centre.open_weekdays))

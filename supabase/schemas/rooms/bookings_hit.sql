@@ -13,7 +13,7 @@ with standing as not materialized (
       and b.halves && private.slot_halves(c.slot)
   where c.end_date >= (select private.today())
   union all
-  select b.*, null from standing b, public.centre
+  select b.*, null::uuid as closure_id from standing b, public.centre
   where date_part('isodow', b.date)::int <> all (open_weekdays)
 )
 select id as booking_id, closure_id, date,
