@@ -81,6 +81,10 @@ export const size = {
   tabBar: 64,
   banner: 176,
   column: 480,
+  // From this width the Staff section has a side bar, and its pages keep to `page`.
+  wide: 900,
+  sideBar: 216,
+  page: 760,
   // Below this width, side-by-side layouts stack.
   narrow: 360,
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 36 },

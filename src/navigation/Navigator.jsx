@@ -7,14 +7,18 @@ import { useTranslation } from 'react-i18next';
 import LayerHost from '../components/modals/LayerHost';
 import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
+import Frame from './Frame';
 import Tabs from './Tabs';
 import { guardScreen } from './guardScreen';
-import { signedInLinks, signedOutLinks, takeAwaitedLink } from './links';
-import { pushedRoutes, signedOutRoutes } from './routes';
+import { signedInLinks, signedOutLinks, takeOpeningState } from './links';
+import { pushedRoutes, signedOutRoutes, tabRoutes } from './routes';
 
 const Stack = createNativeStackNavigator();
 
-const signedInRoutes = [{ name: 'Tabs', component: Tabs }, ...pushedRoutes];
+const signedInRoutes = [
+  ...Object.keys(tabRoutes).map((name) => ({ name, component: Tabs })),
+  ...pushedRoutes,
+];
 
 const theme = {
   ...DefaultTheme,
@@ -30,17 +34,21 @@ const theme = {
 const Navigator = ({ userId }) => {
   const { t } = useTranslation();
   const [cache] = useState(() => createCache(userId));
-  const [awaitedLink] = useState(() => (userId ? takeAwaitedLink() : undefined));
+  const [openingState] = useState(() => (userId ? takeOpeningState() : undefined));
   return (
     <PersistQueryClientProvider {...cache}>
       <NavigationContainer
         theme={theme}
-        initialState={awaitedLink}
+        initialState={openingState}
         linking={userId ? signedInLinks : signedOutLinks}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <LayerHost>
-          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            layout={(props) => <Frame {...props} />}
+            screenLayout={guardScreen}
+          >
             {(userId ? signedInRoutes : signedOutRoutes).map(({ name, component }) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}

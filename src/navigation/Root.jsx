@@ -2,18 +2,20 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ToastHost from '../components/feedback/ToastHost';
 import { missingSettings } from '../constants/settings';
-import { colors, size } from '../constants/theme';
+import { colors } from '../constants/theme';
 import { restoreSession, useSession } from '../lib/core/session';
 import { restoreLanguage } from '../lib/language';
+import { restoreStaffTabs } from '../lib/staffPlace';
 import CrashScreen from '../presentation/system/CrashScreen';
 import MissingSettingsScreen from '../presentation/system/MissingSettingsScreen';
 import Navigator from './Navigator';
+import { readLaunchLink } from './links';
 
 const isConfigured = missingSettings.length === 0;
 
@@ -23,7 +25,12 @@ const Root = () => {
 
   useEffect(() => {
     // Storage that cannot be read only means signing in again.
-    Promise.allSettled([restoreLanguage(), isConfigured && restoreSession()]).then(() => {
+    Promise.allSettled([
+      restoreLanguage(),
+      restoreStaffTabs(),
+      readLaunchLink(),
+      isConfigured && restoreSession(),
+    ]).then(() => {
       setReady(true);
       hideAsync();
     });
@@ -32,18 +39,12 @@ const Root = () => {
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>
-        <View style={styles.column}>
-          <StatusBar style="dark" />
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            {ready &&
-              (isConfigured ? (
-                <Navigator key={userId} userId={userId} />
-              ) : (
-                <MissingSettingsScreen />
-              ))}
-          </ErrorBoundary>
-          <ToastHost />
-        </View>
+        <StatusBar style="dark" />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          {ready &&
+            (isConfigured ? <Navigator key={userId} userId={userId} /> : <MissingSettingsScreen />)}
+        </ErrorBoundary>
+        <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -51,14 +52,6 @@ const Root = () => {
 
 const styles = StyleSheet.create({
   window: { flex: 1, backgroundColor: colors.lineStrong },
-  column: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.column,
-    overflow: 'hidden',
-    backgroundColor: colors.page,
-  },
 });
 
 export default Root;

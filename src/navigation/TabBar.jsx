@@ -1,36 +1,28 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Touchable from '../components/buttons/Touchable';
+import { useIsWide } from '../components/layout/useIsWide';
 import CountBadge from '../components/pills/CountBadge';
 import Icon from '../components/text/Icon';
 import Text from '../components/text/Text';
 import { colors, radius, shadows, size, space } from '../constants/theme';
-import { useBadges } from '../lib/home';
-import { tabRoutes } from './routes';
+import { useTabs } from './useTabs';
 
-const TabBar = ({ state, navigation, insets }) => {
-  const { t } = useTranslation();
-  const badges = useBadges();
+const TabBar = ({ section, state, navigation, insets }) => {
+  const tabs = useTabs(section, state.routeNames[state.index]);
+  if (useIsWide()) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabRoutes.map(({ name, tab }, index) => {
-        const selected = state.index === index;
+      {tabs.map(({ name, icon, label, count, selected, access }) => {
         const color = selected ? 'primary' : 'hint';
-        const label = t(`common.tabs.${name}`);
-        const count = badges[tab.badge];
         return (
           <Touchable
             key={name}
-            role="tab"
-            aria-selected={selected}
-            aria-label={
-              count > 0 ? `${label}, ${t(`common.badges.${tab.badge}`, { count })}` : label
-            }
+            {...access}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size="lg" color={color} />
+            <Icon name={icon} size="lg" color={color} />
             <Text variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
               {label}
             </Text>

@@ -6,13 +6,14 @@ import { tabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator();
 
-const Tabs = () => (
+/** The client's tabs or the staff's, by the name of its route. */
+const Tabs = ({ route }) => (
   <Tab.Navigator
     screenOptions={{ headerShown: false }}
     screenLayout={guardScreen}
-    tabBar={(props) => <TabBar {...props} />}
+    tabBar={(props) => <TabBar section={route.name} {...props} />}
   >
-    {tabRoutes.map(({ name, component }) => (
+    {tabRoutes[route.name].map(({ name, component }) => (
       <Tab.Screen key={name} name={name} component={component} />
     ))}
   </Tab.Navigator>

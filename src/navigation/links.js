@@ -1,39 +1,68 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
-import { pushedRoutes, signedOutRoutes, tabRoutes } from './routes';
+import { useSession } from '../lib/core/session';
+import { lastStaffTab } from '../lib/staffPlace';
+import { isStaffPath, pushedRoutes, signedOutRoutes, tabRoutes } from './routes';
 
 const prefixes = ['varangue://'];
+const ADDRESS_OF_A_SCREEN = /^(varangue:\/\/|https?:\/\/[^/]+\/)\w/;
+const HOME = { routes: [{ name: 'Tabs' }] };
 
 const pathsOf = (routes) =>
   Object.fromEntries(
     routes.filter((route) => 'path' in route).map(({ name, path }) => [name, path]),
   );
 
+/** The Staff section opens over Home, and its screens over its tabs. */
+const inStaffSection = (state, tab = 'Staff') => {
+  if (useSession.getState().isStaff === false) return HOME;
+  const [home, ...over] = state.routes;
+  if (over[0]?.name === 'StaffTabs') return state;
+  return { routes: [home, { name: 'StaffTabs', state: { routes: [{ name: tab }] } }, ...over] };
+};
+
 export const signedInLinks = {
   prefixes,
   config: {
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(pushedRoutes) },
+    screens: {
+      Tabs: { screens: pathsOf(tabRoutes.Tabs) },
+      StaffTabs: { screens: pathsOf(tabRoutes.StaffTabs) },
+      ...pathsOf(pushedRoutes),
+    },
+  },
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(path, config);
+    return state && isStaffPath(path) ? inStaffSection(state, lastStaffTab()) : state;
   },
 };
 
-const launch = { link: undefined, hasSignedIn: false };
+const launch = { hasLink: false, awaitedPath: undefined, hasSignedIn: false };
+
+export const readLaunchLink = async () => {
+  launch.hasLink = ADDRESS_OF_A_SCREEN.test(await Linking.getInitialURL());
+  launch.hasSignedIn = false;
+};
 
 export const signedOutLinks = {
   prefixes,
   config: { initialRouteName: 'SignIn', screens: pathsOf(signedOutRoutes) },
   getStateFromPath: (path, config) => {
-    launch.link = getStateFromPath(path, signedInLinks.config) ?? launch.link;
+    launch.hasLink = false;
+    if (/\w/.test(path) && getStateFromPath(path, signedInLinks.config)) launch.awaitedPath = path;
     return getStateFromPath(path, config);
   },
 };
 
 /**
- * The screen of a link followed before signing in. Only the first sign-in opens it: after a
- * sign-out, a browser's address is still that of the person who left.
+ * Where a signed-in person starts: a link's screen, or else the staff tab that they left. Only the
+ * first sign-in follows a link: after a sign-out, a browser's address is still that of the person
+ * who left.
  */
-export const takeAwaitedLink = () => {
-  const link = launch.hasSignedIn ? undefined : launch.link;
-  launch.hasSignedIn = true;
-  return link;
+export const takeOpeningState = () => {
+  const { hasLink, awaitedPath } = launch.hasSignedIn ? {} : launch;
+  Object.assign(launch, { hasSignedIn: true, awaitedPath: undefined });
+  if (awaitedPath) return signedInLinks.getStateFromPath(awaitedPath, signedInLinks.config);
+  return !hasLink && lastStaffTab() ? inStaffSection(HOME, lastStaffTab()) : undefined;
 };

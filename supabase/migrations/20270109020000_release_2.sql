@@ -3121,6 +3121,27 @@ begin
   return v_until;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.staff_counts()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return jsonb_build_object(
+    'threads', cardinality(array(select 1 from public.threads where status = 'open' limit 100)),
+    'applications', cardinality(array(
+      select 1 from public.applications where status = 'pending' limit 100)),
+    'files', cardinality(array(
+      select 1 from public.domiciliation_files
+      where private.domiciliation_queue(status) = 'todo' limit 100)),
+    'refunds', cardinality(array(select 1 from public.refunds where refunded_at is null limit 100)),
+    'overdue', cardinality(array(
+      select 1 from public.invoices
+      where status in ('unpaid', 'processing') and due_date < private.today() limit 100)),
+    'on_closed_days', (select count(distinct booking_id) from private.bookings_hit));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.staff_room_json(r public.rooms)
  RETURNS jsonb
  LANGUAGE sql
@@ -5479,19 +5500,7 @@ begin
         'identity', private.has_seller_identity(), 'contact', email is not null,
         'bank', iban is not null, 'room', exists (select from public.rooms where active))
       from public.centre),
-    -- Screens show "99+", so counting stops at 100.
-    'counts', jsonb_build_object(
-      'threads', cardinality(array(select 1 from public.threads where status = 'open' limit 100)),
-      'applications', cardinality(array(
-        select 1 from public.applications where status = 'pending' limit 100)),
-      'files', cardinality(array(
-        select 1 from public.domiciliation_files
-        where private.domiciliation_queue(status) = 'todo' limit 100)),
-      'refunds', cardinality(array(select 1 from public.refunds where refunded_at is null limit 100)),
-      'overdue', cardinality(array(
-        select 1 from public.invoices
-        where status in ('unpaid', 'processing') and due_date < private.today() limit 100)),
-      'on_closed_days', (select count(distinct booking_id) from private.bookings_hit),
+    'counts', private.staff_counts() || jsonb_build_object(
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
     'due_lists', private.due_lists(),
@@ -6719,6 +6728,10 @@ GRANT EXECUTE ON FUNCTION "private"."slot_state"(public.slot, int4multirange, in
 REVOKE ALL ON FUNCTION "private"."spend_allowance"(uuid, text, integer, integer, interval) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."spend_allowance"(uuid, text, integer, integer, interval) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."staff_counts"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."staff_counts"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."staff_room_json"(public.rooms) FROM PUBLIC;
 

@@ -33,7 +33,7 @@ const skeletons = () => screen.queryAllByLabelText('Loading').filter(({ type }) 
 test('every screen of the demo centre opens from its link on a phone', async () => {
   const found = await loadDemo().then(firstSceneByRoute);
   expect(Object.keys(found).sort()).toEqual(
-    [...tabRoutes, ...pushedRoutes].map(({ name }) => name).sort(),
+    [...Object.values(tabRoutes).flat(), ...pushedRoutes].map(({ name }) => name).sort(),
   );
 
   for (const [name, { as, link }] of Object.entries(found)) {

@@ -24,7 +24,7 @@ test('staff set up an empty centre, and a new client signs up and books Tuesday 
     await button(desk, 'Save').click();
     await expect(button(desk, 'Save')).toHaveCount(0);
   }
-  await expect(card(desk, 'Centre settings')).toBeVisible();
+  await expect(card(desk, 'No bookings today')).toBeVisible();
   await expect(text(desk, 'Open your centre')).toHaveCount(0);
 
   const email = 'zoe@example.test';

@@ -34,6 +34,13 @@ export const recordFaults = (page) => {
   return faults;
 };
 
+/** Has a page receive an RPC's real reply as `change` alters it. */
+export const answering = (rpc, change) => (page) =>
+  page.route(`**/${rpc}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: change(await response.json()) });
+  });
+
 /** Screens under the top one stay in the page, so text is looked for only where it shows. */
 export const text = (scope, words) =>
   scope.getByText(words, { exact: true }).filter({ visible: true });

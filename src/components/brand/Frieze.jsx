@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors, size } from '../../constants/theme';
+import { colors } from '../../constants/theme';
+import { useScreenWidth } from '../layout/useIsWide';
 
 const PITCH = 24;
 const DROP = 20;
@@ -11,8 +12,9 @@ const pendant = (index) =>
   `M${index * PITCH} 0h24v4c0 8-9 8-12 16c-3-8-12-8-12-16z` + `m12 4l-3 4l3 4l3-4z`;
 
 /** The lambrequin: the fretwork that hangs from the roof of a Creole veranda. */
-const Frieze = ({ color = 'primary' }) => {
-  const count = Math.round(Math.min(useWindowDimensions().width, size.column) / PITCH);
+const Frieze = ({ color = 'primary', width }) => {
+  const screenWidth = useScreenWidth();
+  const count = Math.round((width ?? screenWidth) / PITCH);
   return (
     <View aria-hidden style={styles.frieze}>
       <Svg

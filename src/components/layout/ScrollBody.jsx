@@ -3,15 +3,24 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { usePullToRefresh } from '../lists/usePullToRefresh';
 import { useBottomInset } from './useBottomInset';
+import { usePageGutter } from './useIsWide';
 
-/** A screen's scrolling content, with the page's gutters. Pulling down refreshes `query`. */
-const ScrollBody = ({ query, style, ...props }) => {
+/**
+ * A screen's scrolling content, with the page's gutters. Pulling down refreshes `query`.
+ * On a wide window it keeps to a readable width, unless `usesWidth`.
+ */
+const ScrollBody = ({ query, usesWidth, style, ...props }) => {
   const bottom = useBottomInset();
+  const gutter = usePageGutter();
   const pull = usePullToRefresh(query);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xxl }, style]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: usesWidth ? space.lg : gutter, paddingBottom: bottom + space.xxl },
+        style,
+      ]}
       refreshControl={query && <RefreshControl tintColor={colors.primary} {...pull} />}
       {...props}
     />
@@ -19,7 +28,7 @@ const ScrollBody = ({ query, style, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm },
 });
 
 export default ScrollBody;

@@ -7,10 +7,12 @@ import EmptyState from '../feedback/EmptyState';
 import ScrollBody from '../layout/ScrollBody';
 import Stack from '../layout/Stack';
 import { useBottomInset } from '../layout/useBottomInset';
+import { useScreenWidth } from '../layout/useIsWide';
 import QueryView from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
-const Gap = () => <View style={styles.gap} />;
+// A wide window shows as many columns of cards as fit.
+const MIN_CARD_WIDTH = 340;
 
 /**
  * The list of `query.data.items`, with all its states, pull to refresh and paging.
@@ -20,6 +22,7 @@ const Gap = () => <View style={styles.gap} />;
 const QueryList = ({ query, renderItem, empty, header, ...props }) => {
   const { t } = useTranslation();
   const bottom = useBottomInset();
+  const columns = Math.max(1, Math.floor(useScreenWidth() / MIN_CARD_WIDTH));
   const pull = usePullToRefresh(query);
 
   const loadMore = () => {
@@ -38,9 +41,11 @@ const QueryList = ({ query, renderItem, empty, header, ...props }) => {
           <FlashList
             data={items}
             keyExtractor={(item) => item.id}
-            renderItem={({ item, index }) => renderItem(item, index)}
-            ItemSeparatorComponent={Gap}
-            ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+            renderItem={({ item, index }) => (
+              <View style={styles.cell}>{renderItem(item, index)}</View>
+            )}
+            numColumns={columns}
+            ListHeaderComponent={header ? <Stack style={styles.cell}>{header}</Stack> : null}
             ListFooterComponent={
               query.isFetchingNextPage ? (
                 <ActivityIndicator
@@ -55,7 +60,7 @@ const QueryList = ({ query, renderItem, empty, header, ...props }) => {
             // Left on, a new first item would arrive out of sight above the old one.
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ ...styles.content, paddingBottom: bottom + space.xxl }}
+            contentContainerStyle={{ ...styles.content, paddingBottom: bottom + space.md }}
             {...pull}
             {...props}
           />
@@ -66,9 +71,8 @@ const QueryList = ({ query, renderItem, empty, header, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  header: { paddingBottom: space.md },
-  gap: { height: space.md },
+  content: { paddingHorizontal: space.lg - space.md / 2, paddingTop: space.sm },
+  cell: { paddingHorizontal: space.md / 2, paddingBottom: space.md },
   more: { padding: space.lg },
 });
 

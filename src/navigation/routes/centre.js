@@ -1,4 +1,3 @@
-import AgendaScreen from '../../presentation/staff/agenda/AgendaScreen';
 import ClientScreen from '../../presentation/staff/clients/ClientScreen';
 import ClientsScreen from '../../presentation/staff/clients/ClientsScreen';
 import BookingsHitScreen from '../../presentation/staff/closures/BookingsHitScreen';
@@ -8,7 +7,6 @@ import StaffRoomsScreen from '../../presentation/staff/rooms/StaffRoomsScreen';
 import SettingsScreen from '../../presentation/staff/settings/SettingsScreen';
 
 export default [
-  { name: 'StaffAgenda', component: AgendaScreen, path: 'staff/agenda' },
   { name: 'StaffRooms', component: StaffRoomsScreen, path: 'staff/rooms' },
   { name: 'StaffRoom', component: RoomEditorScreen, path: 'staff/room/:roomId?' },
   { name: 'StaffClosures', component: ClosuresScreen, path: 'staff/closures' },

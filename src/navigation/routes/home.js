@@ -1,7 +1,3 @@
 import HomeScreen from '../../presentation/home/HomeScreen';
-import StaffHomeScreen from '../../presentation/staff/home/StaffHomeScreen';
 
-export default [
-  { name: 'Home', component: HomeScreen, path: '', tab: { icon: 'home' } },
-  { name: 'Staff', component: StaffHomeScreen, path: 'staff' },
-];
+export default [{ name: 'Home', component: HomeScreen, path: '', tab: { icon: 'home' } }];

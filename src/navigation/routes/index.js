@@ -8,10 +8,13 @@ import invoices from './invoices';
 import messages from './messages';
 import popup from './popup';
 import rooms from './rooms';
+import staff from './staff';
 
 // A route is { name, component, path }, plus { tab: { icon, badge } } for a tab, in this order.
+// A path that starts with `staff` is in the Staff section.
 const routes = [
   home,
+  staff,
   rooms,
   invoices,
   messages,
@@ -22,6 +25,11 @@ const routes = [
   centre,
 ].flat();
 
+export const isStaffPath = (path) => /^\/?staff\b/.test(path);
+
 export const signedOutRoutes = auth;
-export const tabRoutes = routes.filter((route) => route.tab);
+export const tabRoutes = {
+  Tabs: routes.filter(({ tab, path }) => tab && !isStaffPath(path)),
+  StaffTabs: routes.filter(({ tab, path }) => tab && isStaffPath(path)),
+};
 export const pushedRoutes = routes.filter((route) => !route.tab);

@@ -1,7 +1,6 @@
 import MessagesScreen from '../../presentation/messages/MessagesScreen';
 import NewThreadScreen from '../../presentation/messages/NewThreadScreen';
 import ThreadScreen from '../../presentation/messages/ThreadScreen';
-import InboxScreen from '../../presentation/staff/inbox/InboxScreen';
 
 export default [
   {
@@ -12,5 +11,4 @@ export default [
   },
   { name: 'NewThread', component: NewThreadScreen, path: 'messages/new' },
   { name: 'Thread', component: ThreadScreen, path: 'messages/:threadId' },
-  { name: 'StaffInbox', component: InboxScreen, path: 'staff/inbox' },
 ];

@@ -1,3 +1,21 @@
+-- What waits for the team. Screens show "99+", so counting stops at 100.
+create function private.staff_counts() returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return jsonb_build_object(
+    'threads', cardinality(array(select 1 from public.threads where status = 'open' limit 100)),
+    'applications', cardinality(array(
+      select 1 from public.applications where status = 'pending' limit 100)),
+    'files', cardinality(array(
+      select 1 from public.domiciliation_files
+      where private.domiciliation_queue(status) = 'todo' limit 100)),
+    'refunds', cardinality(array(select 1 from public.refunds where refunded_at is null limit 100)),
+    'overdue', cardinality(array(
+      select 1 from public.invoices
+      where status in ('unpaid', 'processing') and due_date < private.today() limit 100)),
+    'on_closed_days', (select count(distinct booking_id) from private.bookings_hit));
+end $$;
+
 create function public.staff_home() returns jsonb
 language plpgsql security definer set search_path = '' as $$
 begin
@@ -9,19 +27,7 @@ begin
         'identity', private.has_seller_identity(), 'contact', email is not null,
         'bank', iban is not null, 'room', exists (select from public.rooms where active))
       from public.centre),
-    -- Screens show "99+", so counting stops at 100.
-    'counts', jsonb_build_object(
-      'threads', cardinality(array(select 1 from public.threads where status = 'open' limit 100)),
-      'applications', cardinality(array(
-        select 1 from public.applications where status = 'pending' limit 100)),
-      'files', cardinality(array(
-        select 1 from public.domiciliation_files
-        where private.domiciliation_queue(status) = 'todo' limit 100)),
-      'refunds', cardinality(array(select 1 from public.refunds where refunded_at is null limit 100)),
-      'overdue', cardinality(array(
-        select 1 from public.invoices
-        where status in ('unpaid', 'processing') and due_date < private.today() limit 100)),
-      'on_closed_days', (select count(distinct booking_id) from private.bookings_hit),
+    'counts', private.staff_counts() || jsonb_build_object(
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
     'due_lists', private.due_lists(),

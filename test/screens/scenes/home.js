@@ -1,10 +1,5 @@
 import { localStack } from '../../../dev/lib/stack.js';
-
-const answering = (rpc, change) => (page) =>
-  page.route(`**/${rpc}`, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: change(await response.json()) });
-  });
+import { answering } from '../../support/browser.js';
 
 // Blanking the inlined address gives the app as it is built without settings.
 const withoutSettings = (page) =>
@@ -24,6 +19,15 @@ export default [
   { name: 'home-long', as: 'longName', path: '/' },
   { name: 'home-staff', as: 'staff', path: '/' },
   { name: 'home-staff-desk', as: 'staff', path: '/staff', states: true },
+  { name: 'home-staff-more', as: 'staff', path: '/staff/more' },
+  { name: 'home-staff-billing', as: 'staff', path: '/staff/billing' },
+  {
+    name: 'home-update',
+    as: 'client',
+    path: '/',
+    before: answering('home', (reply) => ({ ...reply, minimum_app_version: '99.0.0' })),
+    act: (page, t) => page.getByText(t('home.update.title')).waitFor(),
+  },
   {
     name: 'home-staff-setup',
     as: 'staff',

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import Tile from '../../../components/cards/Tile';
 import Row from '../../../components/layout/Row';
+import { badgesOf } from '../../../lib/home';
 
 const TILES = [
-  { route: 'Staff', icon: 'briefcase', tone: 'danger', staffOnly: true },
+  { route: 'Staff', icon: 'briefcase', tone: 'danger', badge: 'waiting', staffOnly: true },
   { route: 'Rooms', icon: 'easel', tone: 'primary' },
   { route: 'Events', icon: 'storefront', tone: 'accent' },
   { route: 'Domiciliations', icon: 'business', tone: 'lagoon' },
@@ -22,7 +23,7 @@ const Tiles = ({ home }) => {
     <Row wrap align="stretch">
       {TILES.filter((tile) => home.profile.is_staff || !tile.staffOnly).map(
         ({ route, icon, tone, badge }) => {
-          const count = home[badge];
+          const count = badgesOf(home)[badge];
           return (
             <Tile
               key={route}

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import IconButton from '../../../components/buttons/IconButton';
+import Columns from '../../../components/layout/Columns';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
@@ -7,23 +9,39 @@ import { useStaffHome } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
 import QueueCounters from './components/QueueCounters';
 import SetupGuide from './components/SetupGuide';
-import StaffMenus from './components/StaffMenus';
+import Shortcuts from './components/Shortcuts';
+import ToDoMenu from './components/ToDoMenu';
 import TodayMenu from './components/TodayMenu';
 
-const StaffHomeScreen = () => {
+const StaffHomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const staffHome = useStaffHome();
   const today = staffHome.data?.today;
 
   return (
-    <Screen title={t('staff.title')} subtitle={today && capitalize(formatDate(today, 'longDay'))}>
+    <Screen
+      title={t('common.tabs.Staff')}
+      subtitle={today && capitalize(formatDate(today, 'longDay'))}
+      action={
+        <IconButton
+          icon="home-outline"
+          label={t('staff.leave')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      }
+    >
       <QueryView query={staffHome}>
         {({ setup, counts, next_bookings: nextBookings }) => (
-          <ScrollBody query={staffHome}>
+          <ScrollBody usesWidth query={staffHome}>
             <SetupGuide setup={setup} />
-            <QueueCounters counts={counts} />
-            <TodayMenu counts={counts} bookings={nextBookings} />
-            <StaffMenus counts={counts} />
+            <Columns>
+              <>
+                <QueueCounters counts={counts} />
+                <Shortcuts />
+                <ToDoMenu counts={counts} />
+              </>
+              <TodayMenu counts={counts} bookings={nextBookings} />
+            </Columns>
           </ScrollBody>
         )}
       </QueryView>

@@ -9,21 +9,13 @@ const TodayMenu = ({ counts, bookings }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Menu title={t('home.today')}>
+    <Menu title={t('staff.menus.rooms')}>
       <MenuRow
         icon="calendar-outline"
         label={t('staff.places.StaffAgenda')}
         detail={t('staff.bookingsToday', { count: counts.bookings })}
         onPress={() => navigation.navigate('StaffAgenda')}
       />
-      {counts.on_closed_days > 0 && (
-        <MenuRow
-          icon="warning-outline"
-          tone="danger"
-          label={t('staff.onClosedDays', { count: counts.on_closed_days })}
-          onPress={() => navigation.navigate('StaffBookingsHit')}
-        />
-      )}
       {bookings.map(({ id, room, slot, client }) => (
         <MenuRow
           key={id}

@@ -1,0 +1,59 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
+import Columns from '../../../components/layout/Columns';
+import Screen from '../../../components/layout/Screen';
+import ScrollBody from '../../../components/layout/ScrollBody';
+
+const COLUMNS = [
+  {
+    clients: [
+      { route: 'StaffClients', icon: 'people-outline', tone: 'success' },
+      { route: 'StaffDomiciliations', icon: 'business-outline', tone: 'lagoon' },
+    ],
+    rooms: [
+      { route: 'StaffRooms', icon: 'easel-outline' },
+      { route: 'StaffClosures', icon: 'lock-closed-outline' },
+    ],
+  },
+  {
+    popup: [
+      { route: 'StaffEvents', icon: 'storefront-outline', tone: 'accent' },
+      { route: 'StaffApplications', icon: 'file-tray-full-outline', tone: 'accent' },
+    ],
+    billing: [{ route: 'StaffRefunds', icon: 'arrow-undo-outline', tone: 'warning' }],
+    centre: [{ route: 'StaffSettings', icon: 'settings-outline', tone: 'neutral' }],
+  },
+];
+
+const MoreScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.StaffMore')}>
+      <ScrollBody usesWidth>
+        <Columns>
+          {COLUMNS.map((menus, column) => (
+            <Fragment key={column}>
+              {Object.entries(menus).map(([menu, rows]) => (
+                <Menu key={menu} title={t(`staff.menus.${menu}`)}>
+                  {rows.map(({ route, ...look }) => (
+                    <MenuRow
+                      key={route}
+                      {...look}
+                      label={t(`staff.places.${route}`)}
+                      onPress={() => navigation.navigate(route)}
+                    />
+                  ))}
+                </Menu>
+              ))}
+            </Fragment>
+          ))}
+        </Columns>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default MoreScreen;
