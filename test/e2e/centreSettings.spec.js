@@ -32,6 +32,8 @@ const FORMS = [
     { 'VAT rate': '85', 'Time to pay': '61' },
     { 'VAT rate': '2,1', 'Time to pay': '0' },
   ],
+  ['Invoice mentions', { 'Recovery fee': ' ' }, { 'Recovery fee': 'Indemnité de 40 €.' }],
+  ['Account numbers', { 'Sales: rooms': '70' }, { 'Sales: rooms': '706 110' }],
   [
     'Domiciliation',
     { 'Monthly plan': '0' },
@@ -54,6 +56,7 @@ test('each settings form names its mistakes and stores clean values', async ({ p
     await button(page, 'Save').click();
     await expect(page.getByRole('alert')).toHaveCount(Object.keys(wrong).length);
     await fillIn(page, right);
+    if (name === 'Billing terms') await page.getByRole('radio', { name: 'On debits' }).click();
     await save();
   }
   const stored = await one('select * from centre');
@@ -69,6 +72,9 @@ test('each settings form names its mistakes and stores clean values', async ({ p
     bic: 'AGRIRERX',
     vat_rate_bp: 210,
     payment_days: 0,
+    vat_basis: 'debits',
+    recovery_fee_terms: 'Indemnité de 40 €.',
+    account_room: '706110',
     domiciliation_monthly_cents: 3900,
     domiciliation_yearly_cents: null,
     approval_number: '974-2026-014',

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import TextField from '../../../components/inputs/TextField';
 import FormSheet from '../../../components/modals/FormSheet';
 import Text from '../../../components/text/Text';
 import { useEditForm } from '../../../lib/core/useEditForm';
 import { updateCentre } from '../../../lib/staffCentre';
+import SettingField, { choiceLabel } from './SettingField';
 import { SECTIONS } from './sections';
 
 /** The form of one of SECTIONS. */
@@ -21,6 +21,7 @@ const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
     (stored) =>
       byName(({ show = String }, name) => (stored[name] === null ? '' : show(stored[name]))),
     `centre:${section}`,
+    { describe: byName(({ choices }) => choices && choiceLabel) },
   );
 
   return (
@@ -33,17 +34,8 @@ const SettingsSheet = ({ section, centre, onSaved, onClose }) => {
       onDone={onSaved}
     >
       <Text color="secondary">{t(`centre.settings.sections.${section}.text`)}</Text>
-      {fields.map(([name, { rule, show, unit, ...input }]) => (
-        <TextField
-          key={name}
-          form={form}
-          name={name}
-          label={t(`centre.settings.fields.${name}`)}
-          hint={t(`centre.settings.hints.${name}`, { defaultValue: '' })}
-          optional={rule.isValidSync('')}
-          unit={unit && t(`centre.units.${unit}`)}
-          {...input}
-        />
+      {fields.map(([name, field]) => (
+        <SettingField key={name} form={form} name={name} {...field} />
       ))}
     </FormSheet>
   );

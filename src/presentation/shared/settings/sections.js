@@ -41,8 +41,8 @@ const alike = (names, field) => Object.fromEntries(names.map((name) => [name, fi
 
 /**
  * The settings forms. A field is named after its column: `rule` reads what is typed, `show` writes
- * the stored value, `unit` names a word in `centre.units`, and the rest are TextField's props.
- * `summary` gives the few facts shown on the form's row.
+ * the stored value, `unit` names a word in `centre.units`, `choices` lists its only values, and
+ * the rest are TextField's props. `summary` gives the few facts shown on the form's row.
  */
 export const SECTIONS = {
   identity: {
@@ -100,6 +100,7 @@ export const SECTIONS = {
         kind: 'amount',
         unit: 'percent',
       },
+      vat_basis: { rule: requiredText(MAX_LENGTH.name), choices: ['receipts', 'debits'] },
       payment_days: {
         rule: integerRule(0, MAX_PAYMENT_DAYS).required(REQUIRED),
         kind: 'digits',
