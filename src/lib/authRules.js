@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import { emailRule, lengthOf, message, REQUIRED } from '../utils/rules';
+import { withoutInvisibles } from '../utils/text';
 
 const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_BYTES = 72;
@@ -30,5 +31,5 @@ export const newPasswordRule = () =>
 /** Each Supabase project chooses the length of its codes. */
 export const codeRule = () =>
   string()
-    .transform((typed) => typed.replace(/\s/g, ''))
+    .transform((typed) => withoutInvisibles(typed).replace(/\s/g, ''))
     .matches(/^\d{6,10}$/, message('auth.code.rule'));

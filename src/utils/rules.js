@@ -5,6 +5,7 @@ import { mixed, string } from 'yup';
 import { MAX_AMOUNT_CENTS, MAX_LENGTH } from '../constants/limits';
 import i18n from '../i18n';
 import { parseEuros } from './money';
+import { trimmed, withoutInvisibles } from './text';
 
 /** A yup message, worded when it is shown so that it follows the language. */
 export const message = (key, values) => () => i18n.t(key, values);
@@ -17,13 +18,14 @@ export const lengthOf = (text) => [...text].length;
 export const optionalText = (max) =>
   string()
     .ensure()
-    .trim()
+    .transform(trimmed)
     .test('max', message('common.rules.tooLong', { max }), (text) => lengthOf(text) <= max);
 
 export const requiredText = (max) => optionalText(max).required(REQUIRED);
 
 export const emailRule = () =>
   optionalText(MAX_LENGTH.email)
+    .transform((text) => withoutInvisibles(text).trim())
     .lowercase()
     .email(message('common.rules.email'))
     .matches(/@.+\../, { message: message('common.rules.email'), excludeEmptyString: true });
@@ -37,7 +39,7 @@ export const typedRule = (read) =>
     .nullable()
     .default(null)
     .transform((typed) => {
-      const text = String(typed ?? '').trim();
+      const text = withoutInvisibles(String(typed ?? '')).trim();
       if (!text) return null;
       const reading = read(text);
       return reading.error ? reading : reading.value;
@@ -50,7 +52,7 @@ export const typedRule = (read) =>
 /** Submits cents. */
 export const amountRule = ({ minCents = 0, maxCents = MAX_AMOUNT_CENTS } = {}) =>
   typedRule((text) => {
-    const { cents, problem } = parseEuros(text);
+    const { cents, problem } = parseEuros(text, { signed: minCents < 0 });
     if (problem) return { error: message(`common.rules.amount.${problem}`) };
     if (cents < minCents || cents > maxCents) {
       return {
