@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useReveal } from '../layout/RevealingScroll';
 import Row from '../layout/Row';
 import Stack from '../layout/Stack';
 import IconText from '../text/IconText';
@@ -10,9 +11,10 @@ import Text from '../text/Text';
 const Field = ({ label, optional, aside, hint, error, fill, children }) => {
   const { t } = useTranslation();
   useAnnouncement(error);
+  const view = useReveal(Boolean(error));
   const note = aside ?? (optional && t('common.optional'));
   return (
-    <Stack gap="sm" fill={fill}>
+    <Stack ref={view} gap="sm" fill={fill}>
       {Boolean(label) && (
         <Row gap="sm">
           <Text variant="label" color="secondary" fill>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '../../lib/core/connection';
-import { errorMessage } from '../../lib/core/errors';
+import { errorMessage, isRefusal } from '../../lib/core/errors';
 import EmptyState from '../feedback/EmptyState';
 import Skeleton from '../feedback/Skeleton';
 
@@ -19,13 +19,14 @@ const QueryPlaceholder = ({ query, cards }) => {
     );
   }
   if (!query.error) return <Skeleton cards={cards} />;
+  const mayPass = !isRefusal(query.error) || query.error.code === 'rate_limited';
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"
       title={t('common.loadFailed')}
       text={errorMessage(query.error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
+      action={mayPass && { label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
     />
   );
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 
+import { keepListsWithBadges } from './badges';
 import { isRefusal } from './errors';
 import { cacheKeyOf, currentUserId } from './session';
 
@@ -34,17 +35,19 @@ export const serializeCache = (client) => {
 
 /** Each sign-in has a cache of its own, so a late reply can only land in one that nobody reads. */
 export const createCache = (userId) => ({
-  client: new QueryClient({
-    defaultOptions: {
-      queries: {
-        gcTime: Infinity,
-        staleTime: 1000,
-        retry: (failures, error) => failures < 1 && !isRefusal(error),
+  client: keepListsWithBadges(
+    new QueryClient({
+      defaultOptions: {
+        queries: {
+          gcTime: Infinity,
+          staleTime: 1000,
+          retry: (failures, error) => failures < 1 && !isRefusal(error),
+        },
+        // A write fails at once when offline; it is never queued to fire later.
+        mutations: { networkMode: 'always', gcTime: 0 },
       },
-      // A write fails at once when offline; it is never queued to fire later.
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  }),
+    }),
+  ),
   persistOptions: {
     buster: CACHE_VERSION,
     maxAge: Infinity,

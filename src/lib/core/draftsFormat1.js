@@ -22,13 +22,14 @@ const FORM_OF_CALL = {
 const textsIn = (value) =>
   typeof value === 'string' ? [value.trim()] : Object.values(value ?? {}).flatMap(textsIn);
 
-// Among the drafts of the call's kind, it came from the one that has the most in common with it.
+// Among the drafts of the call's kind, it came from the one named after its record, or else from the
+// one that has the most texts in common with it.
 const toRequests = ({ id, at, fingerprint }, drafts) => {
   const [call, args] = JSON.parse(fingerprint);
   const sentTexts = textsIn(args).filter(Boolean);
+  const shared = (value) => textsIn(value).filter((text) => sentTexts.includes(text)).length;
   const likeness = (key) =>
-    textsIn([key.split(':').slice(1), drafts[key]]).filter((text) => sentTexts.includes(text))
-      .length;
+    shared(key.split(':').slice(1)) * sentTexts.length + shared(drafts[key]);
   const [key = UNANSWERED] = Object.keys(drafts)
     .filter((other) => other.split(':')[0] === FORM_OF_CALL[call] && likeness(other) > 0)
     .sort((a, b) => likeness(b) - likeness(a));

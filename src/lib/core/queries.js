@@ -19,10 +19,10 @@ export const useRpc = (name, args = {}, options) =>
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
 
-// Refreshing asks for every loaded page again, so a long scroll waits for a write or a pull.
-const worthRefreshing = ({ state }) => state.isInvalidated || state.data?.pages.length === 1;
-
-/** The same for a SQL function that answers with `private.page`. `data.items` joins the pages. */
+/**
+ * The same for a SQL function that answers with `private.page`. `data.items` joins the pages, and a
+ * refresh asks for each of them again.
+ */
 export const usePagedRpc = (name, args = {}, options) => {
   const queryClient = useQueryClient();
   const queryHash = hashKey([name, args]);
@@ -47,9 +47,6 @@ export const usePagedRpc = (name, args = {}, options) => {
     getNextPageParam: (page) => page.next,
     select: joinPages,
     subscribed: useIsFocused(),
-    refetchOnMount: worthRefreshing,
-    refetchOnWindowFocus: worthRefreshing,
-    refetchOnReconnect: worthRefreshing,
     ...options,
   });
 
@@ -57,5 +54,10 @@ export const usePagedRpc = (name, args = {}, options) => {
     dropLaterPages();
     return query.refetch();
   };
-  return { ...query, refetch };
+  // Left to itself, it would cancel a refresh under way and leave the earlier pages as they were.
+  const fetchNextPage = async () => {
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    return query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { ...query, refetch, fetchNextPage };
 };
