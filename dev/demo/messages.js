@@ -1,6 +1,12 @@
 import { one, setClock } from '../lib/database.js';
 import { samplePdf, samplePicture } from '../lib/samples.js';
-import { openThread, readThread, sendMessage, setThreadStatus } from '../lib/threads.js';
+import {
+  openThread,
+  openThreadWith,
+  readThread,
+  sendMessage,
+  setThreadStatus,
+} from '../lib/threads.js';
 
 // A line is: days ago, Réunion time, who writes, the text, then any attachments. An attachment is
 // a PDF's name, or a picture's name with the drawing that stands for it.
@@ -103,6 +109,19 @@ const THREADS = [
     ],
   },
   {
+    who: 'yanis',
+    subject: 'Votre chargeur oublié en salle Cilaos',
+    unread: true,
+    lines: [
+      [
+        3,
+        '17:10',
+        'staff',
+        'Bonjour Yanis, nous avons retrouvé votre chargeur. Il vous attend à l’accueil.',
+      ],
+    ],
+  },
+  {
     who: 'samuel',
     type: 'message',
     subject: 'Plateaux-repas pour douze stagiaires',
@@ -147,6 +166,8 @@ export default ({ people }) =>
         const author = people[writer];
         const attachments = await Promise.all(files.map((file) => upload(author, client.id, file)));
         if (thread) await sendMessage(author, thread, body, attachments);
+        else if (author !== client)
+          thread = await openThreadWith(author, client, { subject, body });
         else thread = await openThread(author, { type, subject, body, attachments });
 
         if (author === client || !unread) await readThread(client, thread);

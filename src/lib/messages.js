@@ -1,24 +1,23 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { REFRESH_EVERY } from '../constants/limits';
 import { rpc, rpcOnce } from './core/calls';
 import { usePagedRpc, useRpc } from './core/queries';
 import { useAction } from './core/useAction';
 import { uploadFile } from './files/storage';
-import { showAsRead, showSent, showUnreadCount } from './messagesCache';
+import { showAsRead, showSent, showStatus, showUnreadCount } from './messagesCache';
 
 export const THREAD_TYPES = ['message', 'complaint'];
 export const THREAD_STATUSES = ['open', 'answered', 'closed'];
-
-// Refreshing asks for every loaded page again, so a list that has been scrolled far stays still.
-const whileOnFirstPage = ({ state }) => state.data?.pages.length === 1 && REFRESH_EVERY.home;
 
 export const useThreads = () =>
   usePagedRpc(
     'my_threads',
     {},
     {
-      refetchInterval: whileOnFirstPage,
+      refetchInterval: REFRESH_EVERY.home,
       queryFn: async ({ client, pageParam }) => {
         const page = await rpc('my_threads', { p_after: pageParam ?? undefined });
         showUnreadCount(client, page.unread_messages);
@@ -28,7 +27,7 @@ export const useThreads = () =>
   );
 
 export const useInbox = (status) =>
-  usePagedRpc('staff_inbox', { p_status: status }, { refetchInterval: whileOnFirstPage });
+  usePagedRpc('staff_inbox', { p_status: status }, { refetchInterval: REFRESH_EVERY.home });
 
 // Messages never change, so those already loaded stay behind the latest page for as long as the
 // two overlap.
@@ -38,22 +37,28 @@ const keepEarlier = (latest, loaded) => {
   return { items: [...latest.items, ...loaded.items.slice(overlap + 1)], next: loaded.next };
 };
 
+// Replies are read once they have been on screen. If saying so fails, the next refresh says it again.
+const useMarkAsRead = ({ data, dataUpdatedAt }) => {
+  const client = useQueryClient();
+  const { id, is_mine: isMine, unread_for_user: unread } = data?.thread ?? {};
+  const position = useIsFocused() && isMine && unread > 0 && data.items[0]?.position;
+  useEffect(() => {
+    if (!position) return;
+    rpc('mark_thread_read', { p_thread_id: id, p_position: position }).then(
+      (reply) => showAsRead(client, reply),
+      () => {},
+    );
+  }, [client, id, position, dataUpdatedAt]);
+};
+
 /**
  * A conversation: `query` holds the thread, `messages` run latest first and `earlier` loads more.
  * However far back the person has read, a refresh is one request for the latest page.
  */
 export const useThread = (threadId) => {
-  const args = { p_thread_id: threadId };
-  const query = useRpc('read_thread', args, {
-    refetchInterval: REFRESH_EVERY.thread,
-    // Loading is what marks a thread as read, so even the freshest copy does not replace it.
-    staleTime: 0,
-    queryFn: async ({ client }) => {
-      const page = await rpc('read_thread', args);
-      showAsRead(client, page);
-      return page;
-    },
-  });
+  const args = { p_thread_id: threadId, p_mark_read: false };
+  const query = useRpc('read_thread', args, { refetchInterval: REFRESH_EVERY.thread });
+  useMarkAsRead(query);
 
   const [{ latest, loaded }, setPages] = useState({ latest: query.data, loaded: query.data });
   if (latest !== query.data)
@@ -92,6 +97,14 @@ export const openThread = async ({ type, subject, body, files }, write) =>
     p_attachments: await uploadAttachments(files),
   });
 
+export const openThreadWith = async ({ client, subject, body, files }, write) =>
+  rpcOnce(write, 'open_thread_with', {
+    p_user_id: client.id,
+    p_subject: subject,
+    p_body: body,
+    p_attachments: await uploadAttachments(files, client.id),
+  });
+
 export const sendMessage = async (thread, { body, files }, write) => {
   const message = await rpcOnce(write, 'send_message', {
     p_thread_id: thread.id,
@@ -101,5 +114,13 @@ export const sendMessage = async (thread, { body, files }, write) => {
   showSent(write.cache, message);
 };
 
-export const setThreadStatus = (threadId, status, write) =>
-  rpcOnce(write, 'set_thread_status', { p_thread_id: threadId, p_status: status });
+/** `seenPosition` is that of the last message that staff had before them. */
+export const setThreadStatus = async ({ threadId, status, seenPosition }, write) => {
+  const thread = await rpcOnce(write, 'set_thread_status', {
+    p_thread_id: threadId,
+    p_status: status,
+    p_seen_position: seenPosition,
+  });
+  showStatus(write.cache, thread);
+  return thread;
+};

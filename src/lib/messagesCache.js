@@ -1,21 +1,22 @@
-import { patchReply, patchRow } from './core/replies';
+import { patchPart, patchReply, patchRow } from './core/replies';
 
-// What one reply says is copied to the other screens' saved replies, so that none of them shows an
-// old badge while it waits for its own refresh.
-
-const HOME = { queryKey: ['home', {}] };
+// A reply that is already on its way may hold the old count, so it lands first.
+const untilLanded = (client, name) =>
+  client.refetchQueries({ queryKey: [name], fetchStatus: 'fetching' }, { cancelRefetch: false });
 
 export const showUnreadCount = async (client, count) => {
-  // A reply that is already on its way may hold the old count, so it lands first.
-  if (client.isFetching(HOME)) await client.refetchQueries(HOME, { cancelRefetch: false });
-  patchReply(client, HOME.queryKey, (home) => ({ ...home, unread_messages: count }));
+  await untilLanded(client, 'home');
+  patchReply(client, ['home'], (home) => ({ ...home, unread_messages: count }));
 };
 
-export const showAsRead = (client, { thread, unread_messages: count }) => {
-  const { id, status, unread_for_user } = thread;
+export const showAsRead = async (client, { thread, unread_messages: count }) => {
   showUnreadCount(client, count);
-  patchRow(client, ['my_threads'], { id, status, unread_for_user });
+  await untilLanded(client, 'my_threads');
+  patchRow(client, ['my_threads'], thread);
 };
+
+export const showStatus = (client, thread) =>
+  patchPart(client, ['read_thread', { p_thread_id: thread.id }], 'thread', thread);
 
 // After a lost reply, a refresh may have brought the message before its retry does.
 export const showSent = (client, message) =>

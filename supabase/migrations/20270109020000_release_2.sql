@@ -118,6 +118,8 @@ DROP FUNCTION "public"."log_mail_notice"(uuid, text, uuid, text);
 
 DROP FUNCTION "public"."my_bookings"(text, jsonb);
 
+DROP FUNCTION "public"."read_thread"(uuid, jsonb);
+
 DROP FUNCTION "public"."record_payment"(uuid, public.payment_method, uuid, text, date);
 
 DROP FUNCTION "public"."remind_overdue_invoices"();
@@ -129,6 +131,8 @@ DROP FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid
 DROP FUNCTION "public"."save_room"(text, integer, integer, integer, boolean, uuid, text, text[], text, uuid);
 
 DROP FUNCTION "public"."set_open_weekdays"(integer[]);
+
+DROP FUNCTION "public"."set_thread_status"(uuid, public.thread_status, uuid);
 
 DROP FUNCTION "public"."staff_agenda"(date);
 
@@ -1731,6 +1735,23 @@ begin
   end if;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.mail_staff_message(p_client public.profiles, p_kind text, p_thread public.threads, p_message jsonb)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_by_mail boolean := p_client.login_id is null;
+begin
+  if v_by_mail and p_client.email is null then
+    perform private.refuse('client_unreachable', 'This client has neither a login nor an e-mail address');
+  elsif v_by_mail and p_message -> 'attachments' <> '[]' then
+    perform private.refuse('attachments_need_login', 'A client without a login cannot open attachments');
+  end if;
+  perform private.mail_client(
+    p_client.id, p_kind, private.message_mail(p_thread, p_message) || jsonb_build_object('by_mail', v_by_mail));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.mark_refunded(p_refund_id uuid, p_method public.payment_method, p_reference text, p_at timestamp with time zone)
  RETURNS public.refunds
  LANGUAGE plpgsql
@@ -1834,6 +1855,16 @@ begin
   end if;
   return jsonb_populate_record(p_stored, v_changes);
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.message_mail(t public.threads, p_message jsonb)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select jsonb_build_object(
+    'thread_id', t.id, 'type', t.type, 'subject', t.subject, 'author_name', p_message -> 'author_name',
+    'body', p_message -> 'body', 'attachment_count', jsonb_array_length(p_message -> 'attachments'))
+$function$;
 
 CREATE OR REPLACE FUNCTION private.mirror_auth_user()
  RETURNS trigger
@@ -2032,6 +2063,22 @@ declare
 begin
   if not private.is_registration(v_number) then perform private.refuse_invalid('registration_no'); end if;
   return v_number;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.optional_text(p_value text, p_field text, p_max integer)
+ RETURNS text
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_text text := private.trimmed(p_value);
+begin
+  if private.trimmed(private.without_invisibles(v_text)) = '' then return null; end if;
+  if char_length(v_text) > p_max then
+    perform private.refuse('text_too_long', format('%s is limited to %s characters', p_field, p_max),
+      jsonb_build_object('field', p_field, 'max', p_max), 400);
+  end if;
+  return v_text;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.overlapping_reasons(c public.closures, p_today date)
@@ -3215,6 +3262,16 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.trimmed(p_text text)
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$
+  select btrim(p_text,
+    E' \t\r\n\f\u000B\u00A0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200A\u2028\u2029\u202F'
+    '\u205F\u3000\u200B\u200E\u200F\u202A\u202B\u202C\u202D\u202E\u2060\u2066\u2067\u2068\u2069\uFEFF')
+$function$;
+
 CREATE OR REPLACE FUNCTION private.uid()
  RETURNS uuid
  LANGUAGE plpgsql
@@ -3365,6 +3422,12 @@ begin
   where user_id = any (p_user_ids) and kind = 'invoice_overdue' and sent_at is null and abandoned_at is null;
   return found;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.without_invisibles(p_text text)
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+RETURN regexp_replace(p_text, '[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8\U0001BCA0-\U0001BCA3\U0001D173-\U0001D17A\U000E0000-\U000E0FFF]'::text, ''::text, 'g'::text);
 
 CREATE OR REPLACE FUNCTION public.abandoned_payment_attempts()
  RETURNS jsonb
@@ -4482,6 +4545,27 @@ begin
   return jsonb_build_object('due', private.due_lists());
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.mark_thread_read(p_thread_id uuid, p_position bigint)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_unread int;
+begin
+  if p_position is null then perform private.refuse_invalid('position'); end if;
+  perform from public.threads where id = p_thread_id and user_id = v_user for no key update;
+  if not found then perform private.refuse_not_found(); end if;
+  update public.threads set unread_for_user = least(unread_for_user, (
+    select count(*) from public.messages where thread_id = p_thread_id and position > p_position and from_staff))
+  where id = p_thread_id returning unread_for_user into v_unread;
+  return jsonb_build_object(
+    'thread', jsonb_build_object('id', p_thread_id, 'unread_for_user', v_unread),
+    'unread_messages', private.unread_messages(v_user));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.month_summary(p_month date)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4662,6 +4746,32 @@ begin
       select private.receipt(p) from public.payments p where attempt_id = p_attempt_id order by created_at limit 1));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.open_thread_with(p_user_id uuid, p_subject text, p_body text, p_request_id uuid, p_attachments jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_staff uuid := private.require_staff();
+  v_first jsonb := private.replay(p_request_id, 'open_thread_with');
+  v_client public.profiles;
+  v_thread public.threads;
+begin
+  if v_first is not null then return v_first; end if;
+  if p_user_id = v_staff then perform private.refuse('thread_with_self', 'Choose someone other than yourself'); end if;
+  perform private.limit_per_hour('send_message', 300);
+  v_client := private.lock_profile(p_user_id);
+  if not private.is_client(v_client) then perform private.refuse_not_found(); end if;
+
+  insert into public.threads (user_id, type, subject, status)
+  values (p_user_id, 'message', private.required_text(p_subject, 'subject', 120), 'answered')
+  returning * into v_thread;
+  perform private.mail_staff_message(
+    v_client, 'staff_message', v_thread, private.post_message(v_thread, v_staff, p_body, p_attachments));
+  return private.remember(p_request_id, (select private.thread_summary(t) from public.threads t where id = v_thread.id));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.owed_refunds(p_invoice_ids uuid[] DEFAULT NULL::uuid[])
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4742,6 +4852,39 @@ begin
   where i.id = p_invoice_id;
   if not found then perform private.refuse_not_found(); end if;
   return v_source;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.read_thread(p_thread_id uuid, p_after jsonb DEFAULT NULL::jsonb, p_mark_read boolean DEFAULT true)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_before bigint := p_after ->> 0;
+  v_thread public.threads;
+begin
+  -- Cleared before the messages are read, so that no reply is counted as read without being shown.
+  update public.threads set unread_for_user = 0
+  where id = p_thread_id and user_id = v_user and unread_for_user > 0 and v_before is null and p_mark_read;
+  v_thread := private.require_thread(p_thread_id, v_user);
+
+  return jsonb_build_object(
+    'thread', to_jsonb(v_thread) || jsonb_build_object(
+      'client', private.client_summary(v_thread.user_id),
+      'is_mine', v_thread.user_id = v_user,
+      'can_reply', v_thread.status <> 'closed',
+      'can_set_status', private.is_staff()),
+    'unread_messages', private.unread_messages(v_user)
+  ) || (
+    select private.page(jsonb_agg(message order by position desc), jsonb_agg(array[position] order by position desc))
+    from (
+      select m.position,
+        private.message_json(m, (select full_name from public.profiles where id = m.author_id)) as message
+      from public.messages m
+      where thread_id = p_thread_id and position < coalesce(v_before, 9223372036854775807)
+      order by position desc limit private.page_limit()) latest);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.record_id_expiry(p_file_id uuid, p_expires_on date, p_was jsonb DEFAULT NULL::jsonb)
@@ -5287,6 +5430,34 @@ begin
   return public.domiciliation_file(p_file_id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.send_message(p_thread_id uuid, p_body text, p_request_id uuid, p_attachments jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_first jsonb := private.replay(p_request_id, 'send_message');
+  v_client public.profiles;
+  v_thread public.threads;
+  v_message jsonb;
+begin
+  if v_first is not null then return v_first; end if;
+  v_thread := private.require_thread(p_thread_id, v_user);
+  perform private.limit_per_hour('send_message', 300);
+  v_client := private.lock_profile(v_thread.user_id);
+  select * into v_thread from public.threads where id = p_thread_id for no key update;
+
+  v_message := private.post_message(v_thread, v_user, p_body, p_attachments);
+  if (v_message ->> 'from_staff')::boolean then
+    perform private.mail_staff_message(v_client, 'staff_reply', v_thread, v_message);
+  elsif v_thread.status = 'answered' then
+    perform private.mail_centre('client_reply', private.message_mail(v_thread, v_message));
+  end if;
+  return private.remember(p_request_id, v_message);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.set_open_weekdays(p_weekdays integer[], p_seen integer[] DEFAULT NULL::integer[])
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5311,6 +5482,31 @@ begin
   return jsonb_build_object('open_weekdays', v_open, 'closed_weekdays', v_closed, 'bookings_hit', (
     select count(*) from private.closed_bookings
     where closure_id is null and not honoured and extract(isodow from date)::int = any (v_closed)));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.set_thread_status(p_thread_id uuid, p_status public.thread_status, p_request_id uuid, p_seen_position bigint DEFAULT NULL::bigint)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_thread public.threads;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'set_thread_status');
+  if v_first is not null then return v_first; end if;
+  if p_status is null then perform private.refuse_invalid('status'); end if;
+
+  update public.threads set status = p_status where id = p_thread_id returning * into v_thread;
+  if not found then perform private.refuse_not_found(); end if;
+  if p_status <> 'open' and exists (
+    select from public.messages where thread_id = p_thread_id and position > p_seen_position and not from_staff
+  ) then
+    perform private.refuse('thread_has_news', 'The client has just written again');
+  end if;
+  return private.remember(p_request_id, jsonb_build_object('id', v_thread.id, 'status', v_thread.status));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.settle_mail(p_id uuid, p_outcome text, p_error text DEFAULT NULL::text)
@@ -6449,6 +6645,10 @@ REVOKE ALL ON FUNCTION "private"."mail_refund"(public.refunds) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."mail_refund"(public.refunds) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."mail_staff_message"(public.profiles, text, public.threads, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."mail_staff_message"(public.profiles, text, public.threads, jsonb) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, text, timestamp with time zone) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, text, timestamp with time zone) TO "postgres", "service_role";
@@ -6753,6 +6953,10 @@ REVOKE ALL ON FUNCTION "private"."track_file_uses"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."track_file_uses"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."trimmed"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."trimmed"(text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."uncollected_post"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."uncollected_post"(date) TO "postgres", "service_role";
@@ -6784,6 +6988,10 @@ GRANT EXECUTE ON FUNCTION "private"."withdraw_reminder"(public.bookings) TO "pos
 REVOKE ALL ON FUNCTION "private"."withdraw_reminders"(uuid[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."withdraw_reminders"(uuid[]) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."without_invisibles"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."without_invisibles"(text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."add_closure"(date, date, text, uuid, uuid, public.slot) FROM PUBLIC;
 
@@ -6929,6 +7137,10 @@ REVOKE ALL ON FUNCTION "public"."mark_list_sent"(text, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."mark_list_sent"(text, date) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."mark_thread_read"(uuid, bigint) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."mark_thread_read"(uuid, bigint) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."month_summary"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."month_summary"(date) TO "authenticated", "postgres", "service_role";
@@ -6940,6 +7152,10 @@ GRANT EXECUTE ON FUNCTION "public"."move_booking"(uuid, uuid, date, public.slot,
 REVOKE ALL ON FUNCTION "public"."my_bookings"(text, jsonb, boolean) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."my_bookings"(text, jsonb, boolean) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."open_thread_with"(uuid, text, text, uuid, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."open_thread_with"(uuid, text, text, uuid, jsonb) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."owed_refunds"(uuid[]) FROM PUBLIC;
 
@@ -6960,6 +7176,10 @@ GRANT EXECUTE ON FUNCTION "public"."preview_import"(jsonb) TO "authenticated", "
 REVOKE ALL ON FUNCTION "public"."printable_invoice"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."printable_invoice"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."read_thread"(uuid, jsonb, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."read_thread"(uuid, jsonb, boolean) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."record_id_expiry"(uuid, date, jsonb) FROM PUBLIC;
 
@@ -7036,6 +7256,10 @@ GRANT EXECUTE ON FUNCTION "public"."send_domiciliation_id"(uuid, uuid, uuid) TO 
 REVOKE ALL ON FUNCTION "public"."set_open_weekdays"(integer[], integer[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."set_open_weekdays"(integer[], integer[]) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."set_thread_status"(uuid, public.thread_status, uuid, bigint) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."set_thread_status"(uuid, public.thread_status, uuid, bigint) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."staff_agenda"(date, boolean) FROM PUBLIC;
 

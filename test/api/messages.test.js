@@ -59,6 +59,22 @@ test('a staff reply answers the thread, reading clears the count, and a client r
   expect(await stateOf(thread)).toEqual({ status: 'open', unread: 0 });
 });
 
+test('replies stay unread until the client says that they have them, and later ones after that', async () => {
+  const thread = await openThread(client);
+  await sendMessage(staff, thread);
+  const args = { p_thread_id: thread.id };
+  const [latest, first] = (await client.rpc('read_thread', { ...args, p_mark_read: false })).items;
+  await sendMessage(staff, thread);
+  expect((await stateOf(thread)).unread).toBe(2);
+
+  for (const { position } of [latest, first]) {
+    expect(await client.rpc('mark_thread_read', { ...args, p_position: position })).toEqual({
+      thread: { id: thread.id, unread_for_user: 1 },
+      unread_messages: 1,
+    });
+  }
+});
+
 test('ten simultaneous staff replies raise the unread count by ten', async () => {
   const thread = await openThread(client);
   const team = await Promise.all(Array.from({ length: 10 }, () => createStaff()));

@@ -1,8 +1,19 @@
 import { sql } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { samplePdf, samplePicture } from '../../dev/lib/samples.js';
-import { openThread, setThreadStatus } from '../../dev/lib/threads.js';
-import { button, card, chooseFile, field, openApp, radio, tab, text } from '../support/browser.js';
+import { openThread, sendMessage, setThreadStatus } from '../../dev/lib/threads.js';
+import {
+  answering,
+  button,
+  card,
+  chooseFile,
+  field,
+  openApp,
+  radio,
+  tab,
+  text,
+} from '../support/browser.js';
+import { chooseClient } from '../support/clients.js';
 import { countRows } from '../support/fixtures.js';
 import { submitThroughFaults } from './support/faults.js';
 import { fillIn } from './support/forms.js';
@@ -113,4 +124,64 @@ test('staff close a thread through faults', async ({ page }) => {
   });
   await expect(text(page, 'This conversation is closed')).toBeVisible();
   expect(await sql('select status from threads')).toEqual([{ status: 'closed' }]);
+});
+
+test('staff cannot close a thread over a message that came while the sheet was open', async ({
+  page,
+}) => {
+  const client = await createPerson();
+  const thread = await openThread(client);
+  await openApp(page, await createStaff(), `/messages/${thread.id}`);
+  await button(page, 'Manage conversation').click();
+  await sendMessage(client, thread, 'Wait, there is more');
+  await card(page, 'Close the conversation').click();
+  await button(page, 'Read the new message').click();
+  await expect(text(page, 'Wait, there is more')).toBeVisible();
+
+  await button(page, 'Manage conversation').click();
+  await card(page, 'Close the conversation').click();
+  await expect(text(page, 'This conversation is closed')).toBeVisible();
+});
+
+test('staff write first through faults, and it stays unread until it has reached the client', async ({
+  page,
+  secondPhone: desk,
+}) => {
+  const subject =
+    'Works in the car park from Monday to Wednesday, and where to leave your van meanwhile';
+  const client = await createPerson();
+  await openApp(desk, await createStaff(), '/staff/inbox');
+  await button(desk, 'Write to a client').click();
+  await chooseClient(desk, 'Camille');
+  await fillIn(desk, { Subject: subject, 'Your message': 'Use the back gate.' });
+  await submitThroughFaults(desk, { request: 'open_thread_with', submit: button(desk, 'Send') });
+  await button(desk, 'Show the whole subject').click();
+  await expect(text(desk, subject)).toHaveCount(2);
+
+  await page.route('**/read_thread', (route) => route.fetch().then(() => route.abort()));
+  await openApp(page, client, '/messages');
+  await card(page, subject).click();
+  await button(page, 'Try again').waitFor();
+  expect(await sql('select unread_for_user from threads')).toEqual([{ unread_for_user: 1 }]);
+
+  await page.unroute('**/read_thread');
+  await button(page, 'Try again').click();
+  await expect.poll(() => countRows('threads where unread_for_user = 0')).toBe(1);
+});
+
+test('a thread of a type and a status that the app has never seen is shown plainly', async ({
+  page,
+}) => {
+  const client = await createPerson();
+  await openThread(client);
+  const unknown = { type: 'quote_request', status: 'on_hold' };
+  await answering('my_threads', (list) => ({ ...list, items: [{ ...list.items[0], ...unknown }] }))(
+    page,
+  );
+  await answering('read_thread', (read) => ({ ...read, thread: { ...read.thread, ...unknown } }))(
+    page,
+  );
+  await openApp(page, client, '/messages');
+  await card(page, 'Parking, Quote request, On hold').click();
+  await expect(text(page, 'Quote request')).toBeVisible();
 });

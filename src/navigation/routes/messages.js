@@ -1,5 +1,6 @@
 import MessagesScreen from '../../presentation/messages/MessagesScreen';
 import NewThreadScreen from '../../presentation/messages/NewThreadScreen';
+import StaffNewThreadScreen from '../../presentation/messages/StaffNewThreadScreen';
 import ThreadScreen from '../../presentation/messages/ThreadScreen';
 
 export default [
@@ -11,4 +12,5 @@ export default [
   },
   { name: 'NewThread', component: NewThreadScreen, path: 'messages/new' },
   { name: 'Thread', component: ThreadScreen, path: 'messages/:threadId' },
+  { name: 'StaffNewThread', component: StaffNewThreadScreen, path: 'staff/messages/new' },
 ];

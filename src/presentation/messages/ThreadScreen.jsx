@@ -2,16 +2,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../components/buttons/IconButton';
-import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/lists/QueryView';
 import { useThread } from '../../lib/messages';
-import ThreadPill from '../shared/messages/ThreadPill';
-import TypeTag from '../shared/messages/TypeTag';
 import ClosedBar from './components/ClosedBar';
 import Composer from './components/Composer';
 import Conversation from './components/Conversation';
 import ManageThreadSheet from './components/ManageThreadSheet';
+import ThreadFacts from './components/ThreadFacts';
 
 const ThreadScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -35,14 +33,7 @@ const ThreadScreen = ({ route }) => {
           />
         )
       }
-      toolbar={
-        thread && (
-          <Row wrap gap="sm" justify="center">
-            <TypeTag type={thread.type} />
-            <ThreadPill status={thread.status} />
-          </Row>
-        )
-      }
+      toolbar={thread && <ThreadFacts thread={thread} />}
     >
       <QueryView key={route.params.threadId} query={query}>
         {() => (
@@ -53,7 +44,13 @@ const ThreadScreen = ({ route }) => {
             ) : (
               <ClosedBar thread={thread} onManage={manage} />
             )}
-            {managing && <ManageThreadSheet thread={thread} onClose={() => setManaging(false)} />}
+            {managing && (
+              <ManageThreadSheet
+                thread={thread}
+                latest={messages[0]}
+                onClose={() => setManaging(false)}
+              />
+            )}
           </>
         )}
       </QueryView>

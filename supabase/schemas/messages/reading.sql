@@ -42,9 +42,10 @@ begin
     from unnest(v_rows) t);
 end $$;
 
--- A thread and its messages, latest first. When its client loads the latest page, they have read it.
-create function public.read_thread(p_thread_id uuid, p_after jsonb default null) returns jsonb
-language plpgsql security definer set search_path = '' as $$
+-- A thread and its messages, latest first. When its client loads the latest page, they have read it,
+-- unless they will say so with mark_thread_read once this reply has reached them.
+create function public.read_thread(p_thread_id uuid, p_after jsonb default null, p_mark_read boolean default true)
+returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
   v_before bigint := p_after ->> 0;
@@ -52,7 +53,7 @@ declare
 begin
   -- Cleared before the messages are read, so that no reply is counted as read without being shown.
   update public.threads set unread_for_user = 0
-  where id = p_thread_id and user_id = v_user and unread_for_user > 0 and v_before is null;
+  where id = p_thread_id and user_id = v_user and unread_for_user > 0 and v_before is null and p_mark_read;
   v_thread := private.require_thread(p_thread_id, v_user);
 
   return jsonb_build_object(
@@ -72,4 +73,23 @@ begin
       order by position desc limit private.page_limit()) latest);
 end $$;
 
-grant execute on function public.my_threads, public.staff_inbox, public.read_thread to authenticated;
+-- The client has seen the messages up to p_position. Later replies stay unread.
+create function public.mark_thread_read(p_thread_id uuid, p_position bigint) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_user uuid := private.require_user();
+  v_unread int;
+begin
+  if p_position is null then perform private.refuse_invalid('position'); end if;
+  perform from public.threads where id = p_thread_id and user_id = v_user for no key update;
+  if not found then perform private.refuse_not_found(); end if;
+  update public.threads set unread_for_user = least(unread_for_user, (
+    select count(*) from public.messages where thread_id = p_thread_id and position > p_position and from_staff))
+  where id = p_thread_id returning unread_for_user into v_unread;
+  return jsonb_build_object(
+    'thread', jsonb_build_object('id', p_thread_id, 'unread_for_user', v_unread),
+    'unread_messages', private.unread_messages(v_user));
+end $$;
+
+grant execute on function public.my_threads, public.staff_inbox, public.read_thread, public.mark_thread_read
+to authenticated;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { openThread, sendMessage } from '../../../dev/lib/threads.js';
-import { OWNER_AND_STAFF, SERVER_ONLY, SIGNED_IN, STAFF } from './callers.js';
+import { openThread, openThreadWith, sendMessage } from '../../../dev/lib/threads.js';
+import { OWNER, OWNER_AND_STAFF, SERVER_ONLY, SIGNED_IN, STAFF } from './callers.js';
 
 const onOwnersThread =
   (args) =>
@@ -18,6 +18,12 @@ export default {
   },
   'rpc my_threads': { allow: SIGNED_IN },
   'rpc open_thread': { allow: SIGNED_IN, attempt: (caller) => openThread(caller) },
+  'rpc open_thread_with': {
+    allow: STAFF,
+    prepare: ({ owner }) => owner,
+    attempt: (caller, owner) => openThreadWith(caller, owner),
+  },
+  'rpc mark_thread_read': { allow: OWNER, prepare: onOwnersThread({ p_position: 1 }) },
   'rpc read_thread': { allow: OWNER_AND_STAFF, prepare: onOwnersThread() },
   'rpc send_message': {
     allow: OWNER_AND_STAFF,

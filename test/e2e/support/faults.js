@@ -29,6 +29,25 @@ export const holdCalls = async (page, matches = isCall) => {
   return { held, release };
 };
 
+/** Lets the next `request` be `performed`, and keeps its reply until `deliver(changes)` or `lose()`. */
+export const holdReply = async (page, request) => {
+  let hold;
+  const performed = new Promise((resolve) => {
+    hold = resolve;
+  });
+  await page.route(
+    `**/${request}`,
+    async (route) => hold({ route, response: await route.fetch() }),
+    { times: 1 },
+  );
+  return {
+    performed,
+    deliver: (changes) =>
+      performed.then(({ route, response }) => route.fulfill({ response, ...changes })),
+    lose: () => performed.then(({ route }) => route.abort('connectionreset')),
+  };
+};
+
 /**
  * Presses `submit` four times: going offline half-way, into a server error, with the reply lost
  * after the commit, then again before the app has learnt the outcome. After each fault its message

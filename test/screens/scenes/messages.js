@@ -1,6 +1,6 @@
 import { one } from '../../../dev/lib/database.js';
 import { samplePicture } from '../../../dev/lib/samples.js';
-import { button, chooseFile, field } from '../../support/browser.js';
+import { answering, button, chooseFile, field } from '../../support/browser.js';
 
 const inbox = '/staff/inbox';
 
@@ -16,6 +16,16 @@ const addPhoto = async (page, t, name) => {
   await chooseFile(page, photo, t('files.sources.photos'));
   await page.getByText(name).waitFor();
 };
+
+const cutOff = (calls) => (page) => page.route(calls, (route) => route.abort());
+
+const reply = async (page, t) => {
+  await field(page, t('messages.body')).fill('Le livreur passera avant midi.');
+  await button(page, t('messages.send')).click();
+};
+
+const toClient = async () =>
+  `/staff/messages/new?userId=${(await one(`select id from profiles where full_name = 'Camille Hoarau'`)).id}`;
 
 export default [
   { name: 'messages', as: 'client', path: '/messages', states: true },
@@ -40,6 +50,50 @@ export default [
     after: markUnread,
   },
   { name: 'messages-thread-long', as: 'longName', path: thread('Infiltration') },
+  {
+    name: 'messages-thread-subject',
+    as: 'longName',
+    path: thread('Infiltration'),
+    act: (page, t) => button(page, t('messages.thread.wholeSubject')).click(),
+  },
+  {
+    name: 'messages-thread-draft',
+    as: 'client',
+    path: thread('Livraison'),
+    act: async (page, t) => {
+      await field(page, t('messages.body')).fill('Le livreur passera avant midi.');
+      await page.reload();
+      await button(page, t('common.drafts.discard')).waitFor();
+    },
+  },
+  {
+    name: 'messages-reply-lost',
+    as: 'client',
+    path: thread('Livraison'),
+    before: cutOff(/send_message|request_outcome/),
+    act: reply,
+  },
+  {
+    name: 'messages-reply-unconfirmed',
+    as: 'client',
+    path: thread('Livraison'),
+    before: cutOff(/send_message|request_outcome/),
+    act: async (page, t) => {
+      await reply(page, t);
+      await button(page, t('common.back')).click();
+    },
+  },
+  {
+    name: 'messages-reply-failed',
+    as: 'client',
+    path: thread('Livraison'),
+    before: (page) => page.route('**/send_message', () => {}),
+    act: async (page, t) => {
+      await Promise.all([page.waitForRequest('**/send_message'), reply(page, t)]);
+      await page.goto('/messages');
+      await button(page, t('common.writes.dismiss')).waitFor();
+    },
+  },
   { name: 'messages-thread-closed', as: 'client', path: thread('Badge') },
   {
     name: 'messages-thread-writing',
@@ -72,6 +126,19 @@ export default [
       page.route('**/staff_inbox', async (route) =>
         route.fulfill({ response: await route.fetch(), json: { items: [], next: null } }),
       ),
+  },
+  { name: 'messages-to-client', as: 'staff', path: toClient },
+  {
+    name: 'messages-to-client-incomplete',
+    as: 'staff',
+    path: '/staff/messages/new',
+    act: (page, t) => button(page, t('messages.send')).click(),
+  },
+  {
+    name: 'messages-to-client-by-mail',
+    as: 'staff',
+    path: toClient,
+    before: answering('staff_client', (client) => ({ ...client, has_login: false })),
   },
   { name: 'messages-staff-thread', as: 'staff', path: thread('Plateaux') },
   { name: 'messages-staff-closed', as: 'staff', path: thread('Badge') },

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
 import Notice from '../../../components/feedback/Notice';
 import BottomBar from '../../../components/layout/BottomBar';
-import { readDraft } from '../../../lib/core/drafts';
+import { useHasDraft } from '../../../lib/core/drafts';
+import { isPending, useWriteState } from '../../../lib/core/writeStore';
 import { carryDraftOver, replyDraftKey } from './messageForm';
 
 /** Takes the composer's place: the client starts afresh, and staff can reopen. */
 const ClosedBar = ({ thread, onManage }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDraft = Boolean(readDraft(replyDraftKey(thread))?.changes.body);
+  const key = replyDraftKey(thread);
+  const isSent = isPending(useWriteState(key));
+  const hasDraft = useHasDraft(key) && !isSent;
   const startAnother = () => {
-    carryDraftOver(thread);
+    if (!isSent) carryDraftOver(thread);
     navigation.replace('NewThread', { subject: thread.subject });
   };
 

@@ -14,7 +14,7 @@ import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { sendMessage } from '../../../lib/messages';
 import ComposerField from './ComposerField';
-import { BLANK_MESSAGE, replyDraftKey, replySchema } from './messageForm';
+import { BLANK_MESSAGE, readsByMail, replyDraftKey, replySchema } from './messageForm';
 import { useAttachments } from './useAttachments';
 
 // Narrow enough for the next file to peek in on the smallest phone.
@@ -29,7 +29,7 @@ const Composer = ({ thread, onSent }) => {
   const [attaching, setAttaching] = useState(false);
   const send = useAction((values, write) => sendMessage(thread, values, write), {
     form,
-    label: thread.subject,
+    label: t('messages.thread.label', { subject: thread.subject }),
     onSuccess: () => {
       AccessibilityInfo.announceForAccessibility(t('messages.new.sent'));
       impactAsync(ImpactFeedbackStyle.Light);
@@ -72,7 +72,7 @@ const Composer = ({ thread, onSent }) => {
             icon={attaching ? 'close' : 'attach'}
             label={t('messages.thread.attach')}
             aria-expanded={attaching}
-            disabled={isFull}
+            disabled={isFull || readsByMail(thread.client)}
             onPress={toggleSources}
           />
         }

@@ -6,23 +6,24 @@ import Stack from '../../../components/layout/Stack';
 import CountBadge from '../../../components/pills/CountBadge';
 import IconBadge from '../../../components/pills/IconBadge';
 import Text from '../../../components/text/Text';
+import { wordFor } from '../../../utils/codes';
 import Preview from '../../shared/messages/Preview';
 import ThreadPill from '../../shared/messages/ThreadPill';
 import { shortStamp } from '../../shared/messages/dayLabels';
-import { TYPE_LOOKS } from '../../shared/messages/threadLooks';
+import { typeLook } from '../../shared/messages/threadLooks';
 
 const ThreadCard = ({ thread, today, onPress }) => {
   const { t } = useTranslation();
   const { subject, status, last_message: last, unread_for_user: count } = thread;
-  const { icon, tone } = TYPE_LOOKS[thread.type];
+  const { icon, tone } = typeLook(thread.type);
   const unread = count > 0;
-  const type = t(`messages.types.${thread.type}`);
+  const type = wordFor('messages.types', thread.type);
   const stamp = shortStamp(thread.last_message_at, today);
   const spoken = [
     subject,
     unread && t('common.badges.unread_messages', { count }),
     type,
-    t(`messages.statuses.${status}`),
+    wordFor('messages.statuses', status),
     stamp,
     last?.preview,
   ];
@@ -33,9 +34,7 @@ const ThreadCard = ({ thread, today, onPress }) => {
         <IconBadge icon={icon} tone={status === 'closed' ? 'neutral' : tone} solid={unread} />
         <Stack gap="sm" fill>
           <Stack gap="xxs">
-            <Text variant={unread ? 'cardTitle' : 'strong'} numberOfLines={2}>
-              {subject}
-            </Text>
+            <Text variant={unread ? 'cardTitle' : 'strong'}>{subject}</Text>
             <Row gap="sm">
               <Preview
                 message={last}

@@ -16,6 +16,9 @@ export const threadSchema = replySchema.shape({
   subject: requiredText(MAX_LENGTH.name),
 });
 
+/** A client without a login gets only the text of a message, by e-mail. */
+export const readsByMail = (client) => client?.has_login === false;
+
 export const replyDraftKey = (thread) => `reply:${thread.id}`;
 
 export const newThreadDraftKey = (subject) => `thread:${subject}`;

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import StatusPill from '../../../components/pills/StatusPill';
-import { STATUS_LOOKS } from './threadLooks';
+import { wordFor } from '../../../utils/codes';
+import { statusLook } from './threadLooks';
 
-const ThreadPill = ({ status }) => {
-  const { t } = useTranslation();
-  return <StatusPill label={t(`messages.statuses.${status}`)} tone={STATUS_LOOKS[status].tone} />;
-};
+const ThreadPill = ({ status }) => (
+  <StatusPill label={wordFor('messages.statuses', status)} tone={statusLook(status).tone} />
+);
 
 export default ThreadPill;

@@ -1,11 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import Tag from '../../../components/pills/Tag';
-import { TYPE_LOOKS } from './threadLooks';
+import { wordFor } from '../../../utils/codes';
+import { typeLook } from './threadLooks';
 
-const TypeTag = ({ type }) => {
-  const { t } = useTranslation();
-  return <Tag label={t(`messages.types.${type}`)} {...TYPE_LOOKS[type]} />;
-};
+const TypeTag = ({ type }) => <Tag label={wordFor('messages.types', type)} {...typeLook(type)} />;
 
 export default TypeTag;

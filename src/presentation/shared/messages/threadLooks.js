@@ -1,10 +1,14 @@
-export const TYPE_LOOKS = {
+const TYPE_LOOKS = {
   message: { icon: 'chatbubble-ellipses', tone: 'primary' },
   complaint: { icon: 'alert-circle', tone: 'danger' },
 };
 
-export const STATUS_LOOKS = {
+const STATUS_LOOKS = {
   open: { icon: 'time', tone: 'warning' },
   answered: { icon: 'checkmark-done', tone: 'success' },
   closed: { icon: 'lock-closed', tone: 'neutral' },
 };
+
+export const typeLook = (type) => TYPE_LOOKS[type] ?? TYPE_LOOKS.message;
+
+export const statusLook = (status) => STATUS_LOOKS[status] ?? { tone: 'neutral' };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import IconButton from '../../../components/buttons/IconButton';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
@@ -17,6 +18,14 @@ const InboxScreen = ({ navigation }) => {
   return (
     <Screen
       title={t('messages.inbox.title')}
+      action={
+        <IconButton
+          variant="primary"
+          icon="create-outline"
+          label={t('messages.toClient.title')}
+          onPress={() => navigation.navigate('StaffNewThread')}
+        />
+      }
       toolbar={
         <SegmentedTabs
           value={status}

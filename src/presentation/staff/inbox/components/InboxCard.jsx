@@ -33,9 +33,7 @@ const InboxCard = ({ thread, now, onPress }) => {
               {shortStamp(thread.last_message_at, toDay(now))}
             </Text>
           </Row>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {thread.subject}
-          </Text>
+          <Text variant="cardTitle">{thread.subject}</Text>
           <Row>
             <Preview message={last} author={last?.from_staff && t('messages.team')} />
           </Row>
