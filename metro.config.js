@@ -2,6 +2,10 @@ const { createHash } = require('node:crypto');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+// On Android, Expo's own fetch takes a reply cut off mid-body as complete. This is set here because
+// every build loads this file, whereas `.env` is not committed.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const config = getDefaultConfig(__dirname);
 
 // Settings are inlined in the bundle, so a build must never reuse one cached for another server.

@@ -18,16 +18,21 @@
     </style>
   </head>
   <body>
+    <script>
+      // Ahead of the rest and in plain syntax, so that a WebView too old for pdf.js still says so.
+      function tell(state) {
+        if (window.ReactNativeWebView) ReactNativeWebView.postMessage(state);
+        else parent.postMessage(state, '*');
+      }
+      addEventListener('error', () => tell('failed'));
+      addEventListener('unhandledrejection', () => tell('failed'));
+    </script>
+    <script nomodule>
+      tell('failed');
+    </script>
     <!-- libraries -->
     <script type="module">
       const PAGE_PIXELS = 1600;
-
-      const tell = (state) =>
-        window.ReactNativeWebView
-          ? ReactNativeWebView.postMessage(state)
-          : parent.postMessage(state, '*');
-      addEventListener('error', () => tell('failed'));
-      addEventListener('unhandledrejection', () => tell('failed'));
 
       class InlineDecoders {
         async fetch({ filename }) {

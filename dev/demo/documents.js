@@ -5,7 +5,7 @@ const DAYS_AGO = 80;
 
 // Who, type, name, and days from today to its expiry.
 const DOCUMENTS = [
-  ['client', 'other', 'Assurance responsabilité civile.pdf', -6],
+  ['client', 'liability_insurance', 'Assurance responsabilité civile.pdf', -6],
   ['client', 'proof_of_address', 'Facture d’électricité.pdf', 12],
   [
     'longName',

@@ -19,6 +19,7 @@ export const saveDocument = async ({ id, type, name, expiresOn, file }, write) =
     p_type: type,
     p_name: name,
     p_expires_on: expiresOn,
+    p_was: write.was,
     p_file_key: file && (await uploadFile(file, 'documents')),
   });
   patchRow(write.cache, ['my_documents'], saved);

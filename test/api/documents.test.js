@@ -59,6 +59,25 @@ test('renaming keeps the upload date; replacing renews it and removes the old fi
   expect(await download(client, key)).not.toBeNull();
 });
 
+test('an edit changes only what was changed, and a file replaced meanwhile is a clash', async () => {
+  const client = await createPerson();
+  const was = await addDocument(client, { name: 'Bail' });
+  const edit = (args) => save(client, { p_document_id: was.id, p_was: was, ...args });
+  const upload = async () => client.upload('documents', await samplePdf());
+
+  const key = await upload();
+  await edit({ p_file_key: key, p_expires_on: '2040-05-17' });
+  expect(await edit({ p_name: 'Bail 2040' })).toMatchObject({
+    name: 'Bail 2040',
+    file_key: key,
+    expires_on: '2040-05-17',
+  });
+  await expect(edit({ p_file_key: await upload() })).rejects.toMatchObject({
+    code: 'edit_clash',
+    details: { fields: ['file_key'] },
+  });
+});
+
 test('the 101st upload in an hour and the 101st document are refused', async () => {
   const client = await createPerson();
   const { id, file_key: key } = await addDocument(client);

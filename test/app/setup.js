@@ -1,5 +1,6 @@
 import { disconnect } from '../../dev/lib/database.js';
 import { appSettings } from '../../dev/lib/stack.js';
+import './strictness';
 
 // Expo installs its own fetch as it loads, so Node's goes back after a test file's imports.
 beforeAll(() => {
@@ -20,7 +21,12 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-calendar/legacy', () => require('./standIns/calendar'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

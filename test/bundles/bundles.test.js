@@ -5,13 +5,22 @@ import { LOGINS } from '../../dev/demo/logins.js';
 import { PASSWORD } from '../../dev/lib/people.js';
 import { localStack, secrets } from '../../dev/lib/stack.js';
 
+const bundleOf = (platform) => {
+  const folder = `dist/phones/_expo/static/js/${platform}`;
+  return Buffer.concat(readdirSync(folder).map((file) => readFileSync(`${folder}/${file}`)));
+};
+
+// Expo's code that replaces fetch carries this text, and is left out when the setting reaches it.
+test.each(['ios', 'android'])('the %s bundle keeps React Native’s fetch', (platform) => {
+  const text = 'expo/fetch expected `globalThis.Headers`';
+  expect(readFileSync('node_modules/expo/src/winter/runtime.native.ts', 'utf8')).toContain(text);
+  expect(bundleOf(platform).includes(text)).toBe(false);
+});
+
 test.each(['ios', 'android'])(
   'the %s bundle holds no secret, test login or test card',
   (platform) => {
-    const folder = `dist/phones/_expo/static/js/${platform}`;
-    const bundle = Buffer.concat(
-      readdirSync(folder).map((file) => readFileSync(`${folder}/${file}`)),
-    );
+    const bundle = bundleOf(platform);
     const forbidden = [
       localStack().secretKey,
       ...Object.values(secrets),
@@ -42,7 +51,15 @@ describe('the native projects', () => {
         .filter(({ $ }) => $['tools:node'] !== 'remove')
         .map(({ $ }) => $['android:name'].split('.').pop())
         .sort(),
-    ).toEqual(['INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+    ).toEqual(['INTERNET', 'READ_CALENDAR', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_CALENDAR', 'WRITE_EXTERNAL_STORAGE']);
+  });
+
+  test('the iOS privacy manifest covers each kind of API that a library declares', () => {
+    const used = execFileSync('grep', ['-rhoE', '--include=PrivacyInfo.xcprivacy', 'NSPrivacyAccessedAPICategory[A-Za-z]+', 'node_modules']);
+    const declared = config.ios.privacyManifests.NSPrivacyAccessedAPITypes;
+    expect(new Set(declared.map((api) => api.NSPrivacyAccessedAPIType))).toEqual(
+      new Set(String(used).trim().split('\n')),
+    );
   });
 
   test.each(['fr', 'en'])('iOS explains each of its permissions in %s', (language) => {

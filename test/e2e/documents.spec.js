@@ -1,8 +1,11 @@
-import { sql } from '../../dev/lib/database.js';
+import { setUpCentre } from '../../dev/demo/centre.js';
+import { one, sql } from '../../dev/lib/database.js';
+import { createFile } from '../../dev/lib/domiciliation.js';
 import { createPerson } from '../../dev/lib/people.js';
 import { addDocument, samplePdf, samplePicture } from '../../dev/lib/samples.js';
 import { button, chooseFile, field, openApp, text } from '../support/browser.js';
 import { countRows } from '../support/fixtures.js';
+import { download as storedBytes } from '../support/storage.js';
 import { submitThroughFaults } from './support/faults.js';
 import { expect, test } from './support/test.js';
 
@@ -11,9 +14,11 @@ const TEN_MB = 10 * 1024 * 1024;
 const padded = (bytes, size) => Buffer.concat([bytes], size);
 
 const startAdding = async (page) => {
-  await openApp(page, await createPerson(), '/documents');
+  const client = await createPerson();
+  await openApp(page, client, '/documents');
   await button(page, 'Add a document').first().click();
   await page.getByRole('radio', { name: 'ID document' }).click();
+  return client;
 };
 
 test('a file of exactly 10 MB uploads and keeps its accented name', async ({ page }) => {
@@ -110,4 +115,87 @@ test('a document is previewed, saved, renamed, replaced, then deleted through fa
 
   await submitThroughFaults(page, { request: 'delete_document', submit: button(page, 'Delete') });
   await expect(text(page, 'No documents yet')).toBeVisible();
+});
+
+test('a second file takes its own name, and a PDF may start with a blank line', async ({ page }) => {
+  await startAdding(page);
+  await chooseFile(page, { name: 'wrong.pdf', buffer: await samplePdf() });
+  await button(page, 'Remove wrong.pdf').click();
+  await chooseFile(page, { name: 'Kbis.pdf', buffer: Buffer.concat([Buffer.from('\r\n'), await samplePdf()]) });
+  await expect(field(page, 'Name')).toHaveValue('Kbis.pdf');
+  await button(page, 'Save').click();
+
+  await button(page, 'Open Kbis.pdf').click();
+  await expect(page.frameLocator('iframe').locator('canvas')).toHaveJSProperty('width', 1600);
+});
+
+test('a transparent scan picked through Photos is stored as black on white', async ({ page }) => {
+  const client = await startAdding(page);
+  const png = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    canvas.getContext('2d').fillRect(0, 0, 100, 150);
+    return canvas.toDataURL().split(',')[1];
+  });
+  await chooseFile(page, { name: 'scan.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') }, 'Photos');
+  await expect(field(page, 'Name')).toHaveValue('scan.jpg');
+  await button(page, 'Save').click();
+  await button(page, 'Open scan.jpg').waitFor();
+
+  const stored = await storedBytes(client, (await one('select file_key from documents')).file_key);
+  const [ink, paper] = await page.evaluate(async (bytes) => {
+    const pen = document.createElement('canvas').getContext('2d');
+    pen.drawImage(await window.createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
+    return [50, 250].map((x) => [...pen.getImageData(x, 75, 1, 1).data]);
+  }, [...stored]);
+  expect({ ink, paper }).toEqual({ ink: [0, 0, 0, 255], paper: [255, 255, 255, 255] });
+});
+
+test('an abandoned replacement is forgotten, and replacing an expired ID asks for its expiry', async ({ page }) => {
+  const client = await createPerson();
+  const id = await addDocument(client, { type: 'id_card', name: 'ID', expiresOn: '2020-01-31' });
+  const stored = () => one('select name, file_key, expires_on from documents');
+  await openApp(page, client, '/documents');
+
+  await button(page, 'Edit ID').click();
+  await chooseFile(page, { name: 'wrong.pdf', buffer: await samplePdf() });
+  await text(page, 'wrong.pdf').waitFor();
+  await button(page, 'Close').click();
+  await button(page, /^Discard/).click();
+  await button(page, 'Edit ID').click();
+  await field(page, 'Name').fill('Passport');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Passport').click();
+  expect(await stored()).toEqual({ name: 'Passport', file_key: id.file_key, expires_on: '2020-01-31' });
+
+  await chooseFile(page, { name: 'new.pdf', buffer: await samplePdf() });
+  await expect(field(page, 'Expiry date')).toHaveValue('');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Give the new document’s expiry date.')).toBeInViewport();
+  await field(page, 'Expiry date').fill('2040-05-17');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Valid until 17 May 2040')).toBeVisible();
+  expect((await stored()).file_key).not.toBe(id.file_key);
+});
+
+test('a document in a dossier cannot be deleted, and the refusal names the company', async ({ page }) => {
+  await setUpCentre();
+  const client = await createPerson();
+  await createFile('submitted', { client });
+  await openApp(page, client, '/documents');
+  await button(page, 'Delete Kbis.pdf').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('Vanille Bourbon');
+});
+
+test('a type from a newer server shows plainly', async ({ page }) => {
+  const client = await createPerson();
+  const item = { ...(await addDocument(client)), type: 'tax_return', expiry: 'under_review' };
+  await page.route('**/rpc/my_documents', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [item] } }),
+  );
+  await openApp(page, client, '/documents');
+  await expect(page.getByText(/^Tax return · /)).toBeVisible();
+  await expect(text(page, 'Under review')).toBeVisible();
+  await button(page, 'Edit Document.pdf').click();
+  await expect(page.getByRole('radio', { name: 'Tax return' })).toBeChecked();
 });

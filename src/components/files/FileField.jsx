@@ -6,7 +6,7 @@ import FileSources from './FileSources';
 import PickedFile from './PickedFile';
 
 /** A form field that holds one picked file, or null. */
-const FileField = ({ form, name, uploading, onPick, pdfOnly, ...props }) => {
+const FileField = ({ form, name, uploading, onPick, onRemove, pdfOnly, ...props }) => {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -16,10 +16,14 @@ const FileField = ({ form, name, uploading, onPick, pdfOnly, ...props }) => {
     onChange(file);
     onPick?.(file);
   };
+  const drop = () => {
+    onChange(null);
+    onRemove?.();
+  };
   return (
     <Field hint={!value && t('files.hint')} error={fieldState.error?.message} {...props}>
       <FileSources onPick={keep} pdfOnly={pdfOnly}>
-        {value && <PickedFile file={value} uploading={uploading} onRemove={() => onChange(null)} />}
+        {value && <PickedFile file={value} uploading={uploading} onRemove={drop} />}
       </FileSources>
     </Field>
   );

@@ -8,6 +8,7 @@ const PdfView = ({ url, label, onState }) => (
     incognito
     onLoad={() => onState('shown')}
     onError={() => onState('failed')}
+    onContentProcessDidTerminate={() => onState('failed')}
     onHttpError={() => onState('failed')}
   />
 );

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -8,11 +8,24 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { colors } from '../../constants/theme';
+import { MAX_PICTURE_SIDE } from '../../lib/files/fitPicture';
+
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
 
+// A picture is decoded to the size of its box. So the box is as large as a phone can safely draw,
+// whatever the file holds, and is then scaled down to the frame.
+const useSharpBox = () => {
+  const { width, height, scale } = useWindowDimensions();
+  const excess = MAX_PICTURE_SIDE / (Math.max(width, height) * scale);
+  const side = `${100 * excess}%`;
+  return { width: side, height: side, transform: [{ scale: 1 / excess }] };
+};
+
 /** Pinch, drag or double-tap to read the small print. */
 const ZoomableImage = ({ url, label, onState }) => {
+  const sharpBox = useSharpBox();
   const frame = useSharedValue({ width: 0, height: 0 });
   const zoom = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -49,18 +62,17 @@ const ZoomableImage = ({ url, label, onState }) => {
       <View
         collapsable={false}
         onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
-        style={styles.fill}
+        style={styles.paper}
       >
-        <Animated.View style={[styles.fill, placement]}>
+        <Animated.View style={[styles.centred, placement]}>
           <Image
             source={url}
             accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="none"
-            allowDownscaling={false}
             onLoad={() => onState('shown')}
             onError={() => onState('failed')}
-            style={styles.fill}
+            style={sharpBox}
           />
         </Animated.View>
       </View>
@@ -68,6 +80,10 @@ const ZoomableImage = ({ url, label, onState }) => {
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A transparent scan is ink on this.
+  paper: { flex: 1, backgroundColor: colors.card },
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
 
 export default ZoomableImage;

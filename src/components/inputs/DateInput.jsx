@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,57 +12,62 @@ import InputFrame from './InputFrame';
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
+const nowWithin = (min = -Infinity, max = Infinity) =>
+  new Date(Math.max(min, Math.min(max, Date.now())));
+
 /** The system's picker: a dialog on Android, wheels under the field on iOS. */
 const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trailing }) => {
   const { t, i18n } = useTranslation();
-  const [picking, setPicking] = useState(null);
+  const [wheelsStart, setWheelsStart] = useState(null);
 
   // The picker works in the phone's zone. Only the figures it shows are kept, so the zone cancels out.
   const toDate = (text) => (text ? moment(text, PATTERNS[mode]).toDate() : undefined);
-  const choose = (date) => {
-    setPicking(null);
-    onChange(moment(date).format(PATTERNS[mode]));
-  };
-  const open = () => {
-    Keyboard.dismiss();
-    setPicking(toDate(value ?? min ?? max) ?? new Date());
+  const choose = (date) => onChange(moment(date).format(PATTERNS[mode]));
+  const picker = {
+    mode,
+    minimumDate: toDate(min),
+    maximumDate: toDate(max),
+    onValueChange: (_event, date) => choose(date),
   };
 
-  const isInline = Platform.OS === 'ios';
+  const open = () => {
+    Keyboard.dismiss();
+    const start = toDate(value) ?? nowWithin(picker.minimumDate, picker.maximumDate);
+    // As a component, Android's dialog would open afresh at each render.
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({ ...picker, value: start, is24Hour: true });
+    } else setWheelsStart(start);
+  };
+  const shown = toDate(value) ?? wheelsStart;
+  const closeWheels = () => {
+    choose(shown);
+    setWheelsStart(null);
+  };
+
   return (
     <>
-      <InputFrame icon={icon} focused={Boolean(picking)} invalid={invalid}>
+      <InputFrame icon={icon} focused={Boolean(wheelsStart)} invalid={invalid}>
         <Touchable
           aria-label={label}
           aria-valuetext={dateInWords(mode, value)}
-          onPress={open}
+          onPress={wheelsStart ? () => setWheelsStart(null) : open}
           style={styles.value}
         >
           <DateText mode={mode} value={value} />
         </Touchable>
         {trailing}
       </InputFrame>
-      {picking && (
-        <DateTimePicker
-          mode={mode}
-          value={picking}
-          minimumDate={toDate(min)}
-          maximumDate={toDate(max)}
-          display={isInline ? 'spinner' : 'default'}
-          locale={i18n.language}
-          themeVariant="light"
-          is24Hour
-          onValueChange={(_event, date) => (isInline ? setPicking(date) : choose(date))}
-          onDismiss={() => setPicking(null)}
-        />
-      )}
-      {picking && isInline && (
-        <Button
-          small
-          variant="secondary"
-          label={t('common.done')}
-          onPress={() => choose(picking)}
-        />
+      {wheelsStart && (
+        <>
+          <DateTimePicker
+            {...picker}
+            value={shown}
+            display="spinner"
+            locale={i18n.language}
+            themeVariant="light"
+          />
+          <Button small variant="secondary" label={t('common.done')} onPress={closeWheels} />
+        </>
       )}
     </>
   );

@@ -5,9 +5,30 @@ import { colors, size, space, typography } from '../../constants/theme';
 import Text from '../text/Text';
 import InputFrame from './InputFrame';
 
-/** A bare text box. Forms use TextField, which adds the label and the error. */
-const Input = ({ label, icon, unit, trailing, invalid, onFocus, onBlur, style, ...props }) => {
+const LINE_HEIGHT = typography.body.lineHeight;
+
+/**
+ * A bare text box. Forms use TextField, which adds the label and the error. A multiline one starts
+ * at `rows` lines and grows with its text: iOS keeps the caret above the keyboard only in a box that
+ * does not scroll by itself.
+ */
+const Input = ({
+  label,
+  icon,
+  unit,
+  trailing,
+  invalid,
+  rows = 3,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) => {
   const [focused, setFocused] = useState(false);
+  const lines = props.multiline && [
+    styles.multiline,
+    { minHeight: rows * LINE_HEIGHT + 2 * space.md },
+  ];
   return (
     <InputFrame icon={icon} focused={focused} invalid={invalid}>
       <TextInput
@@ -22,7 +43,8 @@ const Input = ({ label, icon, unit, trailing, invalid, onFocus, onBlur, style, .
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        scrollEnabled={!props.multiline || Boolean(style?.maxHeight)}
+        style={[styles.input, lines, style]}
         {...props}
       />
       {Boolean(unit) && (
@@ -48,7 +70,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: size.touch * 2, textAlignVertical: 'top' },
+  // Phones grow a text box by themselves; a browser needs fieldSizing.
+  multiline: { textAlignVertical: 'top', fieldSizing: 'content' },
   unit: { flexShrink: 0, paddingRight: space.sm },
 });
 

@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -6,28 +5,31 @@ import {
 } from 'expo-image-picker';
 
 import i18n from '../../i18n';
+import { AppError } from '../core/errors';
+import { pickDocument } from './pickDocument';
 import { prepareFile } from './prepareFile';
 
 const fromFiles = async ({ imagesOnly, pdfOnly, longSide }) => {
-  const { assets } = await getDocumentAsync({
-    type: [!imagesOnly && 'application/pdf', !pdfOnly && 'image/*'].filter(Boolean),
+  const types = [!imagesOnly && 'application/pdf', !pdfOnly && 'image/*'].filter(Boolean);
+  const asset = await pickDocument(types).catch(() => {
+    throw new AppError('files_failed');
   });
-  return assets?.[0] ? prepareFile(assets[0], { isPhoto: imagesOnly, longSide }) : null;
+  return asset && prepareFile(asset, { isPhoto: imagesOnly, longSide });
 };
 
-// Each gives null when access is denied. The system's photo picker asks for no permission, and
-// only rejects where the phone restricts it.
+// The system's photo picker asks for no permission.
 const photoPickers = {
-  camera: async () =>
-    (await requestCameraPermissionsAsync()).granted ? launchCameraAsync() : null,
-  photos: () => launchImageLibraryAsync().catch(() => null),
+  camera: async () => (await requestCameraPermissionsAsync()).granted && launchCameraAsync(),
+  photos: () => launchImageLibraryAsync(),
 };
 
 /** `source` is files, photos or camera. Gives a prepared file, or null if the person backs out. */
 export const pickFile = async (source, { onDenied, ...options }) => {
   if (source === 'files') return fromFiles(options);
 
-  const result = await photoPickers[source]();
+  const result = await photoPickers[source]().catch((error) => {
+    if (!/PERMISSION/.test(error.code)) throw new AppError(`${source}_failed`);
+  });
   if (!result) {
     onDenied(source);
     return fromFiles(options);

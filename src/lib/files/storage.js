@@ -67,13 +67,22 @@ export const useFileLink = (key) =>
     refetchOnReconnect: false,
   });
 
-export const shareStoredFile = async ({ fileKey, name }) => {
-  const response = await fetch(await signLink(fileKey));
-  if (!response.ok) throw new AppError('server');
-  const extension = fileKey.split('.').pop();
-  await shareFile({
-    name: `${name.replace(/\.(pdf|jpe?g|png)$/i, '')}.${extension}`,
-    mime: response.headers.get('content-type'),
-    content: new Uint8Array(await response.arrayBuffer()),
-  });
+const lineDropped = () => {
+  throw new AppError('network');
 };
+
+const download = async (key) => {
+  const signal = AbortSignal.timeout(LINK_SECONDS * 1000);
+  const response = await fetch(await signLink(key), { signal }).catch(lineDropped);
+  if (!response.ok) throw new AppError('server');
+  const content = new Uint8Array(await response.arrayBuffer().catch(lineDropped));
+  // No stored file is empty.
+  if (content.length < Math.max(1, response.headers.get('content-length'))) lineDropped();
+  return { mime: response.headers.get('content-type'), content };
+};
+
+export const shareStoredFile = async ({ fileKey, name }) =>
+  shareFile({
+    name: `${name.replace(/\.(pdf|jpe?g|png)$/i, '')}.${fileKey.split('.').pop()}`,
+    ...(await download(fileKey)),
+  });

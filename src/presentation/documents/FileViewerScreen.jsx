@@ -1,32 +1,23 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 
-import ActionButton from '../../components/buttons/ActionButton';
 import FileView from '../../components/files/FileView';
+import ShareButton from '../../components/files/ShareButton';
 import BottomBar from '../../components/layout/BottomBar';
 import Screen from '../../components/layout/Screen';
-import { useAction } from '../../lib/core/useAction';
-import { shareStoredFile } from '../../lib/files/storage';
 
 const FileViewerScreen = ({ route }) => {
-  const { t } = useTranslation();
   const { fileKey, name } = route.params;
-  const share = useAction(() => shareStoredFile({ fileKey, name }), { refresh: false });
+  const [state, setState] = useState('loading');
 
+  // A file that cannot be shown offers to share itself.
+  const footer = ['loading', 'shown'].includes(state) && (
+    <BottomBar>
+      <ShareButton fileKey={fileKey} name={name} />
+    </BottomBar>
+  );
   return (
-    <Screen
-      title={name}
-      footer={
-        <BottomBar>
-          <ActionButton
-            action={share}
-            variant="secondary"
-            icon="share-outline"
-            label={t('files.viewer.share')}
-          />
-        </BottomBar>
-      }
-    >
-      <FileView key={fileKey} fileKey={fileKey} label={name} />
+    <Screen title={name} footer={footer}>
+      <FileView key={fileKey} fileKey={fileKey} label={name} onState={setState} />
     </Screen>
   );
 };

@@ -41,11 +41,13 @@ end $$;
 -- Adds a document, or with p_document_id edits one; p_file_key then replaces its file.
 create function public.save_document(
   p_type public.document_type, p_name text, p_request_id uuid,
-  p_file_key text default null, p_expires_on date default null, p_document_id uuid default null
+  p_file_key text default null, p_expires_on date default null, p_document_id uuid default null,
+  p_was jsonb default null
 ) returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
   v_first jsonb := private.replay(p_request_id, 'save_document');
+  v_stored public.documents;
   v_document public.documents;
 begin
   if v_first is not null then return v_first; end if;
@@ -56,23 +58,25 @@ begin
   perform private.lock_profile(v_user);
 
   if p_document_id is not null then
-    select * into v_document from public.documents
+    select * into v_stored from public.documents
     where id = p_document_id and user_id = v_user for update;
     if not found then perform private.refuse_not_found(); end if;
   elsif (select count(*) from public.documents where user_id = v_user) >= 100 then
     perform private.refuse('too_many_documents', 'The limit is 100 documents', '{"max": 100}');
   end if;
 
-  if p_document_id is null or p_file_key <> v_document.file_key then
-    select p_file_key, mime, size_bytes, private.now()
-    into v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at
+  v_document := private.merge_edit(v_stored,
+    jsonb_build_object('type', p_type, 'name', private.required_text(p_name, 'name', 120), 'expires_on', p_expires_on)
+      || jsonb_strip_nulls(jsonb_build_object('file_key', p_file_key)),
+    case when p_document_id is not null then p_was end);
+  if p_document_id is null or v_document.file_key <> v_stored.file_key then
+    select mime, size_bytes, private.now() into v_document.mime, v_document.size_bytes, v_document.uploaded_at
     from private.require_upload(p_file_key, v_user, 'documents');
   end if;
 
   insert into public.documents (id, user_id, type, name, expires_on, file_key, mime, size_bytes, uploaded_at)
   values (
-    coalesce(p_document_id, gen_random_uuid()), v_user, p_type,
-    private.required_text(p_name, 'name', 120), p_expires_on,
+    coalesce(p_document_id, gen_random_uuid()), v_user, v_document.type, v_document.name, v_document.expires_on,
     v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at)
   on conflict (id) do update set
     type = excluded.type, name = excluded.name, expires_on = excluded.expires_on,

@@ -1,12 +1,13 @@
 -- Keys in `files` are <client id>/<folder>/<uuid>.<ext>. What staff send a client goes in that
 -- client's folders, so a client never reads outside their own.
-create view private.file_folders (folder, client_adds, staff_add, is_centre_paper) as values
+create view private.file_folders as select * from (values
   ('documents', true, false, false),
   ('attachments', true, true, false),
   ('signatures', false, false, false),
   ('contracts', false, true, true),
   ('invoices', false, false, true),
-  ('domiciliation', false, false, true);
+  ('domiciliation', false, false, true)
+) f (folder, client_adds, staff_add, is_centre_paper);
 
 create function private.is_centre_paper(p_key text) returns boolean
 language sql stable set search_path = '' as $$

@@ -1,6 +1,6 @@
 import { LOGINS } from '../../../dev/demo/logins.js';
 import { one } from '../../../dev/lib/database.js';
-import { samplePicture } from '../../../dev/lib/samples.js';
+import { samplePdf, samplePicture } from '../../../dev/lib/samples.js';
 import { button, chooseFile } from '../../support/browser.js';
 
 const path = '/documents';
@@ -15,6 +15,11 @@ const viewerPath = async () => {
   return `/file?${new URLSearchParams({ fileKey, name })}`;
 };
 
+const picturePath = async () => {
+  const picture = await one(`select key as "fileKey", 'Photo' as name from messages, unnest(attachment_keys) key where key like '%.jpg'`);
+  return `/file?${new URLSearchParams(picture)}`;
+};
+
 export default [
   { name: 'documents', as: 'client', path, states: true },
   { name: 'documents-empty', as: 'newcomer', path },
@@ -22,6 +27,25 @@ export default [
   { name: 'documents-edit', as: 'client', path, act: tapping('documents.editNamed') },
   { name: 'documents-delete', as: 'client', path, act: tapping('documents.deleteNamed') },
   { name: 'documents-viewer', as: 'client', path: viewerPath },
+  {
+    name: 'documents-viewer-failed',
+    as: 'client',
+    path: viewerPath,
+    before: (page) => page.route(/object\/sign\/.*token=/, (route) => route.abort()),
+    act: (page, t) => page.getByText(t('files.viewer.failed')).waitFor(),
+  },
+  { name: 'documents-picture', as: 'staff', path: picturePath },
+  {
+    name: 'documents-renew',
+    as: 'client',
+    path,
+    act: async (page, t) => {
+      await button(page, t('documents.editNamed', { name: 'Assurance responsabilité civile.pdf' })).click();
+      await chooseFile(page, { name: 'Attestation.pdf', buffer: await samplePdf() }, t('files.sources.files'));
+      await page.getByText('Attestation.pdf').waitFor();
+      await button(page, t('common.save')).click();
+    },
+  },
   {
     name: 'documents-add',
     as: 'client',

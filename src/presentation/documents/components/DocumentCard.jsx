@@ -11,7 +11,7 @@ import Icon from '../../../components/text/Icon';
 import Text from '../../../components/text/Text';
 import { formatFileSize } from '../../../utils/format';
 import ExpiryPill from '../../shared/documents/ExpiryPill';
-import { DOCUMENT_LOOKS } from '../../shared/documents/documentLooks';
+import { typeLook, typeName } from '../../shared/documents/documentLooks';
 import { useOpenDocument } from '../../shared/documents/useOpenDocument';
 
 const DocumentCard = ({ item, onEdit, onDelete }) => {
@@ -23,7 +23,7 @@ const DocumentCard = ({ item, onEdit, onDelete }) => {
     <Card>
       <Touchable aria-label={t('documents.open', { name })} onPress={() => open(item)}>
         <Row>
-          <IconBadge {...DOCUMENT_LOOKS[item.type]} />
+          <IconBadge {...typeLook(item.type)} />
           <Stack gap="xxs" fill>
             <Text variant="cardTitle" numberOfLines={2}>
               {name}
@@ -31,7 +31,7 @@ const DocumentCard = ({ item, onEdit, onDelete }) => {
             <Text
               variant="caption"
               color="hint"
-            >{`${t(`documents.types.${item.type}`)} · ${formatFileSize(item.size_bytes)}`}</Text>
+            >{`${typeName(item.type)} · ${formatFileSize(item.size_bytes)}`}</Text>
           </Stack>
           <Icon name="chevron-forward" size="sm" color="outline" />
         </Row>

@@ -51,8 +51,7 @@ const ComposerField = ({ form, leading, trailing, onFocus }) => {
 const styles = StyleSheet.create({
   side: { height: size.control, justifyContent: 'center' },
   middle: { flex: 1 },
-  // Phones grow a text box by themselves; a browser needs fieldSizing.
-  input: { minHeight: size.touch, maxHeight: size.touch * 3, fieldSizing: 'content' },
+  input: { minHeight: size.touch, maxHeight: size.touch * 3 },
 });
 
 export default ComposerField;

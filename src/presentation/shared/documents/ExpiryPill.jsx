@@ -1,19 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import StatusPill from '../../../components/pills/StatusPill';
+import { expiryText } from './documentLooks';
 
 const TONES = { expired: 'danger', soon: 'warning', valid: 'success' };
 
-const ExpiryPill = ({ item }) => {
-  const { t } = useTranslation();
-  return (
-    item.expiry && (
-      <StatusPill
-        tone={TONES[item.expiry]}
-        label={t(`documents.expiry.${item.expiry}`, { day: item.expires_on })}
-      />
-    )
-  );
-};
+const ExpiryPill = ({ item }) =>
+  item.expiry && <StatusPill tone={TONES[item.expiry] ?? 'neutral'} label={expiryText(item)} />;
 
 export default ExpiryPill;

@@ -1,3 +1,5 @@
+import { wordFor } from '../../../utils/codes';
+
 export const DOCUMENT_LOOKS = {
   registration_extract: { icon: 'business', tone: 'primary' },
   id_card: { icon: 'id-card', tone: 'accent' },
@@ -5,3 +7,10 @@ export const DOCUMENT_LOOKS = {
   liability_insurance: { icon: 'shield-checkmark', tone: 'success' },
   other: { icon: 'document-text', tone: 'neutral' },
 };
+
+export const typeLook = (type) => DOCUMENT_LOOKS[type] ?? DOCUMENT_LOOKS.other;
+
+export const typeName = (type) => wordFor('documents.types', type);
+
+export const expiryText = ({ expiry, expires_on: day }) =>
+  expiry && wordFor('documents.expiry', expiry, { day });
