@@ -1,4 +1,4 @@
-import { isRunningInExpoGo } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppError } from './core/errors';
@@ -59,7 +59,7 @@ const addMissing = async (Calendar, events) => {
  */
 export const addToCalendar = async (events) => {
   // Expo Go lacks the module, and loading it there is a crash.
-  if (isRunningInExpoGo()) throw new AppError('calendar_needs_build');
+  if (!requireOptionalNativeModule('ExpoCalendar')) throw new AppError('calendar_needs_build');
   const Calendar = require('expo-calendar/legacy');
   try {
     return await (events.length === 1 ? addOne(Calendar, events[0]) : addMissing(Calendar, events));

@@ -41,8 +41,8 @@ export const signedInLinks = {
 const launch = { hasLink: false, awaitedPath: undefined, hasSignedIn: false };
 
 export const readLaunchLink = async () => {
-  launch.hasLink = ADDRESS_OF_A_SCREEN.test(await Linking.getInitialURL());
-  launch.hasSignedIn = false;
+  const hasLink = ADDRESS_OF_A_SCREEN.test(await Linking.getInitialURL());
+  Object.assign(launch, { hasLink, awaitedPath: undefined, hasSignedIn: false });
 };
 
 export const signedOutLinks = {

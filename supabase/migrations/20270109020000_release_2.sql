@@ -126,6 +126,8 @@ DROP FUNCTION "public"."remind_overdue_invoices"();
 
 DROP FUNCTION "public"."room_availability"(uuid, date, date);
 
+DROP FUNCTION "public"."save_document"(public.document_type, text, uuid, text, date, uuid);
+
 DROP FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid, uuid);
 
 DROP FUNCTION "public"."save_room"(text, integer, integer, integer, boolean, uuid, text, text[], text, uuid);
@@ -5229,7 +5231,7 @@ begin
     private.require_active_room(p_room_id), array(select d from unnest(v_dates) d where d >= v_from limit p_days));
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.save_document(p_type public.document_type, p_name text, p_request_id uuid, p_file_key text DEFAULT NULL::text, p_expires_on date DEFAULT NULL::date, p_document_id uuid DEFAULT NULL::uuid)
+CREATE OR REPLACE FUNCTION public.save_document(p_type public.document_type, p_name text, p_request_id uuid, p_file_key text DEFAULT NULL::text, p_expires_on date DEFAULT NULL::date, p_document_id uuid DEFAULT NULL::uuid, p_was jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
  SECURITY DEFINER
@@ -5238,6 +5240,7 @@ AS $function$
 declare
   v_user uuid := private.require_user();
   v_first jsonb := private.replay(p_request_id, 'save_document');
+  v_stored public.documents;
   v_document public.documents;
 begin
   if v_first is not null then return v_first; end if;
@@ -5248,23 +5251,26 @@ begin
   perform private.lock_profile(v_user);
 
   if p_document_id is not null then
-    select * into v_document from public.documents
+    select * into v_stored from public.documents
     where id = p_document_id and user_id = v_user for update;
     if not found then perform private.refuse_not_found(); end if;
   elsif (select count(*) from public.documents where user_id = v_user) >= 100 then
     perform private.refuse('too_many_documents', 'The limit is 100 documents', '{"max": 100}');
   end if;
 
-  if p_document_id is null or p_file_key <> v_document.file_key then
-    select p_file_key, mime, size_bytes, private.now()
-    into v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at
+  v_stored.id := coalesce(p_document_id, gen_random_uuid());
+  v_document := private.merge_edit(v_stored,
+    jsonb_build_object('type', p_type, 'name', private.required_text(p_name, 'name', 120), 'expires_on', p_expires_on)
+      || jsonb_strip_nulls(jsonb_build_object('file_key', p_file_key)),
+    case when p_document_id is not null then p_was end);
+  if p_document_id is null or v_document.file_key <> v_stored.file_key then
+    select mime, size_bytes, private.now() into v_document.mime, v_document.size_bytes, v_document.uploaded_at
     from private.require_upload(p_file_key, v_user, 'documents');
   end if;
 
   insert into public.documents (id, user_id, type, name, expires_on, file_key, mime, size_bytes, uploaded_at)
   values (
-    coalesce(p_document_id, gen_random_uuid()), v_user, p_type,
-    private.required_text(p_name, 'name', 120), p_expires_on,
+    v_stored.id, v_user, v_document.type, v_document.name, v_document.expires_on,
     v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at)
   on conflict (id) do update set
     type = excluded.type, name = excluded.name, expires_on = excluded.expires_on,
@@ -6124,11 +6130,11 @@ CREATE VIEW "private"."bookings_hit" AS  SELECT closed_bookings.booking_id,
    FROM private.closed_bookings
   WHERE (NOT closed_bookings.honoured);
 
-CREATE VIEW "private"."file_folders" AS  SELECT "*VALUES*".column1 AS folder,
-    "*VALUES*".column2 AS client_adds,
-    "*VALUES*".column3 AS staff_add,
-    "*VALUES*".column4 AS is_centre_paper
-   FROM (VALUES ('documents'::text,true,false,false), ('attachments'::text,true,true,false), ('signatures'::text,false,false,false), ('contracts'::text,false,true,true), ('invoices'::text,false,false,true), ('domiciliation'::text,false,false,true)) "*VALUES*";
+CREATE VIEW "private"."file_folders" AS  SELECT f.folder,
+    f.client_adds,
+    f.staff_add,
+    f.is_centre_paper
+   FROM ( VALUES ('documents'::text,true,false,false), ('attachments'::text,true,true,false), ('signatures'::text,false,false,false), ('contracts'::text,false,true,true), ('invoices'::text,false,false,true), ('domiciliation'::text,false,false,true)) f(folder, client_adds, staff_add, is_centre_paper);
 
 CREATE VIEW "private"."held_money" AS  SELECT allocations.invoice_id,
     allocations.payment_id,
@@ -7236,6 +7242,10 @@ GRANT EXECUTE ON FUNCTION "public"."reverse_payment"(uuid, text) TO "authenticat
 REVOKE ALL ON FUNCTION "public"."room_availability"(uuid, date, date, integer) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."room_availability"(uuid, date, date, integer) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."save_document"(public.document_type, text, uuid, text, date, uuid, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."save_document"(public.document_type, text, uuid, text, date, uuid, jsonb) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid, uuid, jsonb) FROM PUBLIC;
 

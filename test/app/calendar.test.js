@@ -1,11 +1,14 @@
-import { isRunningInExpoGo } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { addToCalendar } from '../../src/lib/bookingsCalendar';
 import { saved } from './standIns/calendar';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: jest.fn(() => ({})),
+}));
 
 const morningOf = (day) => ({
   title: 'Salle Mafate',
@@ -46,7 +49,7 @@ test('denied access, a phone without a calendar and Expo Go each name the cause'
   await expect(addToCalendar(series)).rejects.toMatchObject({ code: 'calendar_denied' });
   Calendar.getCalendarsAsync.mockResolvedValueOnce([]);
   await expect(addToCalendar(series)).rejects.toMatchObject({ code: 'calendar_missing' });
-  isRunningInExpoGo.mockReturnValueOnce(true);
+  requireOptionalNativeModule.mockReturnValueOnce(null);
   await expect(addToCalendar(series)).rejects.toMatchObject({ code: 'calendar_needs_build' });
   expect(saved).toEqual([]);
 });

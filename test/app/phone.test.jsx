@@ -34,7 +34,7 @@ test('a sheet over a sheet needs no native Modal, and Back or the session’s en
 test('a multiline field grows with its text and leaves the scrolling to its page', async () => {
   await launch(await createPerson(), '/messages/new');
   const { rows, numberOfLines, scrollEnabled } = (
-    await waitFor(() => screen.UNSAFE_root.find((n) => n.type === 'TextInput' && n.props.multiline))
+    await screen.findByLabelText(i18n.t('messages.body'))
   ).props;
   expect([rows, numberOfLines, scrollEnabled]).toEqual([undefined, undefined, false]);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { sql } from '../../dev/lib/database.js';
 import { PASSWORD } from '../../dev/lib/people.js';
@@ -30,7 +30,9 @@ test('a new client signs up, books Tuesday morning and adds it to the calendar',
   await tap('Add to calendar');
 
   expect(screen.getByText('Free cancellation until 11 Mar at 08:00')).toBeOnTheScreen();
-  expect(saved).toMatchObject([{ title: 'Room A', startDate: '2040-03-13T04:00:00.000Z' }]);
+  await waitFor(() =>
+    expect(saved).toMatchObject([{ title: 'Room A', startDate: '2040-03-13T04:00:00.000Z' }]),
+  );
   expect(await sql('select date, slot from bookings')).toEqual([
     { date: '2040-03-13', slot: 'AM' },
   ]);

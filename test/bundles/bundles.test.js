@@ -51,11 +51,23 @@ describe('the native projects', () => {
         .filter(({ $ }) => $['tools:node'] !== 'remove')
         .map(({ $ }) => $['android:name'].split('.').pop())
         .sort(),
-    ).toEqual(['INTERNET', 'READ_CALENDAR', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_CALENDAR', 'WRITE_EXTERNAL_STORAGE']);
+    ).toEqual([
+      'INTERNET',
+      'READ_CALENDAR',
+      'READ_EXTERNAL_STORAGE',
+      'VIBRATE',
+      'WRITE_CALENDAR',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
   });
 
   test('the iOS privacy manifest covers each kind of API that a library declares', () => {
-    const used = execFileSync('grep', ['-rhoE', '--include=PrivacyInfo.xcprivacy', 'NSPrivacyAccessedAPICategory[A-Za-z]+', 'node_modules']);
+    const used = execFileSync('grep', [
+      '-rhoE',
+      '--include=PrivacyInfo.xcprivacy',
+      'NSPrivacyAccessedAPICategory[A-Za-z]+',
+      'node_modules',
+    ]);
     const declared = config.ios.privacyManifests.NSPrivacyAccessedAPITypes;
     expect(new Set(declared.map((api) => api.NSPrivacyAccessedAPIType))).toEqual(
       new Set(String(used).trim().split('\n')),

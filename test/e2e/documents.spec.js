@@ -3,7 +3,7 @@ import { one, sql } from '../../dev/lib/database.js';
 import { createFile } from '../../dev/lib/domiciliation.js';
 import { createPerson } from '../../dev/lib/people.js';
 import { addDocument, samplePdf, samplePicture } from '../../dev/lib/samples.js';
-import { button, chooseFile, field, openApp, text } from '../support/browser.js';
+import { answering, button, chooseFile, field, openApp, text } from '../support/browser.js';
 import { countRows } from '../support/fixtures.js';
 import { download as storedBytes } from '../support/storage.js';
 import { submitThroughFaults } from './support/faults.js';
@@ -117,11 +117,16 @@ test('a document is previewed, saved, renamed, replaced, then deleted through fa
   await expect(text(page, 'No documents yet')).toBeVisible();
 });
 
-test('a second file takes its own name, and a PDF may start with a blank line', async ({ page }) => {
+test('a second file takes its own name, and a PDF may start with a blank line', async ({
+  page,
+}) => {
   await startAdding(page);
   await chooseFile(page, { name: 'wrong.pdf', buffer: await samplePdf() });
   await button(page, 'Remove wrong.pdf').click();
-  await chooseFile(page, { name: 'Kbis.pdf', buffer: Buffer.concat([Buffer.from('\r\n'), await samplePdf()]) });
+  await chooseFile(page, {
+    name: 'Kbis.pdf',
+    buffer: Buffer.concat([Buffer.from('\r\n'), await samplePdf()]),
+  });
   await expect(field(page, 'Name')).toHaveValue('Kbis.pdf');
   await button(page, 'Save').click();
 
@@ -136,21 +141,30 @@ test('a transparent scan picked through Photos is stored as black on white', asy
     canvas.getContext('2d').fillRect(0, 0, 100, 150);
     return canvas.toDataURL().split(',')[1];
   });
-  await chooseFile(page, { name: 'scan.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') }, 'Photos');
+  await chooseFile(
+    page,
+    { name: 'scan.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') },
+    'Photos',
+  );
   await expect(field(page, 'Name')).toHaveValue('scan.jpg');
   await button(page, 'Save').click();
   await button(page, 'Open scan.jpg').waitFor();
 
   const stored = await storedBytes(client, (await one('select file_key from documents')).file_key);
-  const [ink, paper] = await page.evaluate(async (bytes) => {
-    const pen = document.createElement('canvas').getContext('2d');
-    pen.drawImage(await window.createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
-    return [50, 250].map((x) => [...pen.getImageData(x, 75, 1, 1).data]);
-  }, [...stored]);
+  const [ink, paper] = await page.evaluate(
+    async (bytes) => {
+      const pen = document.createElement('canvas').getContext('2d');
+      pen.drawImage(await window.createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
+      return [50, 250].map((x) => [...pen.getImageData(x, 75, 1, 1).data]);
+    },
+    [...stored],
+  );
   expect({ ink, paper }).toEqual({ ink: [0, 0, 0, 255], paper: [255, 255, 255, 255] });
 });
 
-test('an abandoned replacement is forgotten, and replacing an expired ID asks for its expiry', async ({ page }) => {
+test('an abandoned replacement is forgotten, and replacing an expired ID asks for its expiry', async ({
+  page,
+}) => {
   const client = await createPerson();
   const id = await addDocument(client, { type: 'id_card', name: 'ID', expiresOn: '2020-01-31' });
   const stored = () => one('select name, file_key, expires_on from documents');
@@ -165,7 +179,11 @@ test('an abandoned replacement is forgotten, and replacing an expired ID asks fo
   await field(page, 'Name').fill('Passport');
   await button(page, 'Save').click();
   await button(page, 'Edit Passport').click();
-  expect(await stored()).toEqual({ name: 'Passport', file_key: id.file_key, expires_on: '2020-01-31' });
+  expect(await stored()).toEqual({
+    name: 'Passport',
+    file_key: id.file_key,
+    expires_on: '2020-01-31',
+  });
 
   await chooseFile(page, { name: 'new.pdf', buffer: await samplePdf() });
   await expect(field(page, 'Expiry date')).toHaveValue('');
@@ -177,7 +195,9 @@ test('an abandoned replacement is forgotten, and replacing an expired ID asks fo
   expect((await stored()).file_key).not.toBe(id.file_key);
 });
 
-test('a document in a dossier cannot be deleted, and the refusal names the company', async ({ page }) => {
+test('a document in a dossier cannot be deleted, and the refusal names the company', async ({
+  page,
+}) => {
   await setUpCentre();
   const client = await createPerson();
   await createFile('submitted', { client });
@@ -190,9 +210,7 @@ test('a document in a dossier cannot be deleted, and the refusal names the compa
 test('a type from a newer server shows plainly', async ({ page }) => {
   const client = await createPerson();
   const item = { ...(await addDocument(client)), type: 'tax_return', expiry: 'under_review' };
-  await page.route('**/rpc/my_documents', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items: [item] } }),
-  );
+  await answering('my_documents', () => ({ items: [item] }))(page);
   await openApp(page, client, '/documents');
   await expect(page.getByText(/^Tax return · /)).toBeVisible();
   await expect(text(page, 'Under review')).toBeVisible();

@@ -7,6 +7,8 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { size } from '../../constants/theme';
 import Button from '../buttons/Button';
 import Touchable from '../buttons/Touchable';
+import { useReveal } from '../layout/RevealingScroll';
+import Stack from '../layout/Stack';
 import DateText, { dateInWords } from './DateText';
 import InputFrame from './InputFrame';
 
@@ -19,6 +21,7 @@ const nowWithin = (min = -Infinity, max = Infinity) =>
 const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trailing }) => {
   const { t, i18n } = useTranslation();
   const [wheelsStart, setWheelsStart] = useState(null);
+  const wheels = useReveal(Boolean(wheelsStart));
 
   // The picker works in the phone's zone. Only the figures it shows are kept, so the zone cancels out.
   const toDate = (text) => (text ? moment(text, PATTERNS[mode]).toDate() : undefined);
@@ -58,7 +61,7 @@ const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trai
         {trailing}
       </InputFrame>
       {wheelsStart && (
-        <>
+        <Stack ref={wheels} gap="sm">
           <DateTimePicker
             {...picker}
             value={shown}
@@ -67,7 +70,7 @@ const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trai
             themeVariant="light"
           />
           <Button small variant="secondary" label={t('common.done')} onPress={closeWheels} />
-        </>
+        </Stack>
       )}
     </>
   );

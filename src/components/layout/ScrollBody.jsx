@@ -1,7 +1,8 @@
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { colors, space } from '../../constants/theme';
 import { usePullToRefresh } from '../lists/usePullToRefresh';
+import RevealingScroll from './RevealingScroll';
 import { useBottomInset } from './useBottomInset';
 import { usePageGutter } from './useIsWide';
 
@@ -14,7 +15,7 @@ const ScrollBody = ({ query, usesWidth, style, ...props }) => {
   const gutter = usePageGutter();
   const pull = usePullToRefresh(query);
   return (
-    <ScrollView
+    <RevealingScroll
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

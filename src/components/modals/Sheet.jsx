@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { colors, radius, size, space } from '../../constants/theme';
 import IconButton from '../buttons/IconButton';
 import OfflineBanner from '../feedback/OfflineBanner';
+import RevealingScroll from '../layout/RevealingScroll';
 import Row from '../layout/Row';
 import Stack from '../layout/Stack';
 import { useBottomInset } from '../layout/useBottomInset';
@@ -52,9 +53,12 @@ const Sheet = ({ title, subtitle, footer, tall, onClose, children }) => {
         {tall ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <RevealingScroll
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
-          </ScrollView>
+          </RevealingScroll>
         )}
         {Boolean(footer) && (
           <Stack gap="sm" style={styles.footer}>

@@ -65,6 +65,7 @@ begin
     perform private.refuse('too_many_documents', 'The limit is 100 documents', '{"max": 100}');
   end if;
 
+  v_stored.id := coalesce(p_document_id, gen_random_uuid());
   v_document := private.merge_edit(v_stored,
     jsonb_build_object('type', p_type, 'name', private.required_text(p_name, 'name', 120), 'expires_on', p_expires_on)
       || jsonb_strip_nulls(jsonb_build_object('file_key', p_file_key)),
@@ -76,7 +77,7 @@ begin
 
   insert into public.documents (id, user_id, type, name, expires_on, file_key, mime, size_bytes, uploaded_at)
   values (
-    coalesce(p_document_id, gen_random_uuid()), v_user, v_document.type, v_document.name, v_document.expires_on,
+    v_stored.id, v_user, v_document.type, v_document.name, v_document.expires_on,
     v_document.file_key, v_document.mime, v_document.size_bytes, v_document.uploaded_at)
   on conflict (id) do update set
     type = excluded.type, name = excluded.name, expires_on = excluded.expires_on,

@@ -16,7 +16,9 @@ const viewerPath = async () => {
 };
 
 const picturePath = async () => {
-  const picture = await one(`select key as "fileKey", 'Photo' as name from messages, unnest(attachment_keys) key where key like '%.jpg'`);
+  const picture = await one(
+    `select key as "fileKey", 'Photo' as name from messages, unnest(attachment_keys) key where key like '%.jpg'`,
+  );
   return `/file?${new URLSearchParams(picture)}`;
 };
 
@@ -40,8 +42,15 @@ export default [
     as: 'client',
     path,
     act: async (page, t) => {
-      await button(page, t('documents.editNamed', { name: 'Assurance responsabilité civile.pdf' })).click();
-      await chooseFile(page, { name: 'Attestation.pdf', buffer: await samplePdf() }, t('files.sources.files'));
+      await button(
+        page,
+        t('documents.editNamed', { name: 'Assurance responsabilité civile.pdf' }),
+      ).click();
+      await chooseFile(
+        page,
+        { name: 'Attestation.pdf', buffer: await samplePdf() },
+        t('files.sources.files'),
+      );
       await page.getByText('Attestation.pdf').waitFor();
       await button(page, t('common.save')).click();
     },

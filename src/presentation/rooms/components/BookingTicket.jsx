@@ -10,6 +10,7 @@ import Text from '../../../components/text/Text';
 import { SLOT_HOURS } from '../../../constants/terms';
 import { addToCalendar } from '../../../lib/bookingsCalendar';
 import { useAction } from '../../../lib/core/useAction';
+import { useViewer } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
 import BookingPill, { standingOf } from './BookingPill';
 import CoverCard from './CoverCard';
@@ -17,8 +18,11 @@ import CoverCard from './CoverCard';
 const BookingTicket = ({ booking }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const centre = useViewer().data?.centre;
   const share = useAction(() => addToCalendar([booking.event]), {
- refresh: false, done: (isAdded) => isAdded && t('rooms.booking.addedToCalendar') });
+    refresh: false,
+    done: (isAdded) => isAdded && t('rooms.booking.addedToCalendar'),
+  });
   const { room, date, slot, again_on: againOn } = booking;
   const isAhead = booking.is_own && standingOf(booking) === 'confirmed';
 

@@ -48,7 +48,9 @@ const DocumentSheet = ({ item, onSaved, onClose }) => {
             form={form}
             name="expiresOn"
             label={t('documents.form.expiresOn')}
-            hint={file && item.expires_on && t('documents.form.newExpiry', { day: item.expires_on })}
+            hint={
+              file && item.expires_on && t('documents.form.newExpiry', { day: item.expires_on })
+            }
             optional={!needsExpiry(item, file, type)}
           />
         </>
