@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createClient } from '@supabase/supabase-js';
 
-import { one, sql } from './database.js';
+import { insert, one } from './database.js';
 import { localStack } from './stack.js';
 
 export const PASSWORD = 'Varangue2027';
@@ -21,9 +21,9 @@ const refusal = ({ code, message, details }) =>
   Object.assign(new Error(message), { code, details });
 
 /** Calls the API as the app does. A refusal is thrown as an Error with `code` and `details`. */
-const callerWith = (session) => {
+const callerWith = (session, id) => {
   const supabase = newClient(session && { Authorization: `Bearer ${session.access_token}` });
-  const { id, email } = session?.user ?? {};
+  const { id: loginId, email } = session?.user ?? {};
 
   const rpc = async (name, args) => {
     const { data, error } = await supabase.rpc(name, args);
@@ -53,7 +53,7 @@ const callerWith = (session) => {
   const rpcOnce = (name, args) => rpc(name, { p_request_id: randomUUID(), ...args });
   const invokeOnce = (name, body) => invoke(name, { requestId: randomUUID(), ...body });
 
-  return { id, email, session, supabase, rpc, rpcOnce, invoke, invokeOnce, upload };
+  return { id, loginId, email, session, supabase, rpc, rpcOnce, invoke, invokeOnce, upload };
 };
 
 export const signedOut = () => callerWith();
@@ -61,7 +61,8 @@ export const signedOut = () => callerWith();
 export const signIn = async (email, password = PASSWORD) => {
   const { data, error } = await newClient().auth.signInWithPassword({ email, password });
   if (error) throw error;
-  return callerWith(data.session);
+  const profile = await one('select id from profiles where login_id = $1', [data.user.id]);
+  return callerWith(data.session, profile.id);
 };
 
 /** Adds a verified account and gives its id and address. Other fields are columns of `profiles`. */
@@ -84,11 +85,24 @@ export const createAccount = async ({ email = `${randomUUID()}@example.test`, ..
   );
   const profile = { full_name: 'Camille Hoarau', language: 'en', ...fields };
   const assignments = Object.keys(profile).map((column, index) => `${column} = $${index + 2}`);
-  await sql(`update profiles set ${assignments} where id = $1`, [id, ...Object.values(profile)]);
-  return { id, email };
+  const { id: profileId } = await one(
+    `update profiles set ${assignments} where login_id = $1 returning id`,
+    [id, ...Object.values(profile)],
+  );
+  return { id: profileId, loginId: id, email };
 };
+
+/** Adds a client without a login. The fields are columns of `profiles`. */
+export const createRecord = (fields) =>
+  insert('profiles', { full_name: 'Firmin Lebon', language: 'en', ...fields });
 
 export const createPerson = async (fields) => signIn((await createAccount(fields)).email);
 
 export const createStaff = (fields) =>
   createPerson({ full_name: 'Nadia Payet', is_staff: true, ...fields });
+
+/** Someone who signed up at the address of a record, so that their id is not their login's. */
+export const createClaimant = async (fields) => {
+  const { email } = await createRecord({ email: `${randomUUID()}@example.test` });
+  return createPerson({ ...fields, email });
+};

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 
 import { emptyCentre, sql } from '../../dev/lib/database.js';
-import { createPerson, createStaff, signedOut } from '../../dev/lib/people.js';
+import { createClaimant, createPerson, signedOut } from '../../dev/lib/people.js';
 import { EVERYONE } from './access/callers.js';
 import rules from './access/index.js';
 
@@ -74,10 +74,11 @@ test.each(Object.entries(rules).filter((rule) => !isServerRpc(rule)))('%s', asyn
 
   for (const who of EVERYONE) {
     await emptyCentre();
+    // Two of them began without a login, so a rule that takes a login for a profile fails here.
     const [owner, other, staff] = await Promise.all([
+      createClaimant(),
       createPerson(),
-      createPerson(),
-      createStaff(),
+      createClaimant({ full_name: 'Nadia Payet', is_staff: true }),
     ]);
     const callers = { signedOut: signedOut(), owner, other, staff };
     const subject = await rule.prepare?.(callers);

@@ -17,11 +17,13 @@ import { runJobs } from '../../dev/lib/stack.js';
 import { openThread, sendMessage } from '../../dev/lib/threads.js';
 import { codeSentBy } from '../support/authCodes.js';
 import { bookRoom, countRows, createRoom, issueInvoice } from '../support/fixtures.js';
+import { CENTRE, delivered } from '../support/mail.js';
 import { accept, apply, createEvent, hold } from '../support/popup.js';
-import { race } from '../support/race.js';
+import { beginAs, outcomeOf, race, untilBlocked } from '../support/race.js';
 import { download } from '../support/storage.js';
 
-const remove = (person) => person.invoke('account', { action: 'delete' });
+const remove = (person, password = PASSWORD) =>
+  person.invoke('account', { action: 'delete', password });
 
 const storedKeys = async () =>
   (await sql('select name from storage.objects')).map(({ name }) => name).sort();
@@ -45,6 +47,42 @@ const expectBlocked = async (person, blocker) => {
   await expect(remove(person)).rejects.toMatchObject(blocker);
   expect(await download(person, document.file_key)).not.toBeNull();
 };
+
+const leaveFirstTerm = () =>
+  sql(`update domiciliation_files set activated_on = activated_on - interval '1 year'`);
+
+test('deletion needs the password, by either route', async () => {
+  const client = await createPerson();
+  await sql(`update auth.users set last_sign_in_at = last_sign_in_at - interval '3 minutes'`);
+  await expect(remove(client, '')).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(remove(client, 'Not the one 1')).rejects.toMatchObject({
+    code: 'wrong_password',
+    details: { tries_left: 4 },
+  });
+  await expect(client.rpc('delete_account')).rejects.toMatchObject({ code: 'password_required' });
+  await remove(client);
+  expect(await countRows('auth.users')).toBe(0);
+});
+
+test('a contract blocks deletion for three months, and so does a period not yet invoiced', async () => {
+  await setUpCentre();
+  await setClock('2027-03-10T06:00:00Z');
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const { id } = await createFile('active', { client, staff });
+  const catchUp = async () => {
+    await sql('select advance_domiciliation($1)', [id]);
+    await payEverything(staff);
+  };
+
+  await setClock('2027-06-09T19:59:00Z');
+  await catchUp();
+  await expectBlocked(client, { code: 'deletion_contract_term', details: { until: '2027-06-09' } });
+  await setClock('2027-06-09T20:00:00Z');
+  await expectBlocked(client, { code: 'deletion_period_begun', details: { since: '2027-06-10' } });
+  await catchUp();
+  await remove(client);
+  expect(await countRows('invoices where user_id is null')).toBe(4);
+});
 
 test.each(['unpaid', 'processing'])('an invoice that is %s blocks deletion', async (status) => {
   const client = await createPerson();
@@ -110,6 +148,7 @@ test('documents and attachments go; invoices and the signed contract remain for 
   await setUpCentre();
   const [client, staff] = [await createPerson(), await createStaff()];
   const { id } = await createFile('active', { client, staff });
+  await leaveFirstTerm();
   await createFile('approved', { client, staff }, { name: 'Unsigned', number: '912345675' });
   await apply(client, undefined, { p_document_ids: [(await addDocument(client)).id] });
   const thread = await openThread(client, { attachments: await attachment(client, client) });
@@ -158,7 +197,7 @@ test('the old token reads and uploads nothing, and the address starts afresh', a
   expect(await download(client, key)).toBeNull();
   expect((await client.supabase.from('centre').select()).data).toEqual([]);
   expect((await newClient().auth.refreshSession(client.session)).data.session).toBeNull();
-  expect(await countRows('login_attempts')).toBe(0);
+  expect(await countRows('login_attempts where email = $1', [email])).toBe(0);
 
   const { auth } = newClient();
   const token = await codeSentBy(email, () => auth.signUp({ email, password: PASSWORD }));
@@ -194,23 +233,81 @@ test('a phone that was signed out cannot delete the account', async () => {
   expect(await countRows('profiles')).toBe(1);
 });
 
-test('a booking racing a deletion never leaves an unpaid invoice without its client', async () => {
-  const room = await createRoom();
-  for (let round = 1; round <= 20; round += 1) {
+test.each([
+  ['in the app', remove],
+  ['from the dashboard', ({ loginId }) => sql('delete from auth.users where id = $1', [loginId])],
+])('an account deleted %s frees what it held, and the centre is told', async (_how, erase) => {
+  await setUpCentre();
+  const [client, staff] = [await createPerson({ full_name: 'Zélie Ah-Fat' }), await createStaff()];
+  const { invoice } = await bookRoom(client);
+  await accept(staff, await apply(client));
+  await apply(client);
+  const file = await createFile('active', { client, staff });
+  await leaveFirstTerm();
+  await sendMessage(staff, await openThread(client), 'Noted');
+  await payEverything(staff);
+  await erase(client);
+
+  expect(await countRows(`spots where status <> 'available'`)).toBe(0);
+  expect(await countRows(`bookings where status = 'confirmed'`)).toBe(0);
+  expect(await sql('select status from domiciliation_files')).toEqual([{ status: 'ended' }]);
+  expect(await sql('select kind from private.outbox')).toEqual([{ kind: 'account_deleted' }]);
+  const [{ to, text }] = await delivered();
+  expect(to).toBe(CENTRE);
+  for (const words of [invoice.number, 'est libéré', 'est retirée', file.legal_name]) {
+    expect(text).toContain(words);
+  }
+  expect(text).not.toContain('Zélie');
+});
+
+const bookingArgs = async () => ({
+  p_room_id: (await createRoom()).id,
+  p_date: await dayFromToday(5),
+  p_slot: 'AM',
+  p_request_id: randomUUID(),
+});
+
+/** The outcome of the second call, which starts once the first has answered and before it commits. */
+const behind = async ([leader, ...leading], [follower, ...following]) => {
+  const [first, second] = [await beginAs(leader), await beginAs(follower)];
+  await first.rpc(...leading);
+  const outcome = outcomeOf(second.rpc(...following));
+  await untilBlocked(second);
+  await first.end();
+  return outcome.finally(second.end);
+};
+
+test('a booking just before a deletion blocks it, and any write just after finds the session ended', async () => {
+  const early = await createAccount();
+  expect(
+    await behind([early, 'book_room', await bookingArgs()], [early, 'delete_account', {}]),
+  ).toEqual({ code: 'deletion_unpaid_invoices' });
+
+  for (const write of [
+    ['book_room', await bookingArgs()],
+    ['hold_spot', { p_spot_id: (await createEvent()).spots.A1.id }],
+    ['open_thread', { p_type: 'message', p_subject: 'A', p_body: 'B', p_request_id: randomUUID() }],
+    ['update_profile', { p_full_name: 'Late' }],
+  ]) {
     const client = await createAccount();
-    const booking = {
-      p_room_id: room.id,
-      p_date: await dayFromToday(round),
-      p_slot: 'AM',
-      p_request_id: randomUUID(),
-    };
-    const calls = [
-      [client, 'delete_account', {}],
-      [client, 'book_room', booking],
-    ];
-    const outcomes = await race(round % 2 ? calls : calls.reverse());
-    expect(outcomes.filter(({ result }) => result)).toHaveLength(1);
-    expect(outcomes).not.toContainEqual({ code: '40P01' });
+    expect(await behind([client, 'delete_account', {}], [client, ...write])).toEqual({
+      code: 'session_ended',
+    });
   }
   expect(await countRows('invoices where user_id is null')).toBe(0);
+});
+
+test('a deletion gives way to staff who are half-way through cancelling a booking', async () => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const booking = await bookRoom(client);
+  await payEverything(staff);
+  const [desk, phone] = [await beginAs(staff), await beginAs(client)];
+  await desk.asOwner('select from bookings for no key update');
+  const deletion = outcomeOf(phone.rpc('delete_account', {}));
+  await untilBlocked(phone);
+
+  await desk
+    .rpc('cancel_booking', { p_booking_id: booking.id, p_reason: 'Works' })
+    .finally(desk.end);
+  expect(await deletion.finally(phone.end)).toEqual({ code: 'deletion_refund_owed' });
 });

@@ -1,4 +1,4 @@
-import { setClock, sql } from '../../dev/lib/database.js';
+import { one, setClock, sql } from '../../dev/lib/database.js';
 import {
   createAccount,
   createPerson,
@@ -163,6 +163,34 @@ test('a wrong current password counts towards the lockout; a right one leaves no
   await expect(check(WRONG)).rejects.toMatchObject({ code: 'wrong_password' });
   await expect(check(PASSWORD)).rejects.toMatchObject({ code: 'account_locked' });
   expect((await attempt(PASSWORD)).code).toBe('account_locked');
+});
+
+// The local Auth runs no hooks, so these call it with the event that Auth sends.
+const hook = async ({ id }, valid) =>
+  (await one('select private.count_password_try($1) as reply', [{ user_id: id, valid }])).reply;
+
+test('with Auth’s hook, guesses sent straight to Auth lock the account and learn nothing more', async () => {
+  const client = await createAccount({ email });
+  const replies = await Promise.all(Array.from({ length: 8 }, () => hook(client, false)));
+  expect(replies.filter(({ decision }) => decision === 'continue')).toHaveLength(5);
+  expect((await attempt(PASSWORD)).code).toBe('account_locked');
+
+  const refusal = await hook(client, true);
+  expect(refusal).toMatchObject({ decision: 'reject', should_logout_user: false });
+  expect(await hook(client, false)).toEqual(refusal);
+  expect(await countRows('login_attempts')).toBe(5);
+});
+
+test('with Auth’s hook, a try through the account function counts once, and may be the right fifth', async () => {
+  const client = await createAccount({ email });
+  for (const outcome of ['wrong', 'wrong', 'wrong', 'wrong', 'right']) {
+    const { begun } = await one('select begin_login_attempt($1) as begun', [email]);
+    expect(await hook(client, outcome === 'right')).toEqual({ decision: 'continue' });
+    await sql('select end_login_attempt($1, $2)', [begun.id, outcome]);
+  }
+  expect(await countRows('login_attempts')).toBe(5);
+  await hook(client, false);
+  expect(await attempt(WRONG)).toMatchObject({ tries_left: 3 });
 });
 
 test('the jobs forget attempts after 30 days', async () => {

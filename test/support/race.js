@@ -3,12 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { connections, sql } from '../../dev/lib/database.js';
 
 /** An open transaction, on its own connection, that acts as a signed-in person. */
-export const beginAs = async ({ id }) => {
+export const beginAs = async ({ id, loginId = id }) => {
   const connection = await connections().connect();
   await connection.query('begin; set local role authenticated');
   await connection.query(
     `select set_config('request.jwt.claim.sub', $1, true), set_config('request.jwt.claims', $2, true)`,
-    [id, JSON.stringify({ sub: id, role: 'authenticated' })],
+    [loginId, JSON.stringify({ sub: loginId, role: 'authenticated' })],
   );
   return {
     pid: connection.processID,
@@ -20,6 +20,7 @@ export const beginAs = async ({ id }) => {
       );
       return rows[0].result;
     },
+    asOwner: (text) => connection.query(`reset role; ${text}; set local role authenticated`),
     end: () => connection.query('commit').finally(() => connection.release()),
   };
 };
@@ -37,6 +38,10 @@ const areAllBlocked = async (runners) =>
       runners.map(({ pid }) => pid),
     ])
   ).length === 0;
+
+export const untilBlocked = async (runner) => {
+  while (!(await areAllBlocked([runner]))) await sleep(1);
+};
 
 /**
  * Runs `[person, rpc, args]` calls over direct connections, and gives their outcomes. None commits

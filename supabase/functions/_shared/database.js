@@ -2,9 +2,11 @@ import { createClient } from 'npm:@supabase/supabase-js@2.109.0';
 
 import { invalidInput, notSignedIn, Refusal } from './refusal.js';
 
-// Projects hold either the current API keys or the older JWT ones.
-const apiKey = (current, older) =>
-  JSON.parse(Deno.env.get(current) ?? '{}').default ?? Deno.env.get(older);
+// Projects hold either the current API keys or the older JWT ones. A rotated key has a new name.
+const apiKey = (current, older) => {
+  const keys = JSON.parse(Deno.env.get(current) ?? '{}');
+  return keys.default ?? Object.values(keys)[0] ?? Deno.env.get(older);
+};
 
 const PUBLIC_KEY = apiKey('SUPABASE_PUBLISHABLE_KEYS', 'SUPABASE_ANON_KEY');
 const SECRET_KEY = apiKey('SUPABASE_SECRET_KEYS', 'SUPABASE_SERVICE_ROLE_KEY');
@@ -30,7 +32,7 @@ const toError = ({ code = '', hint, message, details }, status) => {
   return new Error(`${code} ${message}`);
 };
 
-const rpcThrough = (client) => async (name, args) => {
+export const rpcThrough = (client) => async (name, args) => {
   const { data, error, status } = await client.rpc(name, args);
   if (error) throw toError(error, status);
   return data;

@@ -1,11 +1,11 @@
-import { asService, newServiceClient } from '../_shared/database.js';
+import { asService, newServiceClient, rpcThrough } from '../_shared/database.js';
 import { invalidInput, Refusal } from '../_shared/refusal.js';
 
 // Auth limits tries per IP address, and would otherwise see only this function's. The edge sets
 // this header itself, whereas a caller can write anything in x-forwarded-for.
-const authFor = (request) => {
+const clientFor = (request) => {
   const address = request.headers.get('cf-connecting-ip');
-  return newServiceClient(address ? { 'Sb-Forwarded-For': address } : {}).auth;
+  return newServiceClient(address ? { 'Sb-Forwarded-For': address } : {});
 };
 
 const outcomeOf = (error) => {
@@ -34,18 +34,19 @@ const openSession = async (auth, { email = null, password }, refuseWrong) => {
 };
 
 export const signIn = async (credentials, { request }) => {
+  const client = clientFor(request);
   const { access_token, refresh_token } = await openSession(
-    authFor(request),
+    client.auth,
     credentials,
     (standing) => new Refusal(400, 'invalid_credentials', 'Wrong e-mail or password', standing),
   );
-  return { access_token, refresh_token };
+  return { access_token, refresh_token, profile: await rpcThrough(client)('my_profile') };
 };
 
 /** Auth checks a password only by signing in, so the session that this opens is closed at once. */
 export const checkPassword = async ({ password }, { request, asCaller }) => {
   const { email } = await asCaller('my_profile');
-  const auth = authFor(request);
+  const { auth } = clientFor(request);
   await openSession(
     auth,
     { email, password },

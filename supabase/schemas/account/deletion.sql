@@ -4,7 +4,7 @@ returns table (code text, message text, details jsonb) language plpgsql set sear
 begin
   return query
     select 'deletion_unpaid_invoices', 'An invoice is still unpaid',
-      jsonb_build_object('count', count(*), 'total_cents', sum(total_ttc_cents))
+      jsonb_build_object('count', count(*), 'total_cents', sum(balance_cents))
     from public.invoices where user_id = p_user_id and status in ('unpaid', 'processing')
     having count(*) > 0;
   return query
@@ -13,19 +13,26 @@ begin
     from public.refunds r
     where r.refunded_at is null and (select user_id from public.invoices where id = r.invoice_id) = p_user_id
     having count(*) > 0;
+  return query
+    select 'deletion_contract_term', 'A contract is in its first three months',
+      jsonb_build_object('legal_name', legal_name, 'until', last_day)
+    from public.domiciliation_files, lateral (select (activated_on + interval '3 months')::date - 1) term (last_day)
+    where user_id = p_user_id and private.domiciliation_allows(status, 'serve') and private.today() <= last_day
+    order by last_day desc limit 1;
+  -- A refusal would undo an invoice issued here, so the jobs function issues it.
+  return query
+    select 'deletion_period_begun', 'A period has begun and is still to be invoiced',
+      jsonb_build_object('legal_name', legal_name, 'since', next_renewal)
+    from public.domiciliation_files
+    where user_id = p_user_id and private.domiciliation_allows(status, 'serve')
+      and next_renewal <= least(private.today(), ends_on)
+    order by next_renewal limit 1;
   begin
     perform private.require_other_staff(p_user_id);
   exception when sqlstate 'PT409' then
     return query select 'last_staff', sqlerrm, '{}'::jsonb;
   end;
 end $$;
-
-create function private.bookings_to_come(p_user_id uuid) returns setof public.bookings
-language sql stable as $$
-  select * from public.bookings
-  where user_id = p_user_id and date >= private.today() and status = 'confirmed'
-    and private.slot_start(date, slot) > private.now()
-$$;
 
 -- What deleting the caller's account would run into, and what it would give up.
 create function public.deletion_preview() returns jsonb
@@ -60,28 +67,37 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_login uuid := auth.uid();
   v_user uuid;
-  v_email text;
 begin
-  -- Stronger than lock_profile: taking that first and this at the end would deadlock with a write
-  -- that has already noted its request id.
-  select id, email into v_user, v_email from public.profiles where login_id = v_login for update;
+  perform pg_advisory_xact_lock(private.login_lock(v_login));
   -- A retry after a lost reply: the token is still genuine, and its account has gone.
-  if v_login is not null and not found then return '[]'; end if;
-  perform private.require_user();
+  if v_login is not null and not exists (select from public.profiles where login_id = v_login) then
+    return '[]';
+  end if;
+  v_user := private.require_user();
+  -- The account function has just checked the password by signing in. Auth uses the real clock.
+  if exists (select from auth.users where id = v_login and last_sign_in_at < now() - interval '2 minutes') then
+    perform private.refuse('password_required', 'Give the password first', p_status => 403);
+  end if;
 
-  -- An invoice being voided at this moment may be about to owe a refund.
-  perform from public.invoices where user_id = v_user order by id for no key update;
-  perform private.refuse(code, message, details) from private.deletion_blockers(v_user);
-
-  perform private.release_stalls(v_user);
-  update public.bookings
-  set status = 'cancelled', cancelled_at = private.now(), cancel_reason = 'Compte supprimé par le client'
-  where id in (select id from private.bookings_to_come(v_user));
-  perform private.end_domiciliations(v_user);
-
-  delete from public.login_attempts where email = v_email;
+  perform private.remove_client(v_user, p_may_refuse => true);
   delete from auth.users where id = v_login;
   return private.condemn_files('files', v_user);
 end $$;
 
-grant execute on function public.deletion_preview, public.delete_account to authenticated;
+-- Staff delete a record without a login. What it holds for the future must be cancelled first, so
+-- that it is credited and refunded like any other.
+create function public.delete_client(p_user_id uuid) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.require_staff();
+  -- A record is claimed under this lock.
+  perform private.lock_addresses();
+  perform private.refuse('client_has_login', 'This client has a login')
+  from public.profiles where id = p_user_id and login_id is not null;
+  if private.remove_client(p_user_id, p_may_refuse => true) then
+    perform private.refuse('client_has_commitments', 'This client still has a booking, a stall or a contract');
+  end if;
+  return jsonb_build_object('id', p_user_id);
+end $$;
+
+grant execute on function public.deletion_preview, public.delete_account, public.delete_client to authenticated;

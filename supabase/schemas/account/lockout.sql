@@ -5,7 +5,8 @@ create table public.login_attempts (
   email text not null,
   at timestamptz not null default private.now(),
   success boolean not null default false,
-  in_flight boolean not null default false
+  in_flight boolean not null default false,
+  seen_by_hook boolean not null default false
 );
 create index on public.login_attempts (email, id);
 create index on public.login_attempts (at);

@@ -49,13 +49,22 @@ end $$;
 
 grant execute on function private.uid, private.is_staff to authenticated;
 
+create function private.login_lock(p_login_id uuid) returns bigint
+language sql immutable as $$ select hashtextextended('account:' || p_login_id::text, 0) $$;
+
+-- A person's calls share a lock that their deletion takes whole, so a call either ends before the
+-- deletion begins or finds the account gone.
 create function private.require_user() returns uuid
 language plpgsql set search_path = '' as $$
 declare
-  v_user uuid := private.uid();
+  v_login uuid := auth.uid();
+  v_user uuid;
 begin
+  perform pg_advisory_xact_lock_shared(private.login_lock(v_login));
+  v_user := private.uid();
   if v_user is null then
-    perform private.refuse('session_ended', 'Sign in again', p_status => 401);
+    perform private.refuse('session_ended', 'Sign in again', jsonb_build_object(
+      'is_deleted', not exists (select from public.profiles where login_id = v_login)), 401);
   end if;
   return v_user;
 end $$;
@@ -96,6 +105,11 @@ language sql stable as $$
     'has_login', p.login_id is not null)
 $$;
 
+create function private.profile_json(p public.profiles) returns jsonb
+language sql stable as $$
+  select to_jsonb(p) - '{search_text,login_id}'::text[] || jsonb_build_object('has_login', p.login_id is not null)
+$$;
+
 create function private.client_summary(p_user_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
@@ -112,27 +126,7 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_user uuid := private.require_user();
 begin
-  return (select to_jsonb(p) - 'search_text' from public.profiles p where id = v_user);
+  return (select private.profile_json(p) from public.profiles p where id = v_user);
 end $$;
 
-create function public.update_billing(p_company_name text, p_billing_address text, p_siren text)
-returns jsonb language plpgsql security definer set search_path = '' as $$
-declare
-  v_user uuid := private.require_user();
-  v_company text := private.optional_text(p_company_name, 'company_name', 120);
-  v_address text := private.optional_text(p_billing_address, 'billing_address', 300);
-  v_siren text := nullif(regexp_replace(p_siren, '[\s.]', '', 'g'), '');
-begin
-  if v_company is not null and v_address is null then
-    perform private.refuse('address_required', 'A company needs a billing address', p_status => 400);
-  end if;
-  if length(v_siren) <> 9 or not private.is_registration(v_siren) then
-    perform private.refuse_invalid('siren');
-  end if;
-  update public.profiles
-  set company_name = v_company, billing_address = v_address, siren = v_siren
-  where id = v_user;
-  return public.my_profile();
-end $$;
-
-grant execute on function public.my_profile, public.update_billing to authenticated;
+grant execute on function public.my_profile to authenticated;

@@ -10,11 +10,11 @@ begin
   select * into v_profile from public.profiles where id = p_user_id;
   if not found then perform private.refuse_not_found(); end if;
 
-  return to_jsonb(v_profile) - 'search_text' || jsonb_build_object(
+  return private.profile_json(v_profile) || jsonb_build_object(
     'owed', (
       select jsonb_build_object(
-        'count', count(*), 'cents', coalesce(sum(total_ttc_cents), 0),
-        'overdue_cents', coalesce(sum(total_ttc_cents) filter (where due_date < v_today), 0))
+        'count', count(*), 'cents', coalesce(sum(balance_cents), 0),
+        'overdue_cents', coalesce(sum(balance_cents) filter (where due_date < v_today), 0))
       from public.invoices where user_id = p_user_id and status in ('unpaid', 'processing')),
     'invoices', array(
       select private.invoice_summary(i) from public.invoices i

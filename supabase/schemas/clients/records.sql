@@ -5,30 +5,14 @@ language sql set search_path = '' as $$
   select pg_advisory_xact_lock(hashtextextended('addresses', 0))
 $$;
 
--- A client's contact and billing details, tidied, or a refusal that names the field at fault.
--- The phone number is in its international form, which the app makes from what was typed.
+-- A new client's details, tidied, or a refusal that names the one at fault.
 create function private.checked_details(p public.profiles) returns public.profiles
 language plpgsql set search_path = '' as $$
 begin
-  p.full_name := private.required_text(p.full_name, 'full_name', 120);
-  p.email := lower(private.optional_text(p.email, 'email', 254));
-  p.phone := private.optional_text(p.phone, 'phone', 16);
-  p.company_name := private.optional_text(p.company_name, 'company_name', 120);
-  p.billing_address := private.optional_text(p.billing_address, 'billing_address', 300);
-  p.siren := nullif(regexp_replace(private.plain_letters(p.siren), '[\s.]', '', 'g'), '');
-
-  -- A login's address is Auth's to judge.
-  if p.login_id is null and p.email !~ '^[^@\s,;<>]+@[^@\s,;<>]+\.[^@\s,;<>]+$' then
-    perform private.refuse_invalid('email');
-  end if;
-  if p.phone !~ '^\+[0-9]{6,15}$' then perform private.refuse_invalid('phone'); end if;
-  if p.company_name is not null and p.billing_address is null then
-    perform private.refuse('address_required', 'A company needs a billing address', p_status => 400);
-  end if;
-  if length(p.siren) <> 9 or not private.is_registration(p.siren) then
-    perform private.refuse_invalid('siren');
-  end if;
-  if coalesce(p.language, '') not in ('fr', 'en') then perform private.refuse_invalid('language'); end if;
+  p := jsonb_populate_record(p, (
+    select jsonb_object_agg(key, private.checked_detail(key, value)) from jsonb_each_text(to_jsonb(p))
+    where key in ('full_name', 'email', 'phone', 'company_name', 'billing_address', 'siren', 'language')));
+  perform private.require_billing_address(p);
   return p;
 end $$;
 
@@ -47,7 +31,7 @@ create function private.add_client(p_details jsonb) returns public.profiles
 language plpgsql set search_path = '' as $$
 declare
   p public.profiles := private.checked_details(
-    jsonb_populate_record(null::public.profiles, '{"language": "fr"}' || jsonb_strip_nulls(p_details) - 'login_id'));
+    jsonb_populate_record(null::public.profiles, '{"language": "fr"}' || jsonb_strip_nulls(p_details)));
 begin
   perform private.lock_addresses();
   perform private.require_free_address(p.email);
@@ -56,3 +40,47 @@ begin
   returning * into p;
   return p;
 end $$;
+
+create function public.add_client(p_details jsonb, p_request_id uuid) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_first jsonb;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'add_client');
+  if v_first is not null then return v_first; end if;
+  if jsonb_typeof(p_details) is distinct from 'object' then perform private.refuse_invalid('details'); end if;
+  return private.remember(p_request_id, private.client_json(private.add_client(p_details)));
+end $$;
+
+-- Staff correct any of the details that add_client takes. A client with a login is told, and their
+-- address and language are theirs alone.
+create function public.update_client(p_user_id uuid, p_details jsonb, p_was jsonb default null)
+returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
+  v_staff uuid := private.require_staff();
+  v_old public.profiles;
+  v_new public.profiles;
+begin
+  perform private.lock_addresses();
+  v_old := private.lock_profile(p_user_id);
+  v_new := private.with_details(v_old, p_details, p_was);
+
+  if v_old.login_id is not null and (v_new.email, v_new.language) is distinct from (v_old.email, v_old.language) then
+    perform private.refuse('client_has_login', 'This client has a login');
+  end if;
+  if v_new.email is distinct from v_old.email then
+    perform private.require_free_address(v_new.email);
+    -- What still waits must not go to the wrong address.
+    delete from private.outbox where user_id = p_user_id and sent_at is null and v_new.email is null;
+    update private.outbox set recipient = v_new.email where user_id = p_user_id and sent_at is null;
+  end if;
+
+  if v_old.login_id is not null and p_user_id <> v_staff and v_new is distinct from v_old then
+    perform private.mail_client(p_user_id, 'details_corrected', jsonb_build_object('changes', (
+      select jsonb_object_agg(key, value) from jsonb_each(to_jsonb(v_new)) where value <> to_jsonb(v_old) -> key)));
+  end if;
+  return private.store_details(v_new);
+end $$;
+
+grant execute on function public.add_client, public.update_client to authenticated;

@@ -14,10 +14,15 @@ create index on public.profiles (id) where is_staff;
 
 create function public.set_staff(p_user_id uuid, p_is_staff boolean) returns jsonb
 language plpgsql security definer set search_path = '' as $$
+declare
+  v_profile public.profiles;
 begin
   perform private.require_staff();
   if p_is_staff is null then perform private.refuse_invalid('is_staff'); end if;
-  if not (private.lock_profile(p_user_id)).email_verified and p_is_staff then
+  v_profile := private.lock_profile(p_user_id);
+  if p_is_staff and v_profile.login_id is null then
+    perform private.refuse('client_has_no_login', 'A client without a login cannot be staff');
+  elsif p_is_staff and not v_profile.email_verified then
     perform private.refuse_not_found();
   end if;
   if not p_is_staff then perform private.require_other_staff(p_user_id); end if;

@@ -50,6 +50,8 @@ language sql set search_path = '' as $$
   insert into private.outbox (user_id, recipient, language, kind, data)
   select id, email, language, p_kind, p_data from public.profiles
   where id = p_user_id and email is not null
+  -- Waits for a deletion under way, and then finds nobody.
+  for key share
 $$;
 
 create function private.mail_centre(p_kind text, p_data jsonb, p_about_id uuid default private.uid())

@@ -19,7 +19,10 @@ export default {
   'rpc set_language': { allow: SIGNED_IN, prepare: () => ({ p_language: 'fr' }) },
   'rpc deletion_preview': { allow: SIGNED_IN },
   'rpc delete_account': { allow: SIGNED_IN, prepare: withColleague },
-  'function account delete': { allow: SIGNED_IN, prepare: withColleague },
+  'function account delete': {
+    allow: SIGNED_IN,
+    prepare: () => withColleague().then(() => ({ password: PASSWORD })),
+  },
   'function account sign-in': {
     allow: EVERYONE,
     prepare: ({ owner }) => ({ email: owner.email, password: PASSWORD }),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { dayFromToday, insert } from '../../../dev/lib/database.js';
+import { createRecord } from '../../../dev/lib/people.js';
 import { closureArgs, roomArgs, staffBookingArgs } from '../../support/centre.js';
 import { bookRoom, createRoom } from '../../support/fixtures.js';
 import { SERVER_ONLY, STAFF } from './callers.js';
@@ -34,6 +35,15 @@ export default {
 
   'rpc search_clients': staffOnly(),
   'rpc staff_client': staffOnly(({ owner }) => ({ p_user_id: owner.id })),
+  'rpc add_client': staffOnly(() => ({
+    p_details: { full_name: 'Firmin Lebon' },
+    p_request_id: randomUUID(),
+  })),
+  'rpc update_client': staffOnly(({ owner }) => ({
+    p_user_id: owner.id,
+    p_details: { full_name: 'Firmin Lebon' },
+  })),
+  'rpc delete_client': staffOnly(async () => ({ p_user_id: (await createRecord()).id })),
   'rpc set_staff': staffOnly(({ owner }) => ({ p_user_id: owner.id, p_is_staff: true })),
 
   'rpc update_centre': staffOnly(() => ({ p_changes: { name: 'Barachois' } })),

@@ -21,6 +21,7 @@ const { formatter } = i18next.services;
 formatter.add('money', (cents, language) => formatMoney(cents, language));
 formatter.add('date', (value, language) => formatDate(value, language));
 formatter.add('day', (value, language) => formatDate(value, language, 'full'));
+formatter.add('phone', (phone) => formatPhone(phone));
 formatter.add('time', (value, language) => formatTime(value, language));
 
 const oneLine = (text) => text.replace(/[\r\n]+/g, ' ');

@@ -1,3 +1,4 @@
+import account from './account/index.js';
 import common from './common/index.js';
 import domiciliation from './domiciliation/index.js';
 import invoices from './invoices/index.js';
@@ -5,7 +6,7 @@ import messages from './messages/index.js';
 import popup from './popup/index.js';
 import rooms from './rooms/index.js';
 
-const AREAS = [common, domiciliation, invoices, messages, popup, rooms];
+const AREAS = [account, common, domiciliation, invoices, messages, popup, rooms];
 
 const gathered = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 

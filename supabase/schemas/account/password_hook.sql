@@ -1,0 +1,30 @@
+-- Auth's Password Verification Attempt hook, on the plans that have it. It counts a guess sent
+-- straight to Auth, and during a lock gives right and wrong passwords the same answer.
+create function private.count_password_try(event jsonb) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_email text := (select lower(email) from auth.users where id = (event ->> 'user_id')::uuid);
+begin
+  perform pg_advisory_xact_lock(hashtextextended('login:' || v_email, 0));
+  -- The account function has already written its own try.
+  update public.login_attempts set seen_by_hook = true
+  where id = (
+    select min(id) from public.login_attempts
+    where email = v_email and in_flight and not seen_by_hook and at >= private.now() - interval '1 minute');
+
+  if not found and v_email is not null then
+    if (private.login_standing(v_email, true)).locked_seconds > 0 then
+      return '{"decision": "reject", "message": "Too many failed sign-ins", "should_logout_user": false}';
+    end if;
+    insert into public.login_attempts (email, success) values (v_email, (event ->> 'valid')::boolean);
+  end if;
+  return '{"decision": "continue"}';
+end $$;
+
+do $$
+begin
+  if exists (select from pg_roles where rolname = 'supabase_auth_admin') then
+    grant usage on schema private to supabase_auth_admin;
+    grant execute on function private.count_password_try to supabase_auth_admin;
+  end if;
+end $$;
