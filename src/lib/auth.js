@@ -1,43 +1,47 @@
 import { useQuery } from '@tanstack/react-query';
 
 import i18n from '../i18n';
-import { saveDetails } from './account';
 import { endOtherSessions, fromAuth, sendCode, setPassword } from './authCalls';
-import { invoke } from './core/calls';
+import { newPasswordRule } from './authRules';
+import { invoke, rpc } from './core/calls';
 import { AppError, isRefusal } from './core/errors';
 import { enterSession } from './core/session';
-import { supabase } from './core/supabase';
+import { auth, connectApart } from './core/supabase';
 
 // What a flow carries between its screens and its retries. It holds a password, so it stays in
 // memory, out of the drafts and the links.
 let flow = {};
 
-const finish = (user) => {
-  flow = {};
-  return enterSession(user.id);
-};
-
+// The only way into the app, so a session is stored only for a password that works.
 const openSession = async ({ email, password }) => {
-  const tokens = await invoke('account', { action: 'sign-in', email, password });
-  return (await fromAuth(supabase.auth.setSession(tokens))).user;
+  const { profile, ...tokens } = await invoke('account', { action: 'sign-in', email, password });
+  const { user } = await fromAuth(auth.setSession(tokens));
+  flow.redeemed?.client.auth.signOut({ scope: 'local' });
+  flow = {};
+  await enterSession(user, profile);
 };
 
 // A code works once, so a retry after a later step failed goes on with the session it gave.
 const redeemCode = async (type, email, token) => {
-  if (flow.redeemed?.token !== token) {
-    const { user } = await fromAuth(supabase.auth.verifyOtp({ type, email, token }));
-    flow.redeemed = { token, user };
+  if (flow.redeemed?.token !== token || flow.redeemed.email !== email) {
+    const client = connectApart();
+    await fromAuth(client.auth.verifyOtp({ type, email, token }));
+    flow.redeemed = { token, email, client };
   }
-  return flow.redeemed.user;
+  return flow.redeemed.client;
 };
 
-export const sendVerificationCode = (email) =>
-  sendCode(supabase.auth.resend({ type: 'signup', email }));
+const choosePassword = async (client, password) => {
+  await setPassword(client.auth, password);
+  await endOtherSessions(client.auth);
+};
+
+export const sendVerificationCode = (email) => sendCode(auth.resend({ type: 'signup', email }));
 
 /** Opens the app, or sends a code and gives `{ unverified: true }`. */
 export const signIn = async (credentials) => {
   try {
-    await finish(await openSession(credentials));
+    await openSession(credentials);
     return {};
   } catch (error) {
     if (error.code !== 'email_not_confirmed') throw error;
@@ -49,33 +53,40 @@ export const signIn = async (credentials) => {
 
 export const signUp = async ({ name, email, password }) => {
   const options = { data: { full_name: name, language: i18n.language } };
-  const { user } = await sendCode(supabase.auth.signUp({ email, password, options }));
+  const { user } = await sendCode(auth.signUp({ email, password, options }));
   if (user?.identities?.length === 0) throw new AppError('email_taken');
-  flow = { typed: { name, email, password } };
+  flow = { typed: { email, password } };
 };
 
-export const verifyEmail = async ({ email, code }) => {
-  const typed = flow.typed?.email === email ? flow.typed : null;
-  const user = await redeemCode('signup', email, code).catch((error) => {
+/** The password just typed for an address. After a restart there is none. */
+export const typedPassword = (email) => {
+  const password = flow.typed?.email === email ? flow.typed?.password : '';
+  return newPasswordRule().isValidSync(password) ? password : '';
+};
+
+/** Auth keeps the password and name of an address's first sign-up, which anyone could have made. */
+export const verifyEmail = async ({ code, name, ...credentials }) => {
+  try {
+    const client = await redeemCode('signup', credentials.email, code);
+    await choosePassword(client, credentials.password);
+    if (name) await rpc('update_profile', { p_full_name: name, p_was: { phone: null } }, client);
+  } catch (error) {
     flow.wasCutOff ||= !isRefusal(error);
-    if (!(typed && flow.wasCutOff && error.code === 'code_invalid')) throw error;
-    // A try whose reply was lost may have used the code up, in which case the password now works.
-    return openSession(typed).catch((failure) => {
-      throw isRefusal(failure) ? error : failure;
+    // A try whose reply was lost may have used the code up, and the password may work already.
+    if (!(flow.wasCutOff && error.code === 'code_invalid')) throw error;
+    return openSession(credentials).catch((failure) => {
+      if (failure.code === 'invalid_credentials') throw new AppError('code_spent');
+      throw failure.code === 'email_not_confirmed' ? error : failure;
     });
-  });
-  // Auth keeps the password and name of an address's first sign-up, which anyone could have made.
-  if (typed?.name) await Promise.all([setPassword(typed.password), saveDetails(typed)]);
-  await finish(user);
+  }
+  return openSession(credentials);
 };
 
-export const sendResetCode = (email) => sendCode(supabase.auth.resetPasswordForEmail(email));
+export const sendResetCode = (email) => sendCode(auth.resetPasswordForEmail(email));
 
 export const resetPassword = async ({ email, code, password }) => {
-  const user = await redeemCode('recovery', email, code);
-  await setPassword(password);
-  await endOtherSessions();
-  await finish(user);
+  await choosePassword(await redeemCode('recovery', email, code), password);
+  await openSession({ email, password });
 };
 
 export const useLegalLinks = () =>

@@ -1,7 +1,6 @@
 import { isAuthSessionMissingError } from '@supabase/supabase-js';
 
 import { AppError } from './core/errors';
-import { supabase } from './core/supabase';
 
 const REFUSALS = {
   email_address_invalid: 'email_refused',
@@ -36,10 +35,10 @@ const wasJustSent = ({ code, message }) =>
 /** For a call that e-mails a code. One sent moments ago, by a try whose reply was lost, will do. */
 export const sendCode = (call) => fromAuth(call, wasJustSent);
 
-export const setPassword = (password, currentPassword) =>
+export const setPassword = (auth, password, currentPassword) =>
   fromAuth(
-    supabase.auth.updateUser({ password, current_password: currentPassword }),
+    auth.updateUser({ password, current_password: currentPassword }),
     ({ code }) => code === 'same_password',
   );
 
-export const endOtherSessions = () => fromAuth(supabase.auth.signOut({ scope: 'others' }));
+export const endOtherSessions = (auth) => fromAuth(auth.signOut({ scope: 'others' }));

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
@@ -7,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import LayerHost from '../components/modals/LayerHost';
 import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
+import { useFollowViewer } from '../lib/viewer';
 import Frame from './Frame';
 import Tabs from './Tabs';
 import { guardScreen } from './guardScreen';
@@ -35,9 +40,14 @@ const Navigator = ({ userId }) => {
   const { t } = useTranslation();
   const [cache] = useState(() => createCache(userId));
   const [openingState] = useState(() => (userId ? takeOpeningState() : undefined));
+  const navigation = useNavigationContainerRef();
+  useFollowViewer(cache.client, () =>
+    navigation.current?.resetRoot({ routes: [{ name: 'Tabs' }] }),
+  );
   return (
     <PersistQueryClientProvider {...cache}>
       <NavigationContainer
+        ref={navigation}
         theme={theme}
         initialState={openingState}
         linking={userId ? signedInLinks : signedOutLinks}

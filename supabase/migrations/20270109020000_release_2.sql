@@ -68,6 +68,8 @@ DROP FUNCTION "private"."discard_files_of"(uuid);
 
 DROP FUNCTION "private"."domiciliation_evidence"(uuid);
 
+DROP FUNCTION "private"."end_domiciliations"(uuid);
+
 DROP FUNCTION "private"."goes_through_processor"(public.refunds);
 
 DROP FUNCTION "private"."is_closed"(uuid, date);
@@ -132,6 +134,8 @@ DROP FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid
 
 DROP FUNCTION "public"."save_room"(text, integer, integer, integer, boolean, uuid, text, text[], text, uuid);
 
+DROP FUNCTION "public"."set_language"(text);
+
 DROP FUNCTION "public"."set_open_weekdays"(integer[]);
 
 DROP FUNCTION "public"."set_thread_status"(uuid, public.thread_status, uuid);
@@ -142,7 +146,11 @@ DROP FUNCTION "public"."staff_bookings_hit"(uuid);
 
 DROP FUNCTION "public"."unused_files"();
 
+DROP FUNCTION "public"."update_billing"(text, text, text);
+
 DROP FUNCTION "public"."update_centre"(jsonb);
+
+DROP FUNCTION "public"."update_profile"(text, text);
 
 ALTER TABLE "private"."outbox" ALTER COLUMN "next_attempt_at" DROP DEFAULT;
 
@@ -159,6 +167,8 @@ DROP TABLE "private"."shared_files";
 ALTER TABLE "private"."allocations" ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE "private"."attempt_shares" ENABLE ROW LEVEL SECURITY;
+
+ALTER TABLE "private"."doubtful_passwords" ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "private"."exported_months" ("month" date NOT NULL, "exported_at" timestamp with time zone NOT NULL, "line_count" integer NOT NULL, CONSTRAINT "exported_months_pkey" PRIMARY KEY (month));
 
@@ -250,6 +260,8 @@ CASE
     ELSE (total_ttc_cents - paid_cents)
 END) STORED NOT NULL;
 
+ALTER TABLE "public"."login_attempts" ADD COLUMN "seen_by_hook" boolean NOT NULL DEFAULT false;
+
 ALTER TABLE "public"."mail_notices" ADD COLUMN "kind" text NOT NULL DEFAULT 'letter'::text;
 
 ALTER TABLE "public"."mail_notices" ADD COLUMN "photo_key" text;
@@ -295,7 +307,7 @@ CREATE OR REPLACE FUNCTION private.add_client(p_details jsonb)
 AS $function$
 declare
   p public.profiles := private.checked_details(
-    jsonb_populate_record(null::public.profiles, '{"language": "fr"}' || jsonb_strip_nulls(p_details) - 'login_id'));
+    jsonb_populate_record(null::public.profiles, '{"language": "fr"}' || jsonb_strip_nulls(p_details)));
 begin
   perform private.lock_addresses();
   perform private.require_free_address(p.email);
@@ -648,31 +660,41 @@ begin
   return v_attachments;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.checked_detail(p_field text, p_value text)
+ RETURNS text
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_text text := case p_field
+    when 'full_name' then private.required_text(p_value, p_field, 120)
+    when 'email' then lower(private.optional_text(p_value, p_field, 254))
+    when 'phone' then private.optional_text(p_value, p_field, 16)
+    when 'company_name' then private.optional_text(p_value, p_field, 120)
+    when 'billing_address' then private.optional_text(p_value, p_field, 300)
+    when 'siren' then nullif(regexp_replace(private.plain_letters(p_value), '[\s.]', '', 'g'), '')
+    when 'language' then coalesce(p_value, '') end;
+  v_is_valid boolean := case p_field
+    when 'email' then v_text ~ '^[^@\s,;<>]+@[^@\s,;<>]+\.[^@\s,;<>]+$'
+    when 'phone' then v_text ~ '^\+[0-9]{6,15}$'
+    when 'siren' then length(v_text) = 9 and private.is_registration(v_text)
+    when 'language' then v_text in ('fr', 'en')
+    else p_field in ('full_name', 'company_name', 'billing_address') end;
+begin
+  if not v_is_valid then perform private.refuse_invalid(p_field); end if;
+  return v_text;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.checked_details(p public.profiles)
  RETURNS public.profiles
  LANGUAGE plpgsql
  SET search_path TO ''
 AS $function$
 begin
-  p.full_name := private.required_text(p.full_name, 'full_name', 120);
-  p.email := lower(private.optional_text(p.email, 'email', 254));
-  p.phone := private.optional_text(p.phone, 'phone', 16);
-  p.company_name := private.optional_text(p.company_name, 'company_name', 120);
-  p.billing_address := private.optional_text(p.billing_address, 'billing_address', 300);
-  p.siren := nullif(regexp_replace(private.plain_letters(p.siren), '[\s.]', '', 'g'), '');
-
-  -- A login's address is Auth's to judge.
-  if p.login_id is null and p.email !~ '^[^@\s,;<>]+@[^@\s,;<>]+\.[^@\s,;<>]+$' then
-    perform private.refuse_invalid('email');
-  end if;
-  if p.phone !~ '^\+[0-9]{6,15}$' then perform private.refuse_invalid('phone'); end if;
-  if p.company_name is not null and p.billing_address is null then
-    perform private.refuse('address_required', 'A company needs a billing address', p_status => 400);
-  end if;
-  if length(p.siren) <> 9 or not private.is_registration(p.siren) then
-    perform private.refuse_invalid('siren');
-  end if;
-  if coalesce(p.language, '') not in ('fr', 'en') then perform private.refuse_invalid('language'); end if;
+  p := jsonb_populate_record(p, (
+    select jsonb_object_agg(key, private.checked_detail(key, value)) from jsonb_each_text(to_jsonb(p))
+    where key in ('full_name', 'email', 'phone', 'company_name', 'billing_address', 'siren', 'language')));
+  perform private.require_billing_address(p);
   return p;
 end $function$;
 
@@ -917,6 +939,44 @@ AS $function$
   select case when private.is_cancellable(p_date, p_slot) then private.cancel_deadline(p_date, p_slot) end
 $function$;
 
+CREATE OR REPLACE FUNCTION private.deletion_blockers(p_user_id uuid)
+ RETURNS TABLE(code text, message text, details jsonb)
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  return query
+    select 'deletion_unpaid_invoices', 'An invoice is still unpaid',
+      jsonb_build_object('count', count(*), 'total_cents', sum(balance_cents))
+    from public.invoices where user_id = p_user_id and status in ('unpaid', 'processing')
+    having count(*) > 0;
+  return query
+    select 'deletion_refund_owed', 'A refund is still owed',
+      jsonb_build_object('total_cents', sum(r.amount_cents))
+    from public.refunds r
+    where r.refunded_at is null and (select user_id from public.invoices where id = r.invoice_id) = p_user_id
+    having count(*) > 0;
+  return query
+    select 'deletion_contract_term', 'A contract is in its first three months',
+      jsonb_build_object('legal_name', legal_name, 'until', last_day)
+    from public.domiciliation_files, lateral (select (activated_on + interval '3 months')::date - 1) term (last_day)
+    where user_id = p_user_id and private.domiciliation_allows(status, 'serve') and private.today() <= last_day
+    order by last_day desc limit 1;
+  -- A refusal would undo an invoice issued here, so the jobs function issues it.
+  return query
+    select 'deletion_period_begun', 'A period has begun and is still to be invoiced',
+      jsonb_build_object('legal_name', legal_name, 'since', next_renewal)
+    from public.domiciliation_files
+    where user_id = p_user_id and private.domiciliation_allows(status, 'serve')
+      and next_renewal <= least(private.today(), ends_on)
+    order by next_renewal limit 1;
+  begin
+    perform private.require_other_staff(p_user_id);
+  exception when sqlstate 'PT409' then
+    return query select 'last_staff', sqlerrm, '{}'::jsonb;
+  end;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.domiciliation_activity_json(f public.domiciliation_files)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -1028,6 +1088,38 @@ AS $function$
     where p_seller ->> field is null)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.edit_own_details(p_sent jsonb, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  return private.store_details(private.with_details(private.lock_profile(private.require_user()), p_sent, p_was));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.end_domiciliations(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_file public.domiciliation_files;
+  v_ended jsonb := '[]';
+begin
+  delete from public.domiciliation_files
+  where user_id = p_user_id and private.domiciliation_allows(status, 'delete');
+  for v_file in
+    select * from public.domiciliation_files
+    where user_id = p_user_id and private.domiciliation_allows(status, 'end')
+    order by id for no key update
+  loop
+    perform private.bill_domiciliation(v_file);
+    perform private.close_domiciliation(v_file, null);
+    v_ended := v_ended || jsonb_build_object('legal_name', v_file.legal_name);
+  end loop;
+  return v_ended;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.end_watches(p_user_id uuid, p_room_id uuid, p_dates date[], p_slot public.slot)
  RETURNS void
  LANGUAGE plpgsql
@@ -1060,6 +1152,19 @@ begin
       coalesce(sold, to_jsonb(offered)) extra
     where offered.id is not null or b.room_id = p_room_id
     order by extra ->> 'name', extra ->> 'id');
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.forget_login()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform pg_advisory_xact_lock(private.login_lock(old.id));
+  perform private.remove_client((select id from public.profiles where login_id = old.id), p_may_refuse => false);
+  delete from public.login_attempts where email = lower(old.email);
+  return old;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.forget_post_photos()
@@ -1105,6 +1210,23 @@ begin
   return exists (
     select from public.payments p, private.payment_processor
     where p.id = r.payment_id and p.method = 'card' and (partial_refunds or p.amount_cents = r.amount_cents));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_first_password()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  if new.email_confirmed_at is not null then
+    delete from private.doubtful_passwords where login_id = new.id;
+    if found then new.encrypted_password := ''; end if;
+  elsif new.recovery_token <> ''
+    or old.confirmation_token <> '' and new.confirmation_token not in ('', old.confirmation_token) then
+    insert into private.doubtful_passwords values (new.id) on conflict do nothing;
+  end if;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.has_email(p_file_id uuid)
@@ -1648,6 +1770,12 @@ begin
   if not found then perform private.refuse_missing_file(); end if;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.login_lock(p_login_id uuid)
+ RETURNS bigint
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$ select hashtextextended('account:' || p_login_id::text, 0) $function$;
+
 CREATE OR REPLACE FUNCTION private.mail_bookings(p_kind text, p_bookings public.bookings[], p_more jsonb DEFAULT '{}'::jsonb)
  RETURNS void
  LANGUAGE plpgsql
@@ -1668,6 +1796,8 @@ AS $function$
   insert into private.outbox (user_id, recipient, language, kind, data)
   select id, email, language, p_kind, p_data from public.profiles
   where id = p_user_id and email is not null
+  -- Waits for a deletion under way, and then finds nobody.
+  for key share
 $function$;
 
 CREATE OR REPLACE FUNCTION private.mail_domiciliation_decision(p_file_id uuid)
@@ -2291,6 +2421,14 @@ AS $function$
   select * from public.domiciliation_files where activated_on <= p_day and coalesce(ends_on >= p_day, true)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.profile_json(p public.profiles)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select to_jsonb(p) - '{search_text,login_id}'::text[] || jsonb_build_object('has_login', p.login_id is not null)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.quarter_of(p_day date)
  RETURNS date
  LANGUAGE sql
@@ -2465,6 +2603,22 @@ AS $function$
   select private.refuse('file_missing', 'This file was not uploaded', p_status => 404)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.release_bookings(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  with released as (
+    update public.bookings set status = 'cancelled', cancelled_at = private.now(), cancel_reason = 'Compte supprimé'
+    where id in (select id from private.bookings_to_come(p_user_id)) and status = 'confirmed'
+    returning *)
+  select coalesce(jsonb_agg(jsonb_build_object(
+    'room_name', r.name, 'date', b.date, 'invoice_number', i.number,
+    'starts_at', private.slot_start(b.date, b.slot), 'ends_at', private.slot_end(b.date, b.slot)
+  ) order by b.date, b.halves), '[]')
+  from released b join public.rooms r on r.id = b.room_id join public.invoices i on i.id = b.invoice_id
+$function$;
+
 CREATE OR REPLACE FUNCTION private.release_uploads()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -2519,6 +2673,41 @@ begin
     from public.invoices i where user_id = p_user_id and private.is_late(i) having count(*) > 0);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.remove_client(p_user_id uuid, p_may_refuse boolean)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ SET search_path TO ''
+ SET lock_timeout TO '50ms'
+AS $function$
+declare
+  v_released jsonb;
+begin
+  loop
+    begin
+      perform from public.profiles where id = p_user_id for update;
+      if not found then return false; end if;
+      -- An invoice being voided at this moment may be about to owe a refund.
+      perform from public.invoices where user_id = p_user_id order by id for no key update;
+      if p_may_refuse then
+        perform private.refuse(code, message, details) from private.deletion_blockers(p_user_id);
+      end if;
+      v_released := jsonb_build_object(
+        'stalls', private.release_stalls(p_user_id),
+        'bookings', private.release_bookings(p_user_id),
+        'contracts', private.end_domiciliations(p_user_id));
+      delete from public.profiles where id = p_user_id;
+      exit;
+    exception when lock_not_available then
+      perform pg_sleep(0.01 + random() / 20);
+    end;
+  end loop;
+
+  if not v_released @? '$.*[*]' then return false; end if;
+  -- It names what was freed and its legal records, not the person.
+  perform private.mail_centre('account_deleted', v_released);
+  return true;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.replace_invoice(p_invoice_id uuid, p_lines jsonb, p_due_date date, p_service_date date, p_reason text, p_same_terms boolean DEFAULT false)
  RETURNS public.invoices
  LANGUAGE plpgsql
@@ -2569,6 +2758,17 @@ begin
   end if;
   if v_first.action <> p_action then perform private.refuse_invalid('request_id'); end if;
   return v_first.result;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_billing_address(p public.profiles)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if p.company_name is not null and p.billing_address is null then
+    perform private.refuse('address_required', 'A company needs a billing address', p_status => 400);
+  end if;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.require_booking(p_booking_id uuid)
@@ -2733,6 +2933,24 @@ begin
   if size_bytes = 0 then
     perform private.refuse('file_empty', 'This file is empty', p_status => 400);
   end if;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_user()
+ RETURNS uuid
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_login uuid := auth.uid();
+  v_user uuid;
+begin
+  perform pg_advisory_xact_lock_shared(private.login_lock(v_login));
+  v_user := private.uid();
+  if v_user is null then
+    perform private.refuse('session_ended', 'Sign in again', jsonb_build_object(
+      'is_deleted', not exists (select from public.profiles where login_id = v_login)), 401);
+  end if;
+  return v_user;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.resubmission_json(f public.domiciliation_files)
@@ -3199,6 +3417,18 @@ AS $function$
   select to_jsonb(r) || private.room_json(r) || jsonb_build_object('can_delete', not private.was_booked(r.id))
 $function$;
 
+CREATE OR REPLACE FUNCTION private.store_details(p public.profiles)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  update public.profiles set (full_name, email, phone, company_name, billing_address, siren, language)
+    = (p.full_name, p.email, p.phone, p.company_name, p.billing_address, p.siren, p.language)
+  where id = p.id;
+  return private.profile_json(p);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.submitted_facts(f public.domiciliation_files)
  RETURNS jsonb
  LANGUAGE sql
@@ -3395,6 +3625,19 @@ begin
     select coalesce(jsonb_object_agg(date, jsonb_build_object('booked', booked, 'free', free)), '{}') from days);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.with_details(p public.profiles, p_sent jsonb, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS public.profiles
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if jsonb_typeof(p_sent) is distinct from 'object' then perform private.refuse_invalid('details'); end if;
+  p := private.merge_edit(
+    p, (select jsonb_object_agg(key, private.checked_detail(key, value)) from jsonb_each_text(p_sent)), p_was);
+  if p_sent ?| '{company_name,billing_address}' then perform private.require_billing_address(p); end if;
+  return p;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.withdraw_mail(p_user_id uuid, p_kind text, p_data jsonb DEFAULT '{}'::jsonb)
  RETURNS void
  LANGUAGE sql
@@ -3469,6 +3712,22 @@ begin
     perform private.bill_domiciliation(v_file);
   end if;
   return public.domiciliation_file(p_file_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.add_client(p_details jsonb, p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'add_client');
+  if v_first is not null then return v_first; end if;
+  if jsonb_typeof(p_details) is distinct from 'object' then perform private.refuse_invalid('details'); end if;
+  return private.remember(p_request_id, private.client_json(private.add_client(p_details)));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.add_closure(p_start_date date, p_end_date date, p_reason text, p_request_id uuid, p_room_id uuid DEFAULT NULL::uuid, p_slot public.slot DEFAULT 'DAY'::public.slot)
@@ -3943,28 +4202,39 @@ AS $function$
 declare
   v_login uuid := auth.uid();
   v_user uuid;
-  v_email text;
 begin
-  -- Stronger than lock_profile: taking that first and this at the end would deadlock with a write
-  -- that has already noted its request id.
-  select id, email into v_user, v_email from public.profiles where login_id = v_login for update;
+  perform pg_advisory_xact_lock(private.login_lock(v_login));
   -- A retry after a lost reply: the token is still genuine, and its account has gone.
-  if v_login is not null and not found then return '[]'; end if;
-  perform private.require_user();
+  if v_login is not null and not exists (select from public.profiles where login_id = v_login) then
+    return '[]';
+  end if;
+  v_user := private.require_user();
+  -- The account function has just checked the password by signing in. Auth uses the real clock.
+  if exists (select from auth.users where id = v_login and last_sign_in_at < now() - interval '2 minutes') then
+    perform private.refuse('password_required', 'Give the password first', p_status => 403);
+  end if;
 
-  -- An invoice being voided at this moment may be about to owe a refund.
-  perform from public.invoices where user_id = v_user order by id for no key update;
-  perform private.refuse(code, message, details) from private.deletion_blockers(v_user);
-
-  perform private.release_stalls(v_user);
-  update public.bookings
-  set status = 'cancelled', cancelled_at = private.now(), cancel_reason = 'Compte supprimé par le client'
-  where id in (select id from private.bookings_to_come(v_user));
-  perform private.end_domiciliations(v_user);
-
-  delete from public.login_attempts where email = v_email;
+  perform private.remove_client(v_user, p_may_refuse => true);
   delete from auth.users where id = v_login;
   return private.condemn_files('files', v_user);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.delete_client(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  -- A record is claimed under this lock.
+  perform private.lock_addresses();
+  perform private.refuse('client_has_login', 'This client has a login')
+  from public.profiles where id = p_user_id and login_id is not null;
+  if private.remove_client(p_user_id, p_may_refuse => true) then
+    perform private.refuse('client_has_commitments', 'This client still has a booking, a stall or a contract');
+  end if;
+  return jsonb_build_object('id', p_user_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.delete_document(p_document_id uuid, p_request_id uuid)
@@ -4011,6 +4281,35 @@ begin
   update public.extras set room_ids = array_remove(room_ids, p_room_id) where p_room_id = any (room_ids);
   delete from public.rooms where id = p_room_id;
   return '{}';
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.deletion_preview()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  return (
+    select to_jsonb(preview) from (
+      select * from (
+        select coalesce(jsonb_agg(b), '[]') as blockers from private.deletion_blockers(v_user) b
+      ) blocking, (
+        select count(*) as bookings,
+          count(*) filter (where i.total_ttc_cents > 0 and private.can_cancel(b)) as refundable_bookings
+        from private.bookings_to_come(v_user) b join public.invoices i on i.id = b.invoice_id
+      ) rooms, (
+        select count(*) filter (where a.status = 'pending') as applications,
+          count(*) filter (where a.status = 'accepted' and e.end_date >= private.today()) as stalls
+        from public.applications a join public.popup_events e on e.id = a.event_id
+        where a.user_id = v_user
+      ) popup, (
+        select count(*) as contracts from public.domiciliation_files
+        where user_id = v_user and private.domiciliation_allows(status, 'end')
+      ) domiciliation
+    ) preview);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.domiciliation_file(p_file_id uuid)
@@ -4748,6 +5047,18 @@ begin
       select private.receipt(p) from public.payments p where attempt_id = p_attempt_id order by created_at limit 1));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.my_profile()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  return (select private.profile_json(p) from public.profiles p where id = v_user);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.open_thread_with(p_user_id uuid, p_subject text, p_body text, p_request_id uuid, p_attachments jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5464,6 +5775,15 @@ begin
   return private.remember(p_request_id, v_message);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.set_language(p_language text)
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select private.edit_own_details(jsonb_build_object('language', p_language))
+$function$;
+
 CREATE OR REPLACE FUNCTION public.set_open_weekdays(p_weekdays integer[], p_seen integer[] DEFAULT NULL::integer[])
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5488,6 +5808,28 @@ begin
   return jsonb_build_object('open_weekdays', v_open, 'closed_weekdays', v_closed, 'bookings_hit', (
     select count(*) from private.closed_bookings
     where closure_id is null and not honoured and extract(isodow from date)::int = any (v_closed)));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.set_staff(p_user_id uuid, p_is_staff boolean)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_profile public.profiles;
+begin
+  perform private.require_staff();
+  if p_is_staff is null then perform private.refuse_invalid('is_staff'); end if;
+  v_profile := private.lock_profile(p_user_id);
+  if p_is_staff and v_profile.login_id is null then
+    perform private.refuse('client_has_no_login', 'A client without a login cannot be staff');
+  elsif p_is_staff and not v_profile.email_verified then
+    perform private.refuse_not_found();
+  end if;
+  if not p_is_staff then perform private.require_other_staff(p_user_id); end if;
+  update public.profiles set is_staff = p_is_staff where id = p_user_id;
+  return jsonb_build_object('is_staff', p_is_staff);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.set_thread_status(p_thread_id uuid, p_status public.thread_status, p_request_id uuid, p_seen_position bigint DEFAULT NULL::bigint)
@@ -5624,6 +5966,49 @@ begin
         from (select * from hits order by honoured, date, booking_id limit 100) h
         join private.agenda_entries e on e.id = h.booking_id
         order by honoured, e.date, lower(e.halves), e.id)));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.staff_client(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_recent constant int := 5;
+  v_today date := private.today();
+  v_profile public.profiles;
+begin
+  perform private.require_staff();
+  select * into v_profile from public.profiles where id = p_user_id;
+  if not found then perform private.refuse_not_found(); end if;
+
+  return private.profile_json(v_profile) || jsonb_build_object(
+    'owed', (
+      select jsonb_build_object(
+        'count', count(*), 'cents', coalesce(sum(balance_cents), 0),
+        'overdue_cents', coalesce(sum(balance_cents) filter (where due_date < v_today), 0))
+      from public.invoices where user_id = p_user_id and status in ('unpaid', 'processing')),
+    'invoices', array(
+      select private.invoice_summary(i) from public.invoices i
+      where user_id = p_user_id order by position desc limit v_recent),
+    -- The three nearest on each side of today: a weekly series would hide all the rest.
+    'bookings', array(
+      select private.booking_json(b) from (
+        (select b from public.bookings b where user_id = p_user_id and date >= v_today order by date limit 3)
+        union all
+        (select b from public.bookings b where user_id = p_user_id and date < v_today order by date desc limit 3)
+      ) nearest order by (b).date desc, (b).halves desc),
+    'applications', array(
+      select private.application_json(a) from public.applications a
+      where user_id = p_user_id order by position desc limit v_recent),
+    -- A draft is the client's alone.
+    'files', array(
+      select private.domiciliation_summary(f) from public.domiciliation_files f
+      where user_id = p_user_id and status <> 'draft' order by status_at desc limit v_recent),
+    'threads', array(
+      select to_jsonb(t) from public.threads t
+      where user_id = p_user_id order by last_message_at desc limit v_recent));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.staff_closures()
@@ -5894,6 +6279,16 @@ begin
   return '{}';
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.update_billing(p_company_name text, p_billing_address text, p_siren text, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select private.edit_own_details(jsonb_build_object(
+    'company_name', p_company_name, 'billing_address', p_billing_address, 'siren', p_siren), p_was)
+$function$;
+
 CREATE OR REPLACE FUNCTION public.update_centre(p_changes jsonb, p_was jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5923,6 +6318,47 @@ begin
   using v;
   return to_jsonb(v);
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.update_client(p_user_id uuid, p_details jsonb, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_staff uuid := private.require_staff();
+  v_old public.profiles;
+  v_new public.profiles;
+begin
+  perform private.lock_addresses();
+  v_old := private.lock_profile(p_user_id);
+  v_new := private.with_details(v_old, p_details, p_was);
+
+  if v_old.login_id is not null and (v_new.email, v_new.language) is distinct from (v_old.email, v_old.language) then
+    perform private.refuse('client_has_login', 'This client has a login');
+  end if;
+  if v_new.email is distinct from v_old.email then
+    perform private.require_free_address(v_new.email);
+    -- What still waits must not go to the wrong address.
+    delete from private.outbox where user_id = p_user_id and sent_at is null and v_new.email is null;
+    update private.outbox set recipient = v_new.email where user_id = p_user_id and sent_at is null;
+  end if;
+
+  if v_old.login_id is not null and p_user_id <> v_staff and v_new is distinct from v_old then
+    perform private.mail_client(p_user_id, 'details_corrected', jsonb_build_object('changes', (
+      select jsonb_object_agg(key, value) from jsonb_each(to_jsonb(v_new)) where value <> to_jsonb(v_old) -> key)));
+  end if;
+  return private.store_details(v_new);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.update_profile(p_full_name text, p_phone text DEFAULT NULL::text, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  select private.edit_own_details(jsonb_build_object('full_name', p_full_name, 'phone', p_phone), p_was)
+$function$;
 
 CREATE OR REPLACE FUNCTION public.upload_refusal(p_key text)
  RETURNS text
@@ -6299,6 +6735,10 @@ CREATE INDEX profiles_email_idx ON public.profiles USING btree (email);
 
 CREATE INDEX refunds_payment_id_idx ON public.refunds USING btree (payment_id);
 
+CREATE TRIGGER forget_login BEFORE DELETE ON auth.users FOR EACH ROW EXECUTE FUNCTION private.forget_login();
+
+CREATE TRIGGER guard_first_password BEFORE UPDATE ON auth.users FOR EACH ROW WHEN ((old.email_confirmed_at IS NULL)) EXECUTE FUNCTION private.guard_first_password();
+
 CREATE TRIGGER keep_as_recorded BEFORE DELETE OR UPDATE ON private.allocations FOR EACH ROW EXECUTE FUNCTION private.refuse_rewrite();
 
 CREATE TRIGGER take_a_turn BEFORE INSERT ON private.outbox FOR EACH ROW EXECUTE FUNCTION private.give_mail_its_turn();
@@ -6399,6 +6839,10 @@ REVOKE ALL ON FUNCTION "private"."cancel_until"(public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."cancel_until"(public.bookings) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."checked_detail"(text, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."checked_detail"(text, text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."checked_details"(public.profiles) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."checked_details"(public.profiles) TO "postgres", "service_role";
@@ -6479,6 +6923,14 @@ REVOKE ALL ON FUNCTION "private"."e_invoice_gaps"(jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."e_invoice_gaps"(jsonb) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."edit_own_details"(jsonb, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."edit_own_details"(jsonb, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."end_domiciliations"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."end_domiciliations"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) TO "postgres", "service_role";
@@ -6486,6 +6938,10 @@ GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slo
 REVOKE ALL ON FUNCTION "private"."extras_for"(uuid, public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."extras_for"(uuid, public.bookings) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."forget_login"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."forget_login"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."forget_post_photos"() FROM PUBLIC;
 
@@ -6502,6 +6958,10 @@ GRANT EXECUTE ON FUNCTION "private"."give_mail_its_turn"() TO "postgres", "servi
 REVOKE ALL ON FUNCTION "private"."goes_through_processor"(public.refunds) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."goes_through_processor"(public.refunds) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."guard_first_password"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."guard_first_password"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."has_email"(uuid) FROM PUBLIC;
 
@@ -6631,6 +7091,10 @@ REVOKE ALL ON FUNCTION "private"."lock_stored_file"(text, text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_stored_file"(text, text) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."login_lock"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."login_lock"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."mail_bookings"(text, public.bookings[], jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."mail_bookings"(text, public.bookings[], jsonb) TO "postgres", "service_role";
@@ -6759,6 +7223,10 @@ REVOKE ALL ON FUNCTION "private"."present_on"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."present_on"(date) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."profile_json"(public.profiles) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."profile_json"(public.profiles) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."quarter_of"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."quarter_of"(date) TO "postgres", "service_role";
@@ -6799,6 +7267,10 @@ REVOKE ALL ON FUNCTION "private"."refuse_missing_file"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."refuse_missing_file"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."release_bookings"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."release_bookings"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."release_uploads"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."release_uploads"() TO "postgres", "service_role";
@@ -6811,9 +7283,17 @@ REVOKE ALL ON FUNCTION "private"."reminder_for"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."reminder_for"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."remove_client"(uuid, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."remove_client"(uuid, boolean) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."replace_invoice"(uuid, jsonb, date, date, text, boolean) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."replace_invoice"(uuid, jsonb, date, date, text, boolean) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."require_billing_address"(public.profiles) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."require_billing_address"(public.profiles) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."require_booking"(uuid) FROM PUBLIC;
 
@@ -6943,6 +7423,10 @@ REVOKE ALL ON FUNCTION "private"."staff_room_json"(public.rooms) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."staff_room_json"(public.rooms) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."store_details"(public.profiles) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."store_details"(public.profiles) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."submitted_facts"(public.domiciliation_files) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."submitted_facts"(public.domiciliation_files) TO "postgres", "service_role";
@@ -6983,6 +7467,10 @@ REVOKE ALL ON FUNCTION "private"."was_booked"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."was_booked"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."with_details"(public.profiles, jsonb, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."with_details"(public.profiles, jsonb, jsonb) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."withdraw_mail"(uuid, text, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."withdraw_mail"(uuid, text, jsonb) TO "postgres", "service_role";
@@ -6998,6 +7486,10 @@ GRANT EXECUTE ON FUNCTION "private"."withdraw_reminders"(uuid[]) TO "postgres", 
 REVOKE ALL ON FUNCTION "private"."without_invisibles"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."without_invisibles"(text) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."add_client"(jsonb, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."add_client"(jsonb, uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."add_closure"(date, date, text, uuid, uuid, public.slot) FROM PUBLIC;
 
@@ -7070,6 +7562,10 @@ GRANT EXECUTE ON FUNCTION "public"."correct_paper_contract"(uuid, jsonb, jsonb) 
 REVOKE ALL ON FUNCTION "public"."correct_post"(uuid, text, text, text, text, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."correct_post"(uuid, text, text, text, text, jsonb) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."delete_client"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."delete_client"(uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."delete_extra"(uuid) FROM PUBLIC;
 
@@ -7263,6 +7759,10 @@ REVOKE ALL ON FUNCTION "public"."send_domiciliation_id"(uuid, uuid, uuid) FROM P
 
 GRANT EXECUTE ON FUNCTION "public"."send_domiciliation_id"(uuid, uuid, uuid) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."set_language"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."set_language"(text) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."set_open_weekdays"(integer[], integer[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."set_open_weekdays"(integer[], integer[]) TO "authenticated", "postgres", "service_role";
@@ -7299,9 +7799,21 @@ REVOKE ALL ON FUNCTION "public"."unwatch_slot"(uuid, date, public.slot) FROM PUB
 
 GRANT EXECUTE ON FUNCTION "public"."unwatch_slot"(uuid, date, public.slot) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."update_billing"(text, text, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."update_billing"(text, text, text, jsonb) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."update_centre"(jsonb, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."update_centre"(jsonb, jsonb) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."update_client"(uuid, jsonb, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."update_client"(uuid, jsonb, jsonb) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."update_profile"(text, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."update_profile"(text, text, jsonb) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."upload_refusal"(text) FROM PUBLIC;
 

@@ -187,7 +187,12 @@ test('staff and a client who edit at once keep each other’s changes, and the c
   await correct(staff, client, details, was);
 
   await client.rpc('update_profile', { p_full_name: 'Camille Payet', p_phone: null, p_was: was });
-  const billing = { p_company_name: null, p_billing_address: null, p_siren: '732829320', p_was: was };
+  const billing = {
+    p_company_name: null,
+    p_billing_address: null,
+    p_siren: '732829320',
+    p_was: was,
+  };
   expect(await client.rpc('update_billing', billing)).toMatchObject({
     ...details,
     full_name: 'Camille Payet',

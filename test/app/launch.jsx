@@ -13,7 +13,7 @@ import { Linking, Platform } from 'react-native';
 import App from '../../App';
 import { emptyCentre } from '../../dev/lib/database.js';
 import { signOut } from '../../src/lib/core/session';
-import { SESSION_KEY, supabase } from '../../src/lib/core/supabase';
+import { auth, SESSION_KEY } from '../../src/lib/core/supabase';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -24,7 +24,7 @@ beforeAll(() => {
 });
 beforeEach(emptyCentre);
 afterEach(() => act(signOut));
-afterAll(() => supabase.auth.stopAutoRefresh());
+afterAll(() => auth.stopAutoRefresh());
 
 /** Starts the whole app, signed in as `person` if there is one, as from a link to `path`. */
 export const launch = async (person, path) => {

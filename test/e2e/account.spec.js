@@ -5,6 +5,7 @@ import { button, card, field, openApp, radio, tab, text } from '../support/brows
 import { countRows, issueInvoice } from '../support/fixtures.js';
 import { confirmThroughFaults, submitThroughFaults } from './support/faults.js';
 import { fillIn } from './support/forms.js';
+import { storage } from './support/phone.js';
 import { expect, test } from './support/test.js';
 
 test('name, phone, billing details and language are saved through faults', async ({ page }) => {
@@ -39,6 +40,30 @@ test('name, phone, billing details and language are saved through faults', async
   });
 });
 
+test('with every refresh failing, an edit undoes neither an earlier one nor the desk’s', async ({
+  page,
+}) => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  await openApp(page, client, '/account');
+  await card(page, 'Name and phone').click();
+  await page.route('**/rpc/home', (route) => route.abort());
+  await field(page, 'Phone').fill('0692 12 34 56');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Name and phone')).toContainText('692');
+
+  await staff.rpc('update_client', { p_user_id: client.id, p_details: { full_name: 'C. Payet' } });
+  await card(page, 'Name and phone').click();
+  await field(page, 'Full name').fill('Camille Payet');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/C\. Payet.*Camille Payet/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await client.rpc('my_profile')).toMatchObject({
+    full_name: 'Camille Payet',
+    phone: '+262692123456',
+  });
+});
+
 test('changing the password needs the current one, and ends the other sign-ins', async ({
   page,
 }) => {
@@ -60,7 +85,7 @@ test('changing the password needs the current one, and ends the other sign-ins',
 });
 
 test('signing out leaves no cache and no draft on the phone', async ({ page }) => {
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => storage(page);
   await openApp(page, await createPerson(), '/messages/new');
   await field(page, 'Subject').fill('Private matter');
   await expect.poll(stored).toMatch(/^(?=.*Private matter)(?=.*Camille Hoarau)/);
@@ -85,8 +110,17 @@ test('an unpaid invoice blocks deletion; once it is paid, the account goes throu
   await payInvoice(await createStaff(), invoice);
   await page.reload();
   await button(page, 'Delete my account').click();
-  await submitThroughFaults(page, { request: 'account', submit: button(page, 'Delete for good') });
+  await field(page, 'Password').fill('Not the one 1');
+  await button(page, 'Delete for good').click();
+  await expect(text(page, 'This is not your current password.')).toBeVisible();
+  await field(page, 'Password').fill(PASSWORD);
+  await submitThroughFaults(page, {
+    request: 'account',
+    submit: button(page, 'Delete for good'),
+    kept: async () => expect(await storage(page)).not.toContain(PASSWORD),
+  });
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(text(page, 'Your account has been deleted')).toBeVisible();
   expect(await countRows('profiles where id = $1', [client.id])).toBe(0);
   expect(await countRows('invoices')).toBe(1);
 });

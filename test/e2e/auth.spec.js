@@ -5,6 +5,7 @@ import { button, field, openApp, tab, text } from '../support/browser.js';
 import { startOnMonday } from '../support/centre.js';
 import { submitThroughFaults } from './support/faults.js';
 import { fillIn } from './support/forms.js';
+import { storage } from './support/phone.js';
 import { expect, test } from './support/test.js';
 
 const EMAIL = 'zoe@example.test';
@@ -53,6 +54,9 @@ test('acceptance 2: after 5 wrong passwords, the right one is refused for 15 min
   );
   await expect(tab(page, 'Home')).toHaveCount(0);
 
+  await field(page, 'E-mail').fill('another@example.test');
+  await expect(page.getByRole('timer')).toHaveCount(0);
+
   await setClock('2040-03-05T06:15:01Z');
   await trySignIn(page, PASSWORD, ' Zoe@Example.TEST ');
   await expect(tab(page, 'Home')).toBeVisible();
@@ -91,22 +95,25 @@ test('sign-up checks the password as it is typed, and makes one account through 
   ]);
 });
 
-test('whoever signed an address up first, without verifying it, keeps no way in', async ({
+test('whoever signed an address up first, without verifying it, keeps no way in after a restart', async ({
   page,
 }) => {
   const squatter = { email: EMAIL, password: 'Squatter12345' };
   await newClient().auth.signUp(squatter);
   await openApp(page, null, '/sign-up');
   await fillIn(page, { 'Full name': 'Zoé Técher', 'E-mail': EMAIL, Password: PASSWORD });
-  await field(page, 'Code').fill(
-    await codeSentBy(EMAIL, () => button(page, 'Create my account').click()),
-  );
+  const code = await codeSentBy(EMAIL, () => button(page, 'Create my account').click());
+  await field(page, 'Code').waitFor();
+  expect(page.url() + (await storage(page))).not.toContain(PASSWORD);
+  await page.reload();
+  await fillIn(page, { Code: code, Password: PASSWORD });
   await button(page, 'Verify').click();
 
   await expect(tab(page, 'Home')).toBeVisible();
   await expect(signIn(EMAIL, squatter.password)).rejects.toMatchObject({
     code: 'invalid_credentials',
   });
+  expect((await signIn(EMAIL)).email).toBe(EMAIL);
   expect(await one('select full_name from profiles')).toEqual({ full_name: 'Zoé Técher' });
 });
 
@@ -146,4 +153,18 @@ test('a forgotten password is reset through faults, and other phones are signed 
   await expect(tab(page, 'Home')).toBeVisible();
   expect((await signIn(EMAIL, 'Tamarin97400')).id).toBe(otherPhone.id);
   await expect(otherPhone.rpc('home')).rejects.toMatchObject({ code: 'session_ended' });
+});
+
+test('a reset that fails after the code leaves no way into the account', async ({ page }) => {
+  await createAccount({ email: EMAIL });
+  const code = await codeSentBy(EMAIL, () => newClient().auth.resetPasswordForEmail(EMAIL));
+  await page.route('**/auth/v1/user', (route) => route.abort());
+  await openApp(page, null, `/reset-password?email=${EMAIL}`);
+  await fillIn(page, { Code: code, 'New password': 'Tamarin97400' });
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+
+  expect(await storage(page)).not.toContain('access_token');
+  await page.goto('/');
+  await expect(button(page, 'Sign in')).toBeVisible();
 });

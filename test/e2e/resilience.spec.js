@@ -1,13 +1,9 @@
 import { sql } from '../../dev/lib/database.js';
 import { createPerson, PASSWORD } from '../../dev/lib/people.js';
 import { addDocument } from '../../dev/lib/samples.js';
-import { localStack } from '../../dev/lib/stack.js';
 import { button, field, openApp, text } from '../support/browser.js';
+import { expireToken, SERVER, storage } from './support/phone.js';
 import { expect, test } from './support/test.js';
-
-const SERVER = `${localStack().apiUrl}/**`;
-
-const storage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 const openDocuments = (page) => page.getByRole('button', { name: /^Documents/ }).click();
 
@@ -19,12 +15,6 @@ const visitDocuments = async (page) => {
   await expect.poll(() => storage(page)).toContain('Private lease.pdf');
   return client;
 };
-
-const expireToken = (page) =>
-  page.evaluate(() => {
-    const session = JSON.parse(localStorage.getItem('varangue.session'));
-    localStorage.setItem('varangue.session', JSON.stringify({ ...session, expires_at: 1 }));
-  });
 
 test('a cold start offline with an expired token opens on the cache, then catches up', async ({
   page,

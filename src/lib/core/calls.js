@@ -2,10 +2,10 @@ import { FunctionsHttpError } from '@supabase/supabase-js';
 
 import { settings } from '../../constants/settings';
 import { AppError } from './errors';
-import { currentUserId, signOut } from './session';
+import { currentUserId, loseSession } from './session';
 import { supabase } from './supabase';
 
-const listeners = { session_ended: signOut };
+const listeners = { session_ended: loseSession };
 
 /** Has `listener` called whenever the server gives the present user the refusal `code`. */
 export const onRefusal = (code, listener) => {
@@ -14,7 +14,7 @@ export const onRefusal = (code, listener) => {
 
 const refusalFor = (callerId, code, details) => {
   // A late reply to the phone's previous user must not sign out the present one.
-  if (callerId === currentUserId()) listeners[code]?.();
+  if (callerId === currentUserId()) listeners[code]?.(details);
   return new AppError(code, details);
 };
 
@@ -22,9 +22,9 @@ const refusalFor = (callerId, code, details) => {
 const unanswered = (code) => Object.assign(new AppError(code), { isUnanswered: true });
 
 /** Calls a SQL function. Gives its result or throws an AppError. */
-export const rpc = async (name, args) => {
+export const rpc = async (name, args, client = supabase) => {
   const callerId = currentUserId();
-  const { data, error, status } = await supabase.rpc(name, args);
+  const { data, error, status } = await client.rpc(name, args);
   // Android reports a reply that was cut off as a 200 with half a body, or none.
   if (status === 200 && data === null) throw unanswered('network');
   if (!error) return data;

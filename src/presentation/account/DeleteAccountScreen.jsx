@@ -8,7 +8,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import QueryView from '../../components/lists/QueryView';
 import { useDeletionPreview } from '../../lib/account';
 import DataKinds from './components/DataKinds';
-import DeleteAccountDialog from './components/DeleteAccountDialog';
+import DeleteAccountSheet from './components/DeleteAccountSheet';
 import DeletionBlockers from './components/DeletionBlockers';
 import DeletionLosses from './components/DeletionLosses';
 
@@ -44,7 +44,7 @@ const DeleteAccountScreen = () => {
         )}
       </QueryView>
       {confirming && (
-        <DeleteAccountDialog preview={query.data} onClose={() => setConfirming(false)} />
+        <DeleteAccountSheet preview={query.data} onClose={() => setConfirming(false)} />
       )}
     </Screen>
   );

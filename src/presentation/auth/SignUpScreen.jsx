@@ -30,7 +30,7 @@ const SignUpScreen = ({ navigation, route }) => {
   const form = useSchemaForm(schema, { name: '', email: route.params?.email ?? '', password: '' });
   const create = useAction(signUp, {
     refresh: false,
-    onSuccess: (_result, { email }) => navigation.navigate('VerifyEmail', { email }),
+    onSuccess: (_result, { email, name }) => navigation.navigate('VerifyEmail', { email, name }),
   });
   const submit = form.handleSubmit(create.run);
 

@@ -46,8 +46,8 @@ begin
         select coalesce(jsonb_agg(b), '[]') as blockers from private.deletion_blockers(v_user) b
       ) blocking, (
         select count(*) as bookings,
-          count(*) filter (where price_cents > 0 and private.is_cancellable(date, slot)) as refundable_bookings
-        from private.bookings_to_come(v_user)
+          count(*) filter (where i.total_ttc_cents > 0 and private.can_cancel(b)) as refundable_bookings
+        from private.bookings_to_come(v_user) b join public.invoices i on i.id = b.invoice_id
       ) rooms, (
         select count(*) filter (where a.status = 'pending') as applications,
           count(*) filter (where a.status = 'accepted' and e.end_date >= private.today()) as stalls

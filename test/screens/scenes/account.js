@@ -56,6 +56,22 @@ export default [
     path: `/verify-email?email=${LOGINS.longName.email}`,
     act: (page, t) => field(page, t('auth.code.label')).fill('974021'),
   },
+  {
+    name: 'account-session-ended',
+    as: 'client',
+    path: '/',
+    act: async (page, t) => {
+      await page.route('**/rpc/home', (route) =>
+        route.fulfill({
+          status: 401,
+          headers: { 'access-control-allow-origin': '*' },
+          json: { code: 'PT401', hint: 'session_ended', details: '{}' },
+        }),
+      );
+      await page.reload();
+      await page.getByText(t('auth.ended.elsewhere.title')).waitFor();
+    },
+  },
   { name: 'account-forgot', path: '/forgot-password' },
   { name: 'account-reset', path: `/reset-password?email=${LOGINS.client.email}` },
   { name: 'account-tab', as: 'client', path, states: true },
@@ -63,6 +79,16 @@ export default [
   { name: 'account-tab-long', as: 'longName', path },
   { name: 'account-details', as: 'client', path, act: opening('account.details.title') },
   { name: 'account-billing', as: 'longName', path, act: opening('account.billing.title') },
+  {
+    name: 'account-billing-printed',
+    as: 'client',
+    path,
+    act: async (page, t) => {
+      await opening('account.billing.title')(page, t);
+      await field(page, t('account.billing.company')).fill('陈美玲 Ah-Kiem ☕');
+      await page.getByText(t('account.billing.printedAs')).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'account-language', as: 'client', path, act: opening('account.language.title') },
   { name: 'account-password', as: 'client', path, act: opening('account.password.title') },
   { name: 'account-sign-out', as: 'staff', path, act: opening('account.signOut.action') },

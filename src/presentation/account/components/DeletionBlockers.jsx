@@ -9,6 +9,8 @@ import Stack from '../../../components/layout/Stack';
 const WAYS_OUT = {
   deletion_unpaid_invoices: { icon: 'receipt-outline', tab: 'Invoices' },
   deletion_refund_owed: { icon: 'cash-outline', tab: 'Messages' },
+  deletion_contract_term: { icon: 'business-outline', route: 'Domiciliations' },
+  deletion_period_begun: { icon: 'business-outline', tab: 'Invoices' },
   last_staff: { icon: 'people-outline', route: 'StaffClients' },
 };
 
@@ -23,14 +25,17 @@ const DeletionBlockers = ({ blockers }) => {
       <Stack gap="sm">
         <Notice tone="danger" title={t('account.deletion.blocked')} />
         <Menu>
-          {blockers.map(({ code, details }) => (
+          {blockers.map(({ code, message, details }) => (
             <MenuRow
               key={code}
-              icon={WAYS_OUT[code].icon}
+              icon="alert-circle-outline"
               tone="danger"
-              label={t(`errors.${code}`, details)}
-              detail={t(`account.deletion.waysOut.${code}`)}
-              onPress={() => open(WAYS_OUT[code])}
+              label={t(`errors.${code}`, { ...details, defaultValue: message })}
+              {...(WAYS_OUT[code] && {
+                icon: WAYS_OUT[code].icon,
+                detail: t(`account.deletion.waysOut.${code}`),
+                onPress: () => open(WAYS_OUT[code]),
+              })}
             />
           ))}
         </Menu>

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Frieze from '../../../components/brand/Frieze';
@@ -10,39 +9,37 @@ import Avatar from '../../../components/pills/Avatar';
 import StatusPill from '../../../components/pills/StatusPill';
 import Text from '../../../components/text/Text';
 import { colors, gradients, radius, size, space } from '../../../constants/theme';
+import { wordFor } from '../../../utils/codes';
 
 const ROLE_TONES = { staff: 'danger', tenant: 'primary', exhibitor: 'accent', domiciled: 'lagoon' };
 
 const rolesOf = ({ roles, is_staff: isStaff }) =>
   isStaff ? ['staff', ...roles.filter((role) => role !== 'visitor')] : roles;
 
-const ProfileCard = ({ profile }) => {
-  const { t } = useTranslation();
-  return (
-    <Card style={styles.card}>
-      <LinearGradient colors={gradients.hero} style={styles.roof} />
-      <Frieze />
-      <Stack gap="sm" align="center" style={styles.identity}>
-        <View style={styles.ring}>
-          <Avatar name={profile.full_name} size="xl" />
-        </View>
-        <Stack gap="xxs" style={styles.texts}>
-          <Text variant="heading" align="center">
-            {profile.full_name}
-          </Text>
-          <Text variant="caption" color="hint" align="center">
-            {profile.email}
-          </Text>
-        </Stack>
-        <Row wrap gap="xs" justify="center">
-          {rolesOf(profile).map((role) => (
-            <StatusPill key={role} label={t(`common.roles.${role}`)} tone={ROLE_TONES[role]} />
-          ))}
-        </Row>
+const ProfileCard = ({ profile }) => (
+  <Card style={styles.card}>
+    <LinearGradient colors={gradients.hero} style={styles.roof} />
+    <Frieze />
+    <Stack gap="sm" align="center" style={styles.identity}>
+      <View style={styles.ring}>
+        <Avatar name={profile.full_name} size="xl" />
+      </View>
+      <Stack gap="xxs" style={styles.texts}>
+        <Text variant="heading" align="center">
+          {profile.full_name}
+        </Text>
+        <Text variant="caption" color="hint" align="center">
+          {profile.email}
+        </Text>
       </Stack>
-    </Card>
-  );
-};
+      <Row wrap gap="xs" justify="center">
+        {rolesOf(profile).map((role) => (
+          <StatusPill key={role} label={wordFor('common.roles', role)} tone={ROLE_TONES[role]} />
+        ))}
+      </Row>
+    </Stack>
+  </Card>
+);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, borderRadius: radius.tile },

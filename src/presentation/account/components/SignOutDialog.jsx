@@ -14,6 +14,7 @@ const SignOutDialog = ({ onClose }) => {
       confirmLabel={t('account.signOut.confirm')}
       perform={signOut}
       refresh={false}
+      worksOffline
       onClose={onClose}
     />
   );

@@ -8,6 +8,9 @@ import { saveBilling } from '../../../lib/account';
 import { useEditForm } from '../../../lib/core/useEditForm';
 import { formatRegistration } from '../../../utils/identifiers';
 import { message, optionalText, registrationRule } from '../../../utils/rules';
+import PrintedAs from './PrintedAs';
+
+const SIREN_LENGTH = 9;
 
 const schema = object({
   company: optionalText(MAX_LENGTH.name),
@@ -23,18 +26,26 @@ const valuesOf = (profile) => ({
   registration: formatRegistration(profile.siren),
 });
 
-const BillingSheet = ({ profile, onClose }) => {
+// A SIRET is accepted too, since it starts with its company's SIREN.
+const detailsOf = ({ company, address, registration }) => ({
+  company_name: company,
+  billing_address: address,
+  siren: registration?.slice(0, SIREN_LENGTH) ?? null,
+});
+
+/** The viewer's own billing details, unless staff give another `save`, `formKey` and `subtitle`. */
+const BillingSheet = ({ profile, save = saveBilling, formKey = 'billing', ...sheet }) => {
   const { t } = useTranslation();
-  const form = useEditForm(schema, profile, valuesOf, 'billing');
+  const form = useEditForm(schema, profile, valuesOf, formKey);
 
   return (
     <FormSheet
       title={t('account.billing.title')}
       subtitle={t('account.billing.subtitle')}
       form={form}
-      perform={saveBilling}
+      perform={(values, write) => save(detailsOf(values), write)}
       done={t('common.saved')}
-      onClose={onClose}
+      {...sheet}
     >
       <TextField
         form={form}
@@ -53,6 +64,7 @@ const BillingSheet = ({ profile, onClose }) => {
         autoComplete="street-address"
         multiline
       />
+      <PrintedAs form={form} name={profile.full_name} />
       <TextField
         form={form}
         name="registration"

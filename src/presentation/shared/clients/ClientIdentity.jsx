@@ -2,8 +2,9 @@ import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Avatar from '../../../components/pills/Avatar';
 import Text from '../../../components/text/Text';
+import { formatPhone } from '../../../utils/identifiers';
 
-/** A client's initials, name, company and e-mail. Children go at the end of the line. */
+/** A client's initials, name, company and e-mail or phone. Children go at the end of the line. */
 const ClientIdentity = ({ client, children }) => (
   <Row>
     <Avatar name={client.full_name} />
@@ -16,9 +17,11 @@ const ClientIdentity = ({ client, children }) => (
           {client.company_name}
         </Text>
       )}
-      <Text variant="caption" color="hint" numberOfLines={1}>
-        {client.email}
-      </Text>
+      {Boolean(client.email ?? client.phone) && (
+        <Text variant="caption" color="hint" numberOfLines={1}>
+          {client.email ?? formatPhone(client.phone)}
+        </Text>
+      )}
     </Stack>
     {children}
   </Row>

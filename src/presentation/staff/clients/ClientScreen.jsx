@@ -4,10 +4,12 @@ import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
 import { useClient } from '../../../lib/staffClients';
+import BillingMenu from './components/BillingMenu';
 import ClientHeader from './components/ClientHeader';
 import ClientHistory from './components/ClientHistory';
 import ContactMenu from './components/ContactMenu';
 import OwedCard from './components/OwedCard';
+import RecordMenu from './components/RecordMenu';
 import StaffAccess from './components/StaffAccess';
 
 const ClientScreen = ({ route }) => {
@@ -21,8 +23,9 @@ const ClientScreen = ({ route }) => {
             <ClientHeader client={client} />
             <OwedCard client={client} />
             <ContactMenu client={client} />
+            <BillingMenu client={client} />
             <ClientHistory client={client} />
-            <StaffAccess client={client} />
+            {client.has_login ? <StaffAccess client={client} /> : <RecordMenu client={client} />}
           </ScrollBody>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import Stack from '../../../../components/layout/Stack';
 import Avatar from '../../../../components/pills/Avatar';
 import Tag from '../../../../components/pills/Tag';
 import Text from '../../../../components/text/Text';
+import { wordFor } from '../../../../utils/codes';
 
 const ROLE_TONES = {
   visitor: 'neutral',
@@ -34,8 +35,11 @@ const ClientHeader = ({ client }) => {
           <Tag tone="success" icon="shield-checkmark" label={t('common.roles.staff')} />
         )}
         {client.roles.map((role) => (
-          <Tag key={role} tone={ROLE_TONES[role]} label={t(`common.roles.${role}`)} />
+          <Tag key={role} tone={ROLE_TONES[role]} label={wordFor('common.roles', role)} />
         ))}
+        {!client.has_login && (
+          <Tag icon="person-outline" label={t('staffClients.record.noLogin')} />
+        )}
       </Row>
     </Stack>
   );

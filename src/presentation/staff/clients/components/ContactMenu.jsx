@@ -1,14 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import { showSuccess } from '../../../../components/feedback/toast';
-import { formatPhone, formatRegistration } from '../../../../utils/identifiers';
+import { formatPhone } from '../../../../utils/identifiers';
+import ClientSheet from '../../../shared/clients/ClientSheet';
 
-const ContactMenu = ({ client: { phone, email, billing_address: address, siren } }) => {
+const ContactMenu = ({ client }) => {
   const { t } = useTranslation();
+  const [isEditing, setEditing] = useState(false);
+  const { phone, email } = client;
   // A front-desk tablet may have no app to call or write with.
   const reach = (link, value) =>
     Linking.openURL(link).catch(async () => {
@@ -17,39 +21,34 @@ const ContactMenu = ({ client: { phone, email, billing_address: address, siren }
     });
 
   return (
-    <Menu title={t('staffClients.client.contact')}>
-      {Boolean(phone) && (
+    <>
+      <Menu title={t('staffClients.client.contact')}>
+        {Boolean(phone) && (
+          <MenuRow
+            icon="call"
+            tone="success"
+            label={t('staffClients.client.call')}
+            detail={formatPhone(phone)}
+            onPress={() => reach(`tel:${phone}`, phone)}
+          />
+        )}
+        {Boolean(email) && (
+          <MenuRow
+            icon="mail"
+            label={t('staffClients.client.write')}
+            detail={email}
+            onPress={() => reach(`mailto:${email.replace(/^[^@]+/, encodeURIComponent)}`, email)}
+          />
+        )}
         <MenuRow
-          icon="call"
-          tone="success"
-          label={t('staffClients.client.call')}
-          detail={formatPhone(phone)}
-          onPress={() => reach(`tel:${phone}`, phone)}
-        />
-      )}
-      <MenuRow
-        icon="mail"
-        label={t('staffClients.client.write')}
-        detail={email}
-        onPress={() => reach(`mailto:${email.replace(/^[^@]+/, encodeURIComponent)}`, email)}
-      />
-      {Boolean(address) && (
-        <MenuRow
-          icon="location-outline"
+          icon="create-outline"
           tone="neutral"
-          label={t('staffClients.client.address')}
-          detail={address}
+          label={t('staffClients.record.edit')}
+          onPress={() => setEditing(true)}
         />
-      )}
-      {Boolean(siren) && (
-        <MenuRow
-          icon="ribbon-outline"
-          tone="neutral"
-          label={t('staffClients.client.siren')}
-          detail={formatRegistration(siren)}
-        />
-      )}
-    </Menu>
+      </Menu>
+      {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
+    </>
   );
 };
 

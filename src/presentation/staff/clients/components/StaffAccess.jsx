@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { currentUserId } from '../../../../lib/core/session';
 import { setStaff } from '../../../../lib/staffClients';
 
 const CHANGES = {
@@ -15,14 +13,9 @@ const CHANGES = {
 
 const StaffAccess = ({ client }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const offered = client.is_staff ? 'remove' : 'grant';
   // Kept apart from `offered`, which a refresh may flip while the question is open.
   const [asked, setAsked] = useState(null);
-
-  const leaveIfSteppedDown = ({ is_staff: isStaff }) => {
-    if (!isStaff && client.id === currentUserId()) navigation.popTo('Tabs', { screen: 'Home' });
-  };
 
   return (
     <>
@@ -44,7 +37,6 @@ const StaffAccess = ({ client }) => {
           confirmLabel={t(`staffClients.access.${asked}.confirm`)}
           perform={() => setStaff(client.id, asked === 'grant')}
           done={t(`staffClients.access.${asked}.done`)}
-          onDone={leaveIfSteppedDown}
           onClose={() => setAsked(null)}
         />
       )}

@@ -4,7 +4,8 @@ export default {
     opening: 'Le compte d’un client a été supprimé. Voici ce qu’il détenait.',
     invoice: 'Réservation annulée. La facture {{invoice_number}} est maintenue.',
     accepted: 'Le stand {{spot_label}} du {{start_date, date}} est libéré.',
-    pending: 'La candidature pour l’emplacement {{spot_label}} du {{start_date, date}} est retirée.',
+    pending:
+      'La candidature pour l’emplacement {{spot_label}} du {{start_date, date}} est retirée.',
     contract: 'Le contrat de domiciliation a pris fin aujourd’hui.',
     closing: 'Aucun avoir ni remboursement n’a été émis.',
   },
