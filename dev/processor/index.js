@@ -1,9 +1,9 @@
 // A fake card processor that speaks the interface in docs/payments.md.
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 
 import { sql } from '../lib/database.js';
+import { listenForFunctions } from '../lib/network.js';
 import { hostFromFunctions, ports, secrets } from '../lib/stack.js';
 import { createBank } from './bank.js';
 import { renderSheet } from './sheet.js';
@@ -12,11 +12,8 @@ export { TEST_CARDS } from './cards.js';
 
 const asJson = (status, body) => ({ status, type: 'application/json', body: JSON.stringify(body) });
 
-const serverRoutes = (bank, publicHost) => ({
-  '/sessions': (details) =>
-    asJson(200, {
-      sheetUrl: `http://${publicHost}:${ports.processor}/pay/${bank.open(details).token}`,
-    }),
+const serverRoutes = (bank, sheetUrlOf) => ({
+  '/sessions': (details) => asJson(200, { sheetUrl: sheetUrlOf(bank.open(details).token) }),
   '/cancellations': async ({ attemptId }) => asJson(200, { state: await bank.cancel(attemptId) }),
   '/refunds': (details) => {
     const refund = bank.refund(details);
@@ -41,9 +38,9 @@ const answer = async (request, bank, routes) => {
  * Listens on loopback and switches card payment on, until `stop()`. `publicHost` is this computer
  * as the phone reaches it; `books()` gives the charges and refunds made.
  */
-export const startProcessor = async ({ publicHost = '127.0.0.1' } = {}) => {
+export const startProcessor = async ({ publicHost = '127.0.0.1', sheetUrlOf = (token) => `http://${publicHost}:${ports.processor}/pay/${token}` } = {}) => {
   const bank = createBank();
-  const routes = serverRoutes(bank, publicHost);
+  const routes = serverRoutes(bank, sheetUrlOf);
   const server = createServer(async (request, response) => {
     const { status, type, body } = await answer(request, bank, routes).catch(({ message }) =>
       asJson(500, { message }),
@@ -52,7 +49,7 @@ export const startProcessor = async ({ publicHost = '127.0.0.1' } = {}) => {
       .writeHead(status, { 'Content-Type': type, 'Cache-Control': 'no-store', Connection: 'close' })
       .end(body);
   });
-  await once(server.listen(ports.processor, '127.0.0.1'), 'listening');
+  await listenForFunctions(server, ports.processor);
   await sql(
     `insert into private.payment_processor (url) values ($1)
      on conflict (id) do update set url = excluded.url`,

@@ -248,6 +248,16 @@ describe('an abandoned attempt', () => {
     expect(await statusOf(invoice)).toBe('processing');
   });
 
+  test.each(['javascript:alert(1)', 'file:///etc/hosts', '/pay/1', 42])(
+    'is never left by a sheet at %s, which is refused',
+    async (sheetUrl) => {
+      await processor.stop();
+      processor = await startProcessor({ sheetUrlOf: () => sheetUrl });
+      await refused(startPaying(client, invoice), 'processor_bad_sheet');
+      expect(await statusOf(invoice)).toBe('unpaid');
+    },
+  );
+
   test('is never left by a sheet that could not be opened', async () => {
     await breakProcessor();
     await refused(startPaying(client, invoice), 'processor_unavailable');
