@@ -42,26 +42,43 @@ begin
     from public.invoices i where user_id = p_user_id and private.is_late(i) having count(*) > 0);
 end $$;
 
--- Takes back the reminders that still wait for the mail server, and says whether there were any.
-create function private.withdraw_reminders(p_user_ids uuid[]) returns boolean
+create view private.waiting_reminders as
+select user_id, data, next_attempt_at, position from private.outbox
+where kind = 'invoice_overdue' and sent_at is null and abandoned_at is null;
+
+-- Keeps true a reminder that still waits for the mail server. One is enough, since it lists all.
+create function private.refresh_reminder(p_user_id uuid) returns void
 language plpgsql set search_path = '' as $$
+declare
+  v_positions bigint[] := array(select position from private.waiting_reminders where user_id = p_user_id);
+  v_reminder jsonb;
 begin
-  delete from private.outbox
-  where user_id = any (p_user_ids) and kind = 'invoice_overdue' and sent_at is null and abandoned_at is null;
-  return found;
+  if v_positions = '{}' then return; end if;
+  v_reminder := private.reminder_for(p_user_id);
+  delete from private.waiting_reminders
+  where user_id = p_user_id and (v_reminder is null or position <> v_positions[1]);
+  update private.waiting_reminders set data = v_reminder where user_id = p_user_id;
 end $$;
 
 -- Sends each of these locked clients one e-mail with all that is late, and gives how many.
-create function private.remind(p_user_ids uuid[]) returns bigint
+create function private.remind(p_user_ids uuid[]) returns int
 language plpgsql set search_path = '' as $$
+declare
+  v_late_ids uuid[] := array(
+    select distinct user_id from public.invoices i where user_id = any (p_user_ids) and private.is_late(i));
+  v_id uuid;
 begin
   insert into private.reminded_invoices (invoice_id)
-  select id from public.invoices i where user_id = any (p_user_ids) and private.is_late(i)
+  select id from public.invoices i where user_id = any (v_late_ids) and private.is_late(i)
   on conflict (invoice_id) do update set reminded_at = excluded.reminded_at, covered_until = excluded.covered_until;
-  perform private.withdraw_reminders(p_user_ids);
-  return (
-    select count(private.mail_client(id, 'invoice_overdue', reminder))
-    from unnest(p_user_ids) id, private.reminder_for(id) reminder where reminder is not null);
+  foreach v_id in array v_late_ids loop
+    if exists (select from private.waiting_reminders where user_id = v_id and next_attempt_at is null) then
+      perform private.refresh_reminder(v_id);
+    else
+      perform private.mail_client(v_id, 'invoice_overdue', private.reminder_for(v_id));
+    end if;
+  end loop;
+  return cardinality(v_late_ids);
 end $$;
 
 -- Those of them who have an e-mail address.
