@@ -1,5 +1,5 @@
 import { dayFromToday, one, sql } from '../lib/database.js';
-import { payByCard, payInvoice } from '../lib/payments.js';
+import { payByCard, payInvoice, recordPayment } from '../lib/payments.js';
 import { withProcessor } from '../processor/index.js';
 
 // Days are counted back from today. A line is a label, a quantity and a unit price in cents.
@@ -16,6 +16,7 @@ const INVOICES = [
       ['Petit-déjeuner créole', 12, 850],
       ['Impressions couleur A4', 140, 35],
       ['Assistance technique, l’heure', 2, 4500],
+      ['Remise fidélité', 1, -2000],
     ],
     issued: 24,
   },
@@ -54,16 +55,32 @@ const INVOICES = [
     voided: [16, 'Prestation facturée deux fois.'],
     refunded: 15,
   },
+  {
+    who: 'client',
+    lines: [['Kakémonos pour le salon de l’artisanat', 2, 9500]],
+    issued: 6,
+    cheque: [4, 10000],
+  },
+  { who: 'client', lines: [['Atelier découverte, offert', 1, 0]], issued: 40 },
+  {
+    who: 'samuel',
+    lines: [['Numérisation d’archives, le carton', 4, 3500]],
+    issued: 26,
+    cheque: [20, 15190],
+    bounced: 12,
+  },
   { who: 'yanis', lines: [['Permanence téléphonique, un mois', 1, 8900]], issued: 19 },
   { who: 'elodie', lines: [['Affranchissement', 18, 152]], issued: 44, transferred: 37 },
 ];
 
 const PAYMENT_DAYS = 15;
 
-const stepsOf = ({ who, lines, issued, transferred, charged, voided = [], refunded }, people) => {
+const stepsOf = ({ who, lines, cheque = [], voided = [], ...days }, people) => {
   const { staff, [who]: client } = people;
   const [voidedDaysAgo, reason] = voided;
+  const [chequeDaysAgo, chequeCents] = cheque;
   let invoice;
+  let payment;
 
   const issue = async () => {
     invoice = await staff.invokeOnce('invoices', {
@@ -73,6 +90,15 @@ const stepsOf = ({ who, lines, issued, transferred, charged, voided = [], refund
       dueDate: await dayFromToday(PAYMENT_DAYS),
     });
   };
+  const takeCheque = async () => {
+    const args = { p_method: 'cheque', p_reference: `00${chequeCents}` };
+    ({ payment } = await recordPayment(staff, invoice, chequeCents, args));
+  };
+  const bounce = () =>
+    staff.rpc('reverse_payment', {
+      p_payment_id: payment.id,
+      p_reason: 'Chèque rejeté par la banque.',
+    });
   const cancel = () => staff.invoke('invoices', { action: 'void', invoiceId: invoice.id, reason });
   const refund = async () => {
     const { id } = await one('select id from refunds where invoice_id = $1', [invoice.id]);
@@ -80,15 +106,17 @@ const stepsOf = ({ who, lines, issued, transferred, charged, voided = [], refund
   };
 
   return [
-    { daysAgo: issued, run: issue },
-    { daysAgo: transferred, run: () => payInvoice(staff, invoice) },
-    { daysAgo: charged, run: () => withProcessor(() => payByCard(client, invoice)) },
+    { daysAgo: days.issued, run: issue },
+    { daysAgo: chequeDaysAgo, run: takeCheque },
+    { daysAgo: days.bounced, run: bounce },
+    { daysAgo: days.transferred, run: () => payInvoice(staff, invoice) },
+    { daysAgo: days.charged, run: () => withProcessor(() => payByCard(client, invoice)) },
     { daysAgo: voidedDaysAgo, run: cancel },
-    { daysAgo: refunded, run: () => withProcessor(refund) },
+    { daysAgo: days.refunded, run: () => withProcessor(refund) },
   ].filter(({ daysAgo }) => daysAgo);
 };
 
-/** Everyone but Élodie pays by card for the rooms that they use within so many days. */
+/** Everyone but Élodie pays with one charge for the rooms that they use within so many days. */
 const payRooms = (people, withinDays) =>
   withProcessor(async () => {
     const invoices = await sql(
@@ -96,9 +124,9 @@ const payRooms = (people, withinDays) =>
        where kind = 'room' and status = 'unpaid' and due_date <= private.today() + $1::int and user_id <> $2`,
       [withinDays, people.elodie.id],
     );
-    for (const invoice of invoices) {
-      const client = Object.values(people).find(({ id }) => id === invoice.user_id);
-      await payByCard(client, invoice);
+    for (const client of Object.values(people)) {
+      const theirs = invoices.filter((invoice) => invoice.user_id === client.id);
+      if (theirs.length > 0) await payByCard(client, theirs);
     }
   });
 
@@ -106,4 +134,5 @@ export default ({ people }) => [
   ...INVOICES.flatMap((invoice) => stepsOf(invoice, people)),
   ...[35, 20, 5].map((daysAgo) => ({ daysAgo, run: () => payRooms(people, 3) })),
   { daysAgo: 1, run: () => payRooms(people, 10) },
+  { daysAgo: 1, run: () => sql('select remind_overdue_invoices()') },
 ];

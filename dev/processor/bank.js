@@ -47,8 +47,12 @@ export const createBank = () => {
       }
     },
 
+    // As during 3-D Secure: it cannot be cancelled until the card's outcome is known.
+    keepDeciding: (attemptId) => Object.assign(sessionOf(attemptId), { isDeciding: true }),
+
     cancel: async (attemptId) => {
       const session = sessionOf(attemptId);
+      if (session.state === 'open' && session.isDeciding) return 'pending';
       if (session.state === 'paid') await notifySuccess(session);
       else session.state = 'cancelled';
       return session.state;

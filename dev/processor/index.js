@@ -38,7 +38,10 @@ const answer = async (request, bank, routes) => {
  * Listens on loopback and switches card payment on, until `stop()`. `publicHost` is this computer
  * as the phone reaches it; `books()` gives the charges and refunds made.
  */
-export const startProcessor = async ({ publicHost = '127.0.0.1', sheetUrlOf = (token) => `http://${publicHost}:${ports.processor}/pay/${token}` } = {}) => {
+export const startProcessor = async ({
+  publicHost = '127.0.0.1',
+  sheetUrlOf = (token) => `http://${publicHost}:${ports.processor}/pay/${token}`,
+} = {}) => {
   const bank = createBank();
   const routes = serverRoutes(bank, sheetUrlOf);
   const server = createServer(async (request, response) => {
@@ -60,7 +63,7 @@ export const startProcessor = async ({ publicHost = '127.0.0.1', sheetUrlOf = (t
     server.close().closeAllConnections();
     await sql('delete from private.payment_processor');
   };
-  return { stop, books: bank.books };
+  return { stop, books: bank.books, keepDeciding: bank.keepDeciding };
 };
 
 /** Runs `work(processor)` with card payment switched on. */

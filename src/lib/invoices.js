@@ -1,37 +1,27 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-
-import { REFRESH_EVERY } from '../constants/limits';
 import { invoke } from './core/calls';
 import { usePagedRpc, useRpc } from './core/queries';
 
-const SHOW_WHAT_IS_OWED = ['home', 'my_invoices'];
-
-const awaitsNotice = (invoice) => invoice?.status === 'processing';
+const AFTER_AN_ATTEMPT_MS = 5000;
 
 export const useInvoices = (filter) => usePagedRpc('my_invoices', { p_filter: filter });
 
-/** Watches a payment under way, whose end comes from the processor and not from an action here. */
-export const useInvoice = (invoiceId) => {
-  const queryClient = useQueryClient();
-  const query = useRpc(
+// A payment notice may come late, or from a sheet that is open on another phone.
+const mayGetPaid = (invoice) => invoice?.balance_cents > 0 && invoice.attempt_number > 0;
+
+export const useInvoice = (invoiceId) =>
+  useRpc(
     'invoice_detail',
     { p_invoice_id: invoiceId },
-    { refetchInterval: ({ state }) => awaitsNotice(state.data) && REFRESH_EVERY.payment },
+    { refetchInterval: ({ state }) => mayGetPaid(state.data) && AFTER_AN_ATTEMPT_MS },
   );
 
-  const isWaiting = awaitsNotice(query.data);
-  useEffect(() => {
-    if (!isWaiting) return undefined;
-    return () => {
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey: [name] }) => SHOW_WHAT_IS_OWED.includes(name),
-      });
-    };
-  }, [isWaiting, queryClient]);
-
-  return query;
-};
+/** What is left to pay among `invoiceIds`, or else among all. Staff give the `clientId`. */
+export const usePayableInvoices = ({ clientId, invoiceIds }, options) =>
+  useRpc('payable_invoices', { p_user_id: clientId, p_invoice_ids: invoiceIds }, options);
 
 export const invoicePdf = (invoiceId, creditNote) =>
   invoke('invoices', { action: 'pdf', invoiceId, creditNote });
+
+export const idsOf = (items) => items.map(({ id }) => id);
+
+export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);

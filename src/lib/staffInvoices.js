@@ -4,8 +4,6 @@ import { invoke, invokeOnce, rpcOnce } from './core/calls';
 import { usePagedRpc } from './core/queries';
 import { shareFile } from './files/shareFile';
 
-export const MANUAL_METHODS = ['transfer', 'cheque', 'cash'];
-
 const WHILE_SEARCHING = { placeholderData: keepPreviousData, meta: { transient: true } };
 
 export const useStaffInvoices = ({ filter, userId, search }) =>
@@ -15,33 +13,27 @@ export const useStaffInvoices = ({ filter, userId, search }) =>
     search ? WHILE_SEARCHING : undefined,
   );
 
-export const useRefunds = (filter) => usePagedRpc('staff_refunds', { p_filter: filter });
-
-export const issueInvoice = ({ client, lines, serviceDate, dueDate }, write) =>
+export const issueInvoice = ({ client, lines, serviceDate, dueDate }, expectedTtcCents, write) =>
   invokeOnce(write, 'invoices', {
     action: 'issue',
     userId: client.id,
     lines,
     serviceDate,
     dueDate,
+    expectedTtcCents,
   });
 
 export const voidInvoice = (invoiceId, reason) =>
   invoke('invoices', { action: 'void', invoiceId, reason });
 
-const settlementArgs = ({ method, day, reference }) => ({
-  p_method: method,
-  p_day: day,
-  p_reference: reference,
-});
+export const emailInvoice = (invoiceId, write) =>
+  rpcOnce(write, 'email_invoice', { p_invoice_id: invoiceId });
 
-export const recordPayment = (invoiceId, settlement, write) =>
-  rpcOnce(write, 'record_payment', { p_invoice_id: invoiceId, ...settlementArgs(settlement) });
+export const useLateClients = () => usePagedRpc('late_clients');
 
-export const recordRefund = (refundId, settlement, write) =>
-  rpcOnce(write, 'record_refund', { p_refund_id: refundId, ...settlementArgs(settlement) });
-
-export const refundToCard = (refundId) => invoke('cancellations', { action: 'refund', refundId });
+/** Without a client, reminds all who have not been reminded today. */
+export const remindClients = (clientId, write) =>
+  rpcOnce(write, 'remind_clients', { p_user_id: clientId });
 
 /** `month` is `YYYY-MM`. */
 export const shareJournal = async (month) => {

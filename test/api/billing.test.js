@@ -55,8 +55,10 @@ describe('issuing', () => {
       fc.asyncProperty(
         fc.array(anyLine, { minLength: 1, maxLength: 10 }),
         anyRate,
-        async (figures, rate) => {
-          const lines = figures.map((pair) => line(...pair));
+        fc.nat(),
+        async (figures, rate, pick) => {
+          const discount = pick % (figures[0][0] + 1);
+          const lines = [...figures.map((pair) => line(...pair)), line(-discount)];
           await sql('update centre set vat_rate_bp = $1', [rate]);
           const invoice = await issueInvoice(client, { lines });
           expect(previewPrice(lines, rate)).toEqual({

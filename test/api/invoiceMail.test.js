@@ -74,7 +74,9 @@ test('refunds made together are one e-mail, which says how they were made', asyn
   for (const invoice of [first, second]) await voidInvoice(invoice);
   const ids = (await sql('select id from refunds')).map(({ id }) => id);
 
-  const mails = await mailsOf(() => staff.rpcOnce('record_refunds', { p_refund_ids: ids, p_method: 'cheque' }));
+  const mails = await mailsOf(() =>
+    staff.rpcOnce('record_refunds', { p_refund_ids: ids, p_method: 'cheque' }),
+  );
   expect(subjectsFor(mails, client.email)).toEqual(['Remboursement de 130,20 €']);
   expect(mails[0].text.match(/65,10\s€ par chèque/g)).toHaveLength(2);
 });
@@ -82,7 +84,13 @@ test('refunds made together are one e-mail, which says how they were made', asyn
 test('a notice that reuses a reference is refused, and the centre is told once', () =>
   withProcessor(async () => {
     const notify = ({ attemptId }, reference) =>
-      sendNotice({ outcome: 'succeeded', attemptId, amountCents: 6510, currency: 'EUR', reference });
+      sendNotice({
+        outcome: 'succeeded',
+        attemptId,
+        amountCents: 6510,
+        currency: 'EUR',
+        reference,
+      });
     await notify(await startPaying(client, first), 'CB-1');
     const session = await startPaying(client, second);
 

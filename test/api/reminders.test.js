@@ -27,7 +27,9 @@ const reminderDays = async (dueDate) => {
   const days = [];
   for (let day = 0; day <= 20; day += 1) {
     await setClock(Date.parse(dueDate) + day * DAY_MS);
-    const runs = await Promise.all([1, 2].map(() => sql('select remind_overdue_invoices() as sent')));
+    const runs = await Promise.all(
+      [1, 2].map(() => sql('select remind_overdue_invoices() as sent')),
+    );
     days.push(...runs.flatMap(([{ sent }]) => Array(sent).fill(day)));
   }
   return days;
@@ -63,7 +65,13 @@ test('one e-mail lists all that is late, with what is left to pay and the IBAN',
 
   const [mail, ...others] = await delivered();
   expect([mail.subject, others]).toEqual(['2 invoices are overdue', []]);
-  for (const words of [first.number, second.number, '€120.20', 'Left to pay: €55.10', 'IBAN FR76']) {
+  for (const words of [
+    first.number,
+    second.number,
+    '€120.20',
+    'Left to pay: €55.10',
+    'IBAN FR76',
+  ]) {
     expect(mail.text).toContain(words);
   }
   expect(mail.text).not.toContain(notYetDue.number);

@@ -63,6 +63,30 @@ test('a new invoice shows live totals, outlives a restart and is issued once thr
   await expect(field(page, 'Description')).toHaveValue('');
 });
 
+test('a discount cannot exceed the rest, and a total that changed is confirmed again', async ({
+  page,
+}) => {
+  const { client, staff } = await openCentre();
+  await openApp(page, staff, `/staff/invoices/new?userId=${client.id}&label=Salle&unitCents=6000`);
+  await button(page, 'Add a discount').click();
+  const discount = field(page, 'Price excl. VAT').last();
+  await discount.press('End');
+  await discount.pressSequentially('66');
+  await expect(text(page, 'The discounts exceed the other lines.')).toBeVisible();
+  await expect(button(page, 'Review')).toBeDisabled();
+  await discount.press('Backspace');
+  await expect(text(page, '€54.00 + VAT €4.59')).toBeVisible();
+
+  await button(page, 'Review').click();
+  await sql('update centre set vat_rate_bp = 2000');
+  await button(page, 'Issue the invoice').click();
+  await expect(page.getByRole('alert')).toContainText('the total is now €64.80');
+  await expect(text(page.getByRole('dialog'), '€64.80')).toBeVisible();
+  await button(page, 'Issue the invoice').click();
+  await expect(text(page, 'Due 9 Apr 2027')).toBeVisible();
+  expect(await sql('select total_ttc_cents from invoices')).toEqual([{ total_ttc_cents: 6480 }]);
+});
+
 test('New invoice asks for the centre’s identity first', async ({ page }) => {
   await openApp(page, await createStaff(), '/staff/invoices/new');
   await expect(button(page, 'Open the settings')).toBeVisible();

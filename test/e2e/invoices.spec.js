@@ -1,24 +1,16 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { setClock } from '../../dev/lib/database.js';
+import { enterCard, startPaying } from '../../dev/lib/payments.js';
 import { createPerson } from '../../dev/lib/people.js';
-import { startProcessor, TEST_CARDS } from '../../dev/processor/index.js';
-import { button, openApp, recordCalls, text } from '../support/browser.js';
+import { TEST_CARDS } from '../../dev/processor/index.js';
+import { answering, button, card, openApp, recordCalls, text } from '../support/browser.js';
 import { bookRoom, issueInvoice } from '../support/fixtures.js';
 import { issueMany, statusOf, voidInvoice } from '../support/invoices.js';
 import { submitThroughFaults } from './support/faults.js';
-import { payWith } from './support/payment.js';
-import { test as base, expect } from './support/test.js';
+import { payWith, testWithCards as test } from './support/payment.js';
+import { expect } from './support/test.js';
 
 const PAY = 'Pay €65.10';
-
-// It asks for the page so as to start after the centre has been emptied.
-const test = base.extend({
-  processor: async ({ page: _page }, provide) => {
-    const processor = await startProcessor();
-    await provide(processor);
-    await processor.stop();
-  },
-});
 
 const sheetOf = (page) => page.frameLocator('iframe');
 
@@ -117,6 +109,62 @@ test('paying on a second phone closes the first one’s sheet, and both show Pai
     await expect(text(phone, 'Paid on 11 Mar 2027')).toBeVisible();
   }
   expect(processor.books().charges).toHaveLength(1);
+});
+
+test('reopened with no card entered, an invoice asks the processor and is unpaid again', async ({
+  page,
+  processor: _processor,
+}) => {
+  await openInvoice(page);
+  await button(page, PAY).click();
+  await expect(sheetOf(page).getByLabel('Card number')).toBeVisible();
+
+  await page.reload();
+  await expect(text(page, 'Unpaid')).toBeVisible();
+  await expect(page.getByText('Waiting for the bank')).toHaveCount(0);
+});
+
+test('a decline that comes while the bank was deciding replaces “being confirmed”', async ({
+  page,
+  processor,
+}) => {
+  const client = await createPerson();
+  const invoice = await issueInvoice(client);
+  const session = await startPaying(client, invoice);
+  processor.keepDeciding(session.attemptId);
+
+  await openApp(page, client, `/invoices/${invoice.id}`);
+  await expect(page.getByText('Waiting for the bank')).toBeVisible();
+  await button(page, PAY).click();
+  await expect(page.getByRole('alert')).toContainText('being confirmed');
+
+  await enterCard(session, TEST_CARDS.decline);
+  await expect(page.getByRole('alert')).toContainText('insufficient funds');
+  await expect(page.getByText('Waiting for the bank')).toHaveCount(0);
+});
+
+test('Invoices shows a kind, a status, a method and a cause that it has never seen', async ({
+  page,
+}) => {
+  const novel = { kind: 'locker', status: 'in_dispute' };
+  const money = { id: 1, amount_cents: 100, share_cents: 100, paid_at: '2027-03-11' };
+  await answering('my_invoices', (reply) => ({
+    ...reply,
+    items: [{ ...reply.items[0], ...novel }],
+  }))(page);
+  await answering('invoice_detail', (reply) => ({
+    ...reply,
+    ...novel,
+    subject_id: reply.id,
+    payments: [{ ...money, method: 'voucher' }],
+    refunds: [{ ...money, id: 2, cause: 'good_will' }],
+  }))(page);
+
+  await openInvoice(page);
+  for (const words of ['In dispute', 'Voucher', 'Good will'])
+    await expect(text(page, words)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'In dispute')).toBeVisible();
 });
 
 test('with no processor, Pay gives way to the bank details', async ({ page }) => {

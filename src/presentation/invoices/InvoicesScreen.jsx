@@ -28,6 +28,11 @@ const InvoicesScreen = ({ navigation }) => {
     text: t(`invoices.empty.${filter}.text`),
     action: { label: t('invoices.empty.seeAll'), onPress: () => setFilter('all') },
   };
+  const payAll = {
+    icon: 'card',
+    label: t('invoices.together.title'),
+    onPress: () => navigation.navigate('PayTogether'),
+  };
 
   return (
     <Screen
@@ -43,8 +48,16 @@ const InvoicesScreen = ({ navigation }) => {
       <QueryList
         key={filter}
         query={invoices}
-        header={owed?.count > 0 && <OwedCard label={t('invoices.owed.client')} owed={owed} />}
-        renderItem={(invoice) => <InvoiceCard invoice={invoice} title={invoice.label} />}
+        header={
+          owed?.count > 0 && (
+            <OwedCard
+              label={t('invoices.owed.client')}
+              owed={owed}
+              action={owed.count > 1 && payAll}
+            />
+          )
+        }
+        renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
         empty={hasAny ? noneHere : noneAtAll}
       />
     </Screen>

@@ -38,9 +38,10 @@ const start = async ({ invoiceId, invoiceIds = [invoiceId], language }, { asCall
   }
 };
 
+/** The attempt stays `live` while the bank is deciding, or until its notice says that it was paid. */
 const release = async ({ attemptId }, { asCaller }) => {
   const { live } = await asCaller('my_payment_attempt', { p_attempt_id: attemptId });
-  if (live) await releaseAttempts([attemptId]);
+  return { live: live && (await releaseAttempts([attemptId])) === 0 };
 };
 
 serveActions({ start, release });

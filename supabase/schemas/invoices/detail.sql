@@ -79,7 +79,7 @@ begin
     'pay_by', case when v_mine and v_owed then case when private.has_processor() then 'card' else 'transfer' end end,
     'takes_transfer', v_at_desk,
     'can_record_payment', v_staff and v_at_desk and v_invoice.total_ttc_cents > 0 and v_invoice.replaced_by is null,
-    'can_email', v_staff and exists (select from public.profiles where id = v_invoice.user_id and email is not null),
+    'email_to', (select email from public.profiles where id = v_invoice.user_id and v_staff),
     'can_void', v_staff and v_invoice.status <> 'void' and private.is_voided_directly(v_invoice));
 end $$;
 

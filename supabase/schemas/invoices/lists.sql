@@ -79,8 +79,7 @@ declare
   v_user uuid := private.require_user();
 begin
   return private.invoice_page(v_user, p_filter, null, p_after)
-    || jsonb_build_object(
-      'has_any', exists (select from public.invoices where user_id = v_user), 'by_card', private.has_processor());
+    || jsonb_build_object('has_any', exists (select from public.invoices where user_id = v_user));
 end $$;
 
 -- p_search looks in the numbers of the invoice, its credit note and its payments, in the buyer's
@@ -95,22 +94,4 @@ begin
     || jsonb_build_object('client', private.client_summary(p_user_id));
 end $$;
 
--- What one payment can settle, oldest first, for a client or, with p_user_id, for staff.
-create function public.payable_invoices(p_user_id uuid default null) returns jsonb
-language plpgsql security definer set search_path = '' as $$
-declare
-  v_user uuid := coalesce(p_user_id, private.require_user());
-  v_cards_only boolean := private.takes_cards_only();
-begin
-  if p_user_id is not null then perform private.require_staff(); end if;
-  return jsonb_build_object(
-    'by_card', private.has_processor(),
-    'items', array(
-      select private.invoice_summary(i)
-        || jsonb_build_object('takes_transfer', not v_cards_only or private.invited_transfer(i))
-      from public.invoices i where user_id = v_user and status in ('unpaid', 'processing')
-      -- Sorting a few beats walking all of the client's invoices in order.
-      order by position + 0 limit private.max_invoices_paid()));
-end $$;
-
-grant execute on function public.my_invoices, public.staff_invoices, public.payable_invoices to authenticated;
+grant execute on function public.my_invoices, public.staff_invoices to authenticated;

@@ -1,3 +1,15 @@
+import { startProcessor } from '../../../dev/processor/index.js';
+import { test } from './test.js';
+
+// It asks for the page so as to start after the centre has been emptied.
+export const testWithCards = test.extend({
+  processor: async ({ page: _page }, provide) => {
+    const processor = await startProcessor();
+    await provide(processor);
+    await processor.stop();
+  },
+});
+
 /** Fills in and submits the fake processor's sheet. */
 export const payWith = async (page, number) => {
   const sheet = page.frameLocator('iframe');

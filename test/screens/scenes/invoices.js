@@ -1,7 +1,7 @@
 import { LOGINS } from '../../../dev/demo/logins.js';
 import { one, sql } from '../../../dev/lib/database.js';
 import { startProcessor, TEST_CARDS } from '../../../dev/processor/index.js';
-import { button, field } from '../../support/browser.js';
+import { answering, button, field } from '../../support/browser.js';
 
 const invoiceFor = (label) => async () =>
   `/invoices/${(await one(`select id from invoices where lines -> 0 ->> 'label' ^@ $1`, [label])).id}`;
@@ -22,7 +22,7 @@ const byCard = {
   after: async () => {
     await processor.stop();
     await sql(`
-      delete from private.payment_attempts;
+      delete from private.payment_attempts a where not exists (select from payments where attempt_id = a.id);
       update invoices set status = 'unpaid' where status = 'processing'`);
   },
 };
@@ -39,6 +39,19 @@ const payingWith = (card, outcomeOf) => async (page) => {
   await sheet.locator(`[data-card="${card}"]`).click();
   await sheet.locator('[name=pay]').click();
   await outcomeOf(page, sheet).waitFor();
+};
+
+// The demo must stay unpaid for the next picture, so the receipt is made up.
+const showReceipt = async (page, t) => {
+  const invoices = await sql(
+    `select id, number, lines -> 0 ->> 'label' as label, balance_cents as share_cents from invoices
+     where balance_cents > 0 order by position limit 3`,
+  );
+  const cents = invoices.reduce((sum, invoice) => sum + invoice.share_cents, 6510);
+  const payment = { invoices, amount_cents: cents, refund_cents: 6510, reference: 'CB-7F3A91C2D4' };
+  await answering('my_payment_attempt', () => ({ live: false, payment }))(page);
+  await page.getByRole('button', { name: /^Pay(er)? / }).click();
+  await button(page, t('invoices.together.leave')).waitFor();
 };
 
 const fillInvoice = async (page, t) => {
@@ -58,10 +71,17 @@ export default [
   client('detail', overdue, { ...byCard, states: true }),
   client('detail-long', invoiceFor('Privatisation'), { as: 'longName' }),
   client('transfer', overdue, {
-    act: (page, t) => page.getByText(t('invoices.bank.hint')).scrollIntoViewIfNeeded(),
+    act: (page, t) =>
+      page.getByText(t('invoices.bank.hint', { count: 1 })).scrollIntoViewIfNeeded(),
   }),
   client('paid', invoiceFor('Badge')),
   client('void', invoiceFor('Place de parking')),
+  client('part-paid', invoiceFor('Kakémonos')),
+  client('free', invoiceFor('Atelier découverte')),
+  client('together', '/pay', { ...byCard, states: true }),
+  client('together-transfer', '/pay'),
+  client('together-empty', '/pay', { as: 'newcomer' }),
+  client('together-receipt', '/pay', { ...byCard, act: showReceipt }),
   client('sheet', overdue, { ...byCard, act: openSheet }),
   client('timeout', overdue, {
     ...byCard,
@@ -78,12 +98,27 @@ export default [
   staff('export', '/staff/invoices', { act: tapping('invoices.export.title') }),
   staff('detail', invoiceFor('Permanence')),
   staff('settle', overdue, { act: tapping('invoices.settle.payment.title') }),
+  staff('settle-several', overdue, {
+    act: async (page, t) => {
+      await button(page, t('invoices.settle.payment.title')).click();
+      await page.getByRole('button', { name: /\(\d+\)$/ }).click();
+      await page.getByRole('checkbox').first().click();
+      await field(page, t('invoices.settle.amount')).fill('250');
+    },
+  }),
+  staff('part-paid', invoiceFor('Kakémonos')),
+  staff('reverse', invoiceFor('Kakémonos'), { act: tapping('invoices.reverse.open') }),
+  staff('reversed', invoiceFor('Numérisation')),
+  staff('refunded', invoiceFor('Reliure')),
+  staff('email', overdue, { act: tapping('invoices.email.invoice') }),
+  staff('reminders', '/staff/reminders', { states: true }),
+  staff('reminders-all', '/staff/reminders', { act: tapping('invoices.reminders.all') }),
   staff('void', overdue, { act: tapping('invoices.void.title') }),
   staff('new', '/staff/invoices/new', { states: true }),
   staff('new-long', forClient('/staff/invoices/new', 'longName'), {
     act: async (page, t) => {
       await fillInvoice(page, t);
-      await button(page, t('invoices.new.addLine')).click();
+      await button(page, t('invoices.new.addDiscount')).click();
       await button(page, t('invoices.new.review')).click();
     },
   }),
@@ -95,5 +130,10 @@ export default [
   }),
   staff('refunds', '/staff/refunds', { states: true }),
   staff('refunds-made', '/staff/refunds', { act: onTab('invoices.refunds.made.tab') }),
+  staff('refunds-together', '/staff/refunds', {
+    ...byCard,
+    act: tapping('invoices.refunds.together.title'),
+  }),
+  staff('refunds-by-hand', '/staff/refunds', { act: tapping('invoices.refunds.together.title') }),
   staff('refunds-card', '/staff/refunds', { ...byCard, act: tapping('invoices.refunds.refund') }),
 ];

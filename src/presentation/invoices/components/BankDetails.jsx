@@ -12,13 +12,23 @@ import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
 import { useViewer } from '../../../lib/home';
+import { sumOf } from '../../../lib/invoices';
+import { formatMoney } from '../../../utils/format';
 
-/** How to pay while the centre takes no cards. */
-const BankDetails = ({ invoice: { number } }) => {
+// What a transfer's 140 characters can hold.
+const MAX_NUMBERS = 10;
+
+const referenceOf = (numbers) =>
+  numbers.length > MAX_NUMBERS ? `${numbers[0]} ... ${numbers.at(-1)}` : numbers.join(' ');
+
+/** How to pay these invoices without a card, if the centre accepts that. */
+const BankDetails = ({ invoices, byCard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const centre = useViewer().data?.centre;
-  if (!centre) return null;
+  const number = referenceOf(invoices.map((invoice) => invoice.number));
+  if (!centre || (byCard && !(centre.iban && invoices.every((invoice) => invoice.takes_transfer))))
+    return null;
 
   if (!centre.iban) {
     const subject = t('invoices.bank.askSubject', { number });
@@ -42,6 +52,7 @@ const BankDetails = ({ invoice: { number } }) => {
     [t('invoices.bank.iban'), friendlyFormatIBAN(centre.iban)],
     [t('invoices.bank.bic'), centre.bic],
     [t('invoices.bank.reference'), number],
+    [t('invoices.bank.amount'), formatMoney(sumOf(invoices, 'balance_cents'))],
   ].filter(([, value]) => value);
 
   return (
@@ -64,7 +75,7 @@ const BankDetails = ({ invoice: { number } }) => {
           />
         </Row>
       ))}
-      <Notice text={t('invoices.bank.hint')} />
+      <Notice text={t('invoices.bank.hint', { count: invoices.length })} />
     </Card>
   );
 };

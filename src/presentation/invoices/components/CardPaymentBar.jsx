@@ -1,43 +1,30 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionButton from '../../../components/buttons/ActionButton';
 import Notice from '../../../components/feedback/Notice';
-import { showSuccess } from '../../../components/feedback/toast';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import BottomBar from '../../../components/layout/BottomBar';
-import { useCardPayment } from '../../../lib/payments';
-import PaymentSheet from './PaymentSheet';
+import { idsOf, sumOf } from '../../../lib/invoices';
 
-const CardPaymentBar = ({ invoice }) => {
+/** `payment` comes from `useCardPayment`. */
+const CardPaymentBar = ({ payment: { start, failure, isWaiting }, invoices }) => {
   const { t } = useTranslation();
-  const { start, sheetUrl, closeSheet, succeeded } = useCardPayment(invoice);
-  const failure = invoice.failure_message;
-
   useAnnouncement(failure);
-  useEffect(() => {
-    if (succeeded) showSuccess(t('invoices.pay.succeeded'));
-  }, [succeeded, t]);
 
   return (
-    invoice.pay_by === 'card' && (
-      <BottomBar>
-        {!start.error && failure !== null && (
-          <Notice role="alert" tone="danger" title={t('invoices.pay.failed')} text={failure} />
-        )}
-        {!start.error && invoice.status === 'processing' && (
-          <Notice icon="time" text={t('invoices.pay.waiting')} />
-        )}
-        <ActionButton
-          action={start}
-          icon="card"
-          label={t('invoices.pay.button', { amount: invoice.total_ttc_cents })}
-        />
-        {Boolean(sheetUrl) && (
-          <PaymentSheet invoice={invoice} url={sheetUrl} onClose={closeSheet} />
-        )}
-      </BottomBar>
-    )
+    <BottomBar>
+      {failure !== null && (
+        <Notice role="alert" tone="danger" title={t('invoices.pay.failed')} text={failure} />
+      )}
+      {isWaiting && <Notice icon="time" text={t('invoices.pay.waiting')} />}
+      <ActionButton
+        action={start}
+        icon="card"
+        label={t('invoices.pay.button', { amount: sumOf(invoices, 'balance_cents') })}
+        disabled={invoices.length === 0}
+        onPress={() => start.run(idsOf(invoices))}
+      />
+    </BottomBar>
   );
 };
 

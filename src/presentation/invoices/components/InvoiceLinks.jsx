@@ -9,13 +9,13 @@ import Stack from '../../../components/layout/Stack';
 import { colors } from '../../../constants/theme';
 import { useAction } from '../../../lib/core/useAction';
 import { invoicePdf } from '../../../lib/invoices';
-import { INVOICE_KINDS } from '../../shared/invoices/invoiceKinds';
+import { kindOf } from '../../shared/invoices/invoiceKinds';
 
 /** The PDFs, and what the invoice is for. */
 const InvoiceLinks = ({ invoice }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { look, route, staffRoute = route, param } = INVOICE_KINDS[invoice.kind];
+  const { look, route, staffRoute = route, param } = kindOf(invoice);
   const creditNote = invoice.credit_note;
 
   const openPdf = useAction((number) => invoicePdf(invoice.id, number === creditNote?.number), {
@@ -44,7 +44,15 @@ const InvoiceLinks = ({ invoice }) => {
       <Menu>
         {pdfRow(t('invoices.detail.openInvoice'), invoice)}
         {creditNote && pdfRow(t('invoices.detail.openCreditNote'), creditNote)}
-        {Boolean(invoice.subject_id) && (
+        {Boolean(invoice.replaced_by) && (
+          <MenuRow
+            icon="repeat"
+            label={t('invoices.detail.replacement')}
+            detail={invoice.replacement_number}
+            onPress={() => navigation.push('Invoice', { invoiceId: invoice.replaced_by })}
+          />
+        )}
+        {Boolean(invoice.subject_id && route) && (
           <MenuRow
             {...look}
             label={t(`invoices.detail.subject.${invoice.kind}`)}

@@ -8,13 +8,13 @@ import { colors } from '../../../constants/theme';
 import ProcessorPage from './ProcessorPage';
 
 /** The processor serves the page, so no card number ever passes through the app. */
-const PaymentSheet = ({ invoice, url, onClose }) => {
+const PaymentSheet = ({ payment: { sheetUrl, closeSheet }, subtitle }) => {
   const { t } = useTranslation();
   const [state, setState] = useState('loading');
   const title = t('invoices.pay.sheet');
 
   return (
-    <Sheet tall title={title} subtitle={invoice.number} onClose={onClose}>
+    <Sheet tall title={title} subtitle={subtitle} onClose={closeSheet}>
       {state === 'failed' ? (
         <EmptyState
           icon="card-outline"
@@ -25,7 +25,7 @@ const PaymentSheet = ({ invoice, url, onClose }) => {
         />
       ) : (
         <ProcessorPage
-          url={url}
+          url={sheetUrl}
           label={title}
           // Android reports a load even for a page that has just failed.
           onLoad={() => setState((now) => (now === 'loading' ? 'shown' : now))}

@@ -1,38 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/feedback/Notice';
 import BottomBar from '../../../components/layout/BottomBar';
-import { recordPayment } from '../../../lib/staffInvoices';
-import SettlementSheet from '../../shared/invoices/SettlementSheet';
 
-// The sheet outlives the bar, so that it can say why when a colleague was quicker.
-const RecordPaymentBar = ({ invoice }) => {
+const RecordPaymentBar = ({ invoice, onPress }) => {
   const { t } = useTranslation();
-  const [recording, setRecording] = useState(false);
   return (
-    <>
-      {invoice.can_record_payment && (
-        <BottomBar>
-          <Button
-            icon="checkmark-circle"
-            label={t('invoices.settle.payment.title')}
-            onPress={() => setRecording(true)}
-          />
-        </BottomBar>
-      )}
-      {recording && (
-        <SettlementSheet
-          kind="payment"
-          id={invoice.id}
-          invoiceNumber={invoice.number}
-          amount={invoice.total_ttc_cents}
-          earliest={invoice.issued_on}
-          perform={recordPayment}
-          onClose={() => setRecording(false)}
+    <BottomBar>
+      {invoice.can_record_payment ? (
+        <Button
+          icon="checkmark-circle"
+          label={t('invoices.settle.payment.title')}
+          onPress={onPress}
         />
+      ) : (
+        <Notice tone="neutral" icon="card" text={t('invoices.settle.cardsOnly')} />
       )}
-    </>
+    </BottomBar>
   );
 };
 

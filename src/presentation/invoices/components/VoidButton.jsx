@@ -9,7 +9,7 @@ const VoidButton = ({ invoice }) => {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const title = t('invoices.void.title');
-  const consequence = invoice.payments.length > 0 ? 'withRefund' : 'plain';
+  const consequence = invoice.paid_cents > 0 ? 'withRefund' : 'plain';
 
   return (
     <>

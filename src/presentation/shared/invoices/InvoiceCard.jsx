@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/cards/Card';
 import Divider from '../../../components/layout/Divider';
@@ -6,25 +7,35 @@ import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import IconBadge from '../../../components/pills/IconBadge';
 import Text from '../../../components/text/Text';
-import InvoicePill, { invoiceTone } from './InvoicePill';
+import InvoicePill from './InvoicePill';
 import InvoiceTiming from './InvoiceTiming';
 import InvoiceTotal from './InvoiceTotal';
-import { INVOICE_KINDS } from './invoiceKinds';
+import { kindOf } from './invoiceKinds';
+import { invoiceTone, sumsInWords } from './standing';
 
-const InvoiceCard = ({ invoice, title }) => {
+/** With `withBuyer`, it is headed by whom it is made out to. */
+const InvoiceCard = ({ invoice, withBuyer }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const sums = sumsInWords(invoice, t);
   return (
     <Card
       stripe={invoiceTone(invoice)}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
     >
       <Row>
-        <IconBadge {...INVOICE_KINDS[invoice.kind].look} />
+        <IconBadge {...kindOf(invoice).look} />
         <Stack gap="xxs" fill>
           <Text variant="cardTitle" numberOfLines={2}>
-            {title}
+            {withBuyer ? invoice.buyer_name : invoice.label}
           </Text>
+          {withBuyer && (
+            <Text variant="caption" numberOfLines={2}>
+              {invoice.label}
+            </Text>
+          )}
           <InvoiceTiming invoice={invoice} variant="caption" />
+          {Boolean(sums) && <Text variant="label">{sums}</Text>}
         </Stack>
       </Row>
       <Divider />

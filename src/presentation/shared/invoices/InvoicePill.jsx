@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import StatusPill from '../../../components/pills/StatusPill';
+import { wordFor } from '../../../utils/codes';
+import { invoiceTone, standingOf } from './standing';
 
-const TONES = {
-  unpaid: 'warning',
-  processing: 'primary',
-  paid: 'success',
-  void: 'neutral',
-  overdue: 'danger',
-};
-
-const standingOf = ({ status, overdue }) => (overdue && status === 'unpaid' ? 'overdue' : status);
-
-export const invoiceTone = (invoice) => TONES[standingOf(invoice)];
+export { invoiceTone };
 
 const InvoicePill = ({ invoice }) => {
-  const { t } = useTranslation();
+  // Only so as to follow a change of language.
+  useTranslation();
   return (
-    <StatusPill tone={invoiceTone(invoice)} label={t(`common.invoice.${standingOf(invoice)}`)} />
+    <StatusPill
+      tone={invoiceTone(invoice)}
+      label={wordFor('invoices.standing', standingOf(invoice))}
+    />
   );
 };
 

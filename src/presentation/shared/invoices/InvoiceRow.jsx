@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import MenuRow from '../../../components/cards/MenuRow';
-import InvoicePill, { invoiceTone } from './InvoicePill';
+import InvoicePill from './InvoicePill';
+import { invoiceTone, sumsInWords } from './standing';
 
 /** Links what was billed to its invoice. */
 const InvoiceRow = ({ invoice }) => {
@@ -13,8 +14,8 @@ const InvoiceRow = ({ invoice }) => {
       icon="receipt-outline"
       tone={invoiceTone(invoice)}
       label={invoice.number}
-      detail={t('common.price.ttc', { amount: invoice.total_ttc_cents })}
-      trailing={<InvoicePill invoice={invoice} />}
+      detail={sumsInWords(invoice, t) || t('common.price.ttc', { amount: invoice.total_ttc_cents })}
+      pill={<InvoicePill invoice={invoice} />}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
     />
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import Text from '../../../components/text/Text';
 
 const timingOf = (invoice) => {
-  if (invoice.status === 'paid') return ['paid', invoice.paid_at];
-  if (invoice.status === 'void') return ['issued', invoice.issued_on];
-  return [invoice.overdue ? 'overdue' : 'due', invoice.due_date];
+  if (invoice.balance_cents > 0) return [invoice.overdue ? 'overdue' : 'due', invoice.due_date];
+  if (invoice.status === 'paid' && invoice.total_ttc_cents > 0) return ['paid', invoice.paid_at];
+  return ['issued', invoice.issued_on];
 };
 
 /** The one date that matters for an invoice as it stands. */

@@ -4,10 +4,14 @@ import Text from '../../../components/text/Text';
 import { colors } from '../../../constants/theme';
 import { formatMoney } from '../../../utils/format';
 
-const InvoiceTotal = ({ invoice, variant }) => (
-  <Text variant={variant} style={invoice.status === 'void' && styles.struck}>
-    {formatMoney(invoice.total_ttc_cents)}
+export const Amount = ({ cents, isStruck, variant }) => (
+  <Text variant={variant} style={isStruck && styles.struck}>
+    {formatMoney(cents)}
   </Text>
+);
+
+const InvoiceTotal = ({ invoice, variant }) => (
+  <Amount cents={invoice.total_ttc_cents} isStruck={invoice.status === 'void'} variant={variant} />
 );
 
 const styles = StyleSheet.create({

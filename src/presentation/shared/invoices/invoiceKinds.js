@@ -1,5 +1,4 @@
-/** How each kind of invoice looks, and the screen of what it bills. */
-export const INVOICE_KINDS = {
+const KINDS = {
   room: { look: { icon: 'easel', tone: 'primary' }, route: 'Booking', param: 'bookingId' },
   stall: {
     look: { icon: 'storefront', tone: 'accent' },
@@ -15,3 +14,6 @@ export const INVOICE_KINDS = {
   },
   other: { look: { icon: 'receipt', tone: 'neutral' } },
 };
+
+/** How an invoice looks, and the screen of what it bills. */
+export const kindOf = (invoice) => KINDS[invoice.kind] ?? KINDS.other;

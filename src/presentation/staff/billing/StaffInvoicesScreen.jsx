@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/buttons/IconButton';
-import Menu from '../../../components/cards/Menu';
-import MenuRow from '../../../components/cards/MenuRow';
 import SearchBar from '../../../components/inputs/SearchBar';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
@@ -11,6 +9,7 @@ import QueryList from '../../../components/lists/QueryList';
 import { useStaffInvoices } from '../../../lib/staffInvoices';
 import InvoiceCard from '../../shared/invoices/InvoiceCard';
 import OwedCard from '../../shared/invoices/OwedCard';
+import BillingShortcuts from './components/BillingShortcuts';
 import ExportSheet from './components/ExportSheet';
 
 const FILTERS = ['all', 'unpaid', 'overdue'];
@@ -29,18 +28,22 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
     label: t('invoices.new.title'),
     onPress: () => navigation.navigate('StaffNewInvoice', { userId }),
   };
+  const chase = {
+    icon: 'alarm',
+    label: t('invoices.reminders.title'),
+    onPress: () => navigation.navigate('StaffReminders'),
+  };
   const header =
     emptiness === 'all' && !userId ? (
-      <Menu>
-        <MenuRow
-          icon="download"
-          tone="success"
-          label={t('invoices.export.title')}
-          onPress={() => setExporting(true)}
-        />
-      </Menu>
+      <BillingShortcuts onExport={() => setExporting(true)} />
     ) : (
-      owed?.count > 0 && <OwedCard label={t(`invoices.owed.staff.${filter}`)} owed={owed} />
+      owed?.count > 0 && (
+        <OwedCard
+          label={t(`invoices.owed.staff.${filter}`)}
+          owed={owed}
+          action={filter === 'overdue' && !userId && chase}
+        />
+      )
     );
 
   return (
@@ -63,9 +66,7 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
         key={filter}
         query={invoices}
         header={header}
-        renderItem={(invoice) => (
-          <InvoiceCard invoice={invoice} title={userId ? invoice.label : invoice.buyer_name} />
-        )}
+        renderItem={(invoice) => <InvoiceCard invoice={invoice} withBuyer={!userId} />}
         empty={{
           icon: search ? 'search' : 'receipt-outline',
           title: t(`invoices.staff.empty.${emptiness}.title`),

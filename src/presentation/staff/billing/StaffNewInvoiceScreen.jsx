@@ -6,17 +6,26 @@ import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import { useViewer } from '../../../lib/home';
 import { useClient } from '../../../lib/staffClients';
+import { formatMoneyInput } from '../../../utils/format';
 import InvoiceForm from './components/InvoiceForm';
 
 const StaffNewInvoiceScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const userId = route.params?.userId;
+  const { userId, label, unitCents } = route.params ?? {};
   const viewer = useViewer();
   const client = useClient(userId, { enabled: Boolean(userId) });
   const awaited = [viewer, ...(userId ? [client] : [])].find((query) => !query.data);
 
   if (!awaited && viewer.data.centre.has_seller_identity) {
-    return <InvoiceForm key={userId} client={client.data} {...viewer.data} />;
+    const firstLine = label && { label, unitCents: formatMoneyInput(Number(unitCents)) };
+    return (
+      <InvoiceForm
+        key={`${userId}${label}`}
+        client={client.data}
+        firstLine={firstLine}
+        {...viewer.data}
+      />
+    );
   }
   return (
     <Screen title={t('invoices.new.title')}>

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { recordRefund, useRefunds } from '../../../lib/staffInvoices';
-import { toDay } from '../../../utils/time';
-import SettlementSheet from '../../shared/invoices/SettlementSheet';
-import CardRefundDialog from './components/CardRefundDialog';
+import { useRefunds } from '../../../lib/staffPayments';
+import OwedCard from '../../shared/invoices/OwedCard';
+import RefundModal from '../../shared/invoices/RefundModal';
+import RefundsSheet from '../../shared/invoices/RefundsSheet';
 import RefundCard from './components/RefundCard';
 
 const FILTERS = ['owed', 'made'];
@@ -16,8 +16,22 @@ const StaffRefundsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('owed');
   const [refund, setRefund] = useState(null);
+  const [isTogether, setTogether] = useState(false);
   const refunds = useRefunds(filter);
-  const close = () => setRefund(null);
+  const owed = refunds.data?.owed;
+
+  const header = owed?.count > 1 && (
+    <OwedCard
+      label={t('invoices.refunds.owed.tab')}
+      detail={t('invoices.refunds.count', { count: owed.count })}
+      owed={owed}
+      action={{
+        icon: 'arrow-undo',
+        label: t('invoices.refunds.together.title'),
+        onPress: () => setTogether(true),
+      }}
+    />
+  );
 
   return (
     <Screen
@@ -33,6 +47,7 @@ const StaffRefundsScreen = ({ navigation }) => {
       <QueryList
         key={filter}
         query={refunds}
+        header={header}
         renderItem={(item) => <RefundCard refund={item} onRefund={() => setRefund(item)} />}
         empty={{
           icon: 'arrow-undo-outline',
@@ -40,24 +55,12 @@ const StaffRefundsScreen = ({ navigation }) => {
           text: t(`invoices.refunds.${filter}.emptyText`),
           action: {
             label: t('invoices.empty.seeAll'),
-            onPress: () => navigation.navigate('StaffInvoices'),
+            onPress: () => navigation.popTo('StaffTabs', { screen: 'StaffBilling' }),
           },
         }}
       />
-      {refund &&
-        (refund.by_processor ? (
-          <CardRefundDialog refund={refund} onClose={close} />
-        ) : (
-          <SettlementSheet
-            kind="refund"
-            id={refund.id}
-            invoiceNumber={refund.invoice_number}
-            amount={refund.amount_cents}
-            earliest={toDay(refund.created_at)}
-            perform={recordRefund}
-            onClose={close}
-          />
-        ))}
+      {refund && <RefundModal refund={refund} onClose={() => setRefund(null)} />}
+      {isTogether && <RefundsSheet onClose={() => setTogether(false)} />}
     </Screen>
   );
 };

@@ -48,7 +48,9 @@ export const writes = {
     }),
 
   voidInvoice: async (world) => {
-    const { id } = await world.anyRow(`select id from invoices where kind = 'other' order by position`);
+    const { id } = await world.anyRow(
+      `select id from invoices where kind = 'other' order by position`,
+    );
     return asStaff(world, 'void_invoice', { p_invoice_id: id, p_reason: 'Erreur' });
   },
 
@@ -65,8 +67,16 @@ export const writes = {
 
   successNotice: async (world) => {
     const { id, cents } = await anyAttempt(world);
-    const [charge, extra] = world.pick([...Array(6).fill(['first', 0]), ['second', 0], ['wrong', 1]]);
-    return sql('select confirm_card_payment($1, $2, $3)', [id, cents + extra, `CB-${charge}-${id}`]);
+    const [charge, extra] = world.pick([
+      ...Array(6).fill(['first', 0]),
+      ['second', 0],
+      ['wrong', 1],
+    ]);
+    return sql('select confirm_card_payment($1, $2, $3)', [
+      id,
+      cents + extra,
+      `CB-${charge}-${id}`,
+    ]);
   },
 
   failureNotice: async (world) =>
@@ -98,7 +108,10 @@ export const writes = {
 
   refundSeveralByHand: async (world) => {
     const refunds = [await owedRefund(world, false), await owedRefund(world, false)];
-    return onceAsStaff(world, 'record_refunds', { p_refund_ids: idsOf(refunds), p_method: 'cheque' });
+    return onceAsStaff(world, 'record_refunds', {
+      p_refund_ids: idsOf(refunds),
+      p_method: 'cheque',
+    });
   },
 
   refundToCard: async (world) => {
@@ -128,6 +141,9 @@ export const invariants = {
         net += (entry.ttc_cents ?? 0) - (entry.cash_cents ?? 0);
       }
     }
-    return sql('select count(*) from invoices having sum(balance_cents - refund_owed_cents) <> $1', [net]);
+    return sql(
+      'select count(*) from invoices having sum(balance_cents - refund_owed_cents) <> $1',
+      [net],
+    );
   },
 };

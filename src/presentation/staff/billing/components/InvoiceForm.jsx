@@ -7,6 +7,7 @@ import Button from '../../../../components/buttons/Button';
 import FormBody from '../../../../components/forms/FormBody';
 import DateField from '../../../../components/inputs/DateField';
 import Screen from '../../../../components/layout/Screen';
+import Stack from '../../../../components/layout/Stack';
 import { MAX_INVOICE_LINES } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { addDays } from '../../../../utils/time';
@@ -14,9 +15,10 @@ import ClientField from '../../../shared/clients/ClientField';
 import IssueDialog from './IssueDialog';
 import LineCard from './LineCard';
 import TotalsBar from './TotalsBar';
-import { BLANK_LINE, invoiceSchema } from './invoiceRules';
+import { BLANK_LINE, DISCOUNT_LINE, invoiceSchema } from './invoiceRules';
 
-const InvoiceForm = ({ client = null, centre, today }) => {
+/** `firstLine` prefills the form, which then has a draft of its own. */
+const InvoiceForm = ({ client = null, firstLine, centre, today }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const body = useRef(null);
@@ -25,11 +27,11 @@ const InvoiceForm = ({ client = null, centre, today }) => {
     invoiceSchema(today),
     {
       client,
-      lines: [BLANK_LINE],
+      lines: [{ ...BLANK_LINE, ...firstLine }],
       serviceDate: today,
       dueDate: addDays(today, centre.payment_days),
     },
-    `new-invoice:${client?.id ?? ''}`,
+    `new-invoice:${client?.id ?? ''}${firstLine?.label ?? ''}`,
     { given: client && { client } },
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
@@ -58,12 +60,22 @@ const InvoiceForm = ({ client = null, centre, today }) => {
           />
         ))}
         {fields.length < MAX_INVOICE_LINES && (
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('invoices.new.addLine')}
-            onPress={() => append(BLANK_LINE)}
-          />
+          <Stack gap="xs">
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t('invoices.new.addLine')}
+              onPress={() => append(BLANK_LINE)}
+            />
+            <Button
+              variant="link"
+              icon="pricetag-outline"
+              label={t('invoices.new.addDiscount')}
+              onPress={() =>
+                append(DISCOUNT_LINE, { focusName: `lines.${fields.length}.unitCents` })
+              }
+            />
+          </Stack>
         )}
         <DateField form={form} name="serviceDate" label={t('invoices.dates.service')} />
         <DateField form={form} name="dueDate" label={t('invoices.dates.due')} min={today} />

@@ -8,22 +8,25 @@ import { previewPrice } from '../../../../utils/invoicePreview';
 const IssueDialog = ({ form, draft, rate, onIssued, onClose }) => {
   const { t } = useTranslation();
   const { client, lines, dueDate } = draft;
+  const price = previewPrice(lines, rate);
 
   return (
     <ConfirmDialog
       icon="receipt-outline"
       tone="primary"
       title={t('invoices.new.confirm.title', { name: client.company_name ?? client.full_name })}
-      text={t('invoices.new.confirm.text', { day: dueDate })}
+      text={t(price.ttc_cents > 0 ? 'invoices.new.confirm.text' : 'invoices.new.confirm.free', {
+        day: dueDate,
+      })}
       confirmLabel={t('invoices.new.confirm.action')}
       cancelLabel={t('common.edit')}
       form={form}
-      perform={(write) => issueInvoice(draft, write)}
+      perform={(write) => issueInvoice(draft, price.ttc_cents, write)}
       done={({ number }) => t('invoices.new.issued', { number })}
       onDone={onIssued}
       onClose={onClose}
     >
-      <PriceRows price={previewPrice(lines, rate)} />
+      <PriceRows price={price} />
     </ConfirmDialog>
   );
 };

@@ -12,13 +12,14 @@ import Tag from '../../../../components/pills/Tag';
 import Icon from '../../../../components/text/Icon';
 import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
+import { wordFor } from '../../../../utils/codes';
 import { formatMoney } from '../../../../utils/format';
-import { METHOD_ICONS } from '../../../shared/invoices/MoneyTrail';
+import { methodIcon, methodName } from '../../../shared/invoices/methods';
 
 const RefundCard = ({ refund, onRefund }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { refunded_at: refundedAt, paid_by: paidBy } = refund;
+  const { refunded_at: refundedAt, paid_by: paidBy, method } = refund;
 
   return (
     <Card stripe={refundedAt ? 'success' : 'warning'}>
@@ -28,6 +29,9 @@ const RefundCard = ({ refund, onRefund }) => {
           <Stack gap="xxs" fill>
             <Text variant="cardTitle" numberOfLines={2}>
               {refund.buyer_name}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {refund.label}
             </Text>
             <Text variant="caption" color="hint">
               {t('invoices.refunds.since', {
@@ -40,8 +44,11 @@ const RefundCard = ({ refund, onRefund }) => {
         </Row>
       </Touchable>
       <Row wrap gap="sm">
-        <Tag label={t(`invoices.refunds.causes.${refund.cause}`)} />
-        <Tag icon={METHOD_ICONS[paidBy]} label={t(`invoices.methods.${paidBy}`)} />
+        <Tag label={wordFor('invoices.refunds.causes', refund.cause)} />
+        <Tag
+          icon={methodIcon(method ?? paidBy)}
+          label={method ? wordFor('invoices.refunds.by', method) : methodName(paidBy)}
+        />
       </Row>
       <Divider />
       <Row wrap gap="sm" justify="space-between">

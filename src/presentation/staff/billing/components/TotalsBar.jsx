@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../../../components/buttons/Button';
+import Notice from '../../../../components/feedback/Notice';
 import BottomBar from '../../../../components/layout/BottomBar';
 import Row from '../../../../components/layout/Row';
 import Text from '../../../../components/text/Text';
@@ -16,9 +17,11 @@ const TotalsBar = ({ form, rate, onSubmit }) => {
   const { t } = useTranslation();
   const lines = useWatch({ control: form.control, name: 'lines' });
   const price = previewPrice(lines.map(figuresOf), rate);
+  const isNegative = price.ht_cents < 0;
 
   return (
     <BottomBar>
+      {isNegative && <Notice role="alert" tone="danger" text={t('invoices.new.negative')} />}
       <Row wrap justify="space-between">
         <View>
           <Text variant="amount">{formatMoney(price.ttc_cents)}</Text>
@@ -26,7 +29,12 @@ const TotalsBar = ({ form, rate, onSubmit }) => {
             {t('invoices.new.breakdown', { ht: price.ht_cents, vat: price.vat_cents })}
           </Text>
         </View>
-        <Button fill label={t('invoices.new.review')} disabled={!useOnline()} onPress={onSubmit} />
+        <Button
+          fill
+          label={t('invoices.new.review')}
+          disabled={!useOnline() || isNegative}
+          onPress={onSubmit}
+        />
       </Row>
     </BottomBar>
   );

@@ -1,16 +1,18 @@
 import { array, mixed, object, string } from 'yup';
 
-import { MAX_LENGTH } from '../../../../constants/limits';
+import { MAX_AMOUNT_CENTS, MAX_LENGTH } from '../../../../constants/limits';
 import { amountRule, integerRule, message, REQUIRED, requiredText } from '../../../../utils/rules';
 
 const MAX_QUANTITY = 99_999;
 
 const figures = object({
   qty: integerRule(1, MAX_QUANTITY).required(REQUIRED),
-  unitCents: amountRule().required(REQUIRED),
+  unitCents: amountRule({ minCents: -MAX_AMOUNT_CENTS }).required(REQUIRED),
 });
 
 export const BLANK_LINE = { label: '', qty: '1', unitCents: '' };
+// A phone's keypad for amounts has no minus sign.
+export const DISCOUNT_LINE = { ...BLANK_LINE, label: 'Remise', unitCents: '-' };
 
 export const invoiceSchema = (today) =>
   object({

@@ -1,58 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import Notice from '../../../components/feedback/Notice';
 import ChoiceField from '../../../components/inputs/ChoiceField';
 import DateField from '../../../components/inputs/DateField';
 import TextField from '../../../components/inputs/TextField';
-import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { useViewer } from '../../../lib/home';
-import { MANUAL_METHODS } from '../../../lib/staffInvoices';
 import { optionalText, REQUIRED } from '../../../utils/rules';
+import { methodName } from './methods';
 
-const schema = object({
+const BY_HAND = ['transfer', 'cheque', 'cash'];
+
+const settlementSchema = object({
   method: string().required(REQUIRED),
   day: string().required(REQUIRED),
   reference: optionalText(MAX_LENGTH.name),
 });
 
-/** Records a `payment` or a `refund` made outside the app, with `perform(id, settlement, write)`. */
-const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, onClose }) => {
-  const { t } = useTranslation();
-  const today = useViewer().data?.today ?? null;
-  const form = useSchemaForm(
-    schema,
-    { method: 'transfer', day: today, reference: '' },
+/** The form of money that moved outside the app. `rules` and `values` add fields to it. */
+export const useSettlementForm = (id, rules = {}, values) =>
+  useSchemaForm(
+    settlementSchema.shape(rules),
+    { method: 'transfer', day: useViewer().data?.today ?? null, reference: '', ...values },
     `settlement:${id}`,
   );
 
+/** How and when a `payment` or a `refund` was made. */
+const SettlementFields = ({ form, kind, earliest, offersCard }) => {
+  const { t } = useTranslation();
+  const methods = offersCard ? [...BY_HAND, 'card'] : BY_HAND;
+
   return (
-    <FormSheet
-      title={t(`invoices.settle.${kind}.title`)}
-      subtitle={invoiceNumber}
-      onClose={onClose}
-      form={form}
-      perform={(settlement, write) => perform(id, settlement, write)}
-      submitLabel={t('invoices.settle.confirm', { amount })}
-      done={t(`invoices.settle.${kind}.done`)}
-    >
+    <>
       <ChoiceField
         form={form}
         name="method"
         label={t('invoices.settle.method')}
-        options={MANUAL_METHODS.map((value) => ({
-          value,
-          label: t(`invoices.methods.${value}`),
-        }))}
+        hint={offersCard && t('invoices.settle.cardHint')}
+        options={methods.map((value) => ({ value, label: methodName(value) }))}
       />
       <DateField
         form={form}
         name="day"
         label={t(`invoices.settle.${kind}.day`)}
         min={earliest}
-        max={today}
+        max={useViewer().data?.today}
       />
       <TextField
         form={form}
@@ -63,9 +56,8 @@ const SettlementSheet = ({ kind, id, invoiceNumber, amount, earliest, perform, o
         autoCorrect={false}
         optional
       />
-      <Notice tone="warning" text={t('invoices.settle.final')} />
-    </FormSheet>
+    </>
   );
 };
 
-export default SettlementSheet;
+export default SettlementFields;

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Menu from '../../../../components/cards/Menu';
+import MenuRow from '../../../../components/cards/MenuRow';
+import Tile from '../../../../components/cards/Tile';
+import Row from '../../../../components/layout/Row';
+import { shortCount } from '../../../../components/pills/CountBadge';
+import { useViewer } from '../../../../lib/home';
+
+/** The ways from Billing to its queues, with how much waits in each. */
+const BillingShortcuts = ({ onExport }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { overdue = 0, refunds = 0 } = useViewer().data?.staff_counts ?? {};
+
+  const tile = (queue, route, count, look) => (
+    <Tile
+      {...look}
+      label={t(`invoices.shortcuts.${queue}.label`)}
+      detail={t(`invoices.shortcuts.${queue}.detail`, { count, shown: shortCount(count) })}
+      count={count}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  return (
+    <>
+      <Row wrap align="stretch">
+        {tile('overdue', 'StaffReminders', overdue, { icon: 'alarm', tone: 'warning' })}
+        {tile('refunds', 'StaffRefunds', refunds, { icon: 'arrow-undo', tone: 'primary' })}
+      </Row>
+      <Menu>
+        <MenuRow
+          icon="download"
+          tone="success"
+          label={t('invoices.export.title')}
+          onPress={onExport}
+        />
+      </Menu>
+    </>
+  );
+};
+
+export default BillingShortcuts;
