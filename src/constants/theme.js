@@ -91,7 +91,19 @@ export const size = {
   iconBadge: { sm: 36, md: 44, lg: 56, xl: 80 },
 };
 
-export const opacity = { pressed: 0.7, disabled: 0.45, wash: 0.07 };
+export const chart = {
+  height: { sm: 88, md: 128, lg: 180 },
+  axis: 34,
+  widestBar: 32,
+  line: 2.5,
+  point: 4.5,
+  // A narrower column shows only the first letter of its name.
+  namedColumn: 30,
+  // What is owed, from not yet due to the latest.
+  ages: [colors.primarySoft, colors.sun, '#F59E42', scenery.coral, colors.danger],
+};
+
+export const opacity = { pressed: 0.7, disabled: 0.45, faded: 0.3, wash: 0.07 };
 
 const type = (fontSize, lineHeight, fontWeight, more) => ({
   fontSize,

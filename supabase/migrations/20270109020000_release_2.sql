@@ -178,6 +178,10 @@ CREATE TABLE "private"."former_client_accounts" ("invoice_id" uuid NOT NULL, "ac
 
 ALTER TABLE "private"."former_client_accounts" ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."former_stall_invoices" ("event_id" uuid NOT NULL, "invoice_id" uuid NOT NULL, CONSTRAINT "former_stall_invoices_pkey" PRIMARY KEY (event_id, invoice_id));
+
+ALTER TABLE "private"."former_stall_invoices" ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."invitations" ("user_id" uuid NOT NULL, "email" text NOT NULL, CONSTRAINT "invitations_pkey" PRIMARY KEY (user_id, email), "sent_at" timestamp with time zone NOT NULL DEFAULT private.now());
 
 ALTER TABLE "private"."invitations" ENABLE ROW LEVEL SECURITY;
@@ -752,6 +756,35 @@ begin
     'note', private.optional_text(p_note, 'note', 500), 'photo_key', p_photo_key);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.checked_setting(p_field text, p_value text)
+ RETURNS text
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_text private.centre_texts;
+  v_number private.centre_numbers;
+begin
+  select * into v_text from private.centre_texts where field = p_field;
+  if found then
+    if v_text.pattern is not null then p_value := private.without_invisibles(p_value); end if;
+    p_value := case when v_text.required
+      then private.required_text(p_value, p_field, v_text.max_length)
+      else private.optional_text(p_value, p_field, v_text.max_length) end;
+    if p_value !~ v_text.pattern then perform private.refuse_invalid(p_field); end if;
+    return p_value;
+  end if;
+
+  p_value := private.without_invisibles(p_value);
+  select * into v_number from private.centre_numbers where field = p_field;
+  if not found or p_value is null and v_number.required or p_value !~ '^[0-9]{1,18}$' then
+    perform private.refuse_invalid(p_field);
+  elsif p_value::bigint not between v_number.least_value and v_number.greatest_value then
+    perform private.refuse_invalid(p_field);
+  end if;
+  return p_value;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.checked_total(p_lines jsonb)
  RETURNS integer
  LANGUAGE plpgsql
@@ -975,6 +1008,27 @@ begin
   exception when sqlstate 'PT409' then
     return query select 'last_staff', sqlerrm, '{}'::jsonb;
   end;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.domiciled_by_month(p_months date[])
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_before int := (select count(*) from private.present_on(p_months[1]) where activated_on < p_months[1]);
+begin
+  return to_jsonb(array(
+    with moved as (
+      select date_trunc('month', m.day::timestamp)::date as month, m.movement
+      from generate_series(1, cardinality(p_months), 3) n, private.movements(p_months[n]) m
+    ), counted as (
+      select month, count(*) filter (where movement = 'arrival') as arrivals,
+        count(*) filter (where movement = 'departure') as departures
+      from unnest(p_months) month left join moved using (month) group by month)
+    select to_jsonb(c) || jsonb_build_object('companies', v_before + sum(arrivals - departures) over (order by month))
+    from counted c order by month));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.domiciliation_activity_json(f public.domiciliation_files)
@@ -1532,6 +1586,17 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.keep_stall_invoice()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  insert into private.former_stall_invoices values (old.event_id, old.invoice_id);
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.known_clients(p_emails text[], p_sirens text[], p_phones text[])
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -1913,6 +1978,32 @@ begin
   return v_refund;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.market_results(p_from date)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'id', e.id, 'title', e.title, 'start_date', e.start_date, 'spots', fill.spots, 'sold', fill.sold,
+      'ht_cents', (
+        select coalesce(sum(total_ht_cents), 0) from public.invoices
+        where status <> 'void' and id = any (array(
+          select invoice_id from public.applications where event_id = e.id and invoice_id is not null
+          union all
+          select invoice_id from private.former_stall_invoices where event_id = e.id))))
+    from (
+      select id, title, start_date from public.popup_events e
+      where start_date >= p_from and private.event_phase(e) not in ('draft', 'cancelled')
+      order by start_date desc, id desc limit 60
+    ) e, lateral (
+      select count(*) as spots, count(*) filter (where status = 'allocated') as sold
+      from public.spots where event_id = e.id and status in ('available', 'held', 'allocated')) fill
+    where fill.spots > 0 order by e.start_date desc, e.id desc));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.matches(p_text text, p_patterns text[])
  RETURNS boolean
  LANGUAGE sql
@@ -2184,6 +2275,56 @@ AS $function$
     greatest(private.today(), f.next_renewal - 1, (f.activated_on + interval '3 months')::date - 1)) - 1
 $function$;
 
+CREATE OR REPLACE FUNCTION private.occupancy(p_from date, p_until date)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_open_weekdays int[] := (select open_weekdays from public.centre);
+begin
+  return to_jsonb(array(
+    with periods as materialized (
+      select r.id, r.name, r.active, greatest(p_from, (
+        select date_trunc('month', least(min(first.date), p_until)::timestamp)::date
+        from generate_series(1, 7) weekday, lateral (
+          select date from public.bookings
+          where room_id = r.id and date_part('isodow', date)::int = weekday and status = 'confirmed'
+          order by date limit 1) first
+        having count(*) > 0)) as since
+      from public.rooms r
+    ), closed_days as (
+      select r.id, day, bool_or(c.slot <> 'PM') as morning, bool_or(c.slot <> 'AM') as afternoon
+      from public.closures c
+      cross join generate_series(greatest(p_from - c.start_date, 0), least(c.end_date, p_until) - c.start_date) n
+      cross join lateral (select c.start_date + n) closed (day)
+      join periods r on (c.room_id is null or c.room_id = r.id) and day >= r.since
+      where c.end_date >= p_from group by r.id, day
+    ), closed as (
+      select id, date_part('isodow', day)::int as weekday, sum(morning::int + afternoon::int) as halves,
+        sum((
+          select sum((morning and slot <> 'PM')::int + (afternoon and slot <> 'AM')::int) from public.bookings
+          where room_id = d.id and date_part('isodow', date)::int = date_part('isodow', day)::int and date = day
+            and status = 'confirmed')) as booked
+      from closed_days d group by 1, 2
+    ), weekdays as (
+      select r.id, r.name, r.active, w.weekday,
+        is_open * (2 * ((p_until - r.since + 7 - (w.weekday - date_part('isodow', r.since)::int + 7) % 7) / 7)
+          - coalesce(c.halves, 0)) as open,
+        is_open * ((
+          select count(*) + count(*) filter (where slot = 'DAY') from public.bookings
+          where room_id = r.id and date_part('isodow', date)::int = w.weekday and date between r.since and p_until
+            and status = 'confirmed') - coalesce(c.booked, 0)) as booked
+      from periods r
+      cross join (select n, (n = any (v_open_weekdays))::int from generate_series(1, 7) n) w (weekday, is_open)
+      left join closed c on c.id = r.id and c.weekday = w.weekday
+      offset 0)
+    select jsonb_build_object(
+      'id', id, 'name', name, 'open', array_agg(open order by weekday), 'booked', array_agg(booked order by weekday))
+    from weekdays group by id, name, active having active or sum(booked) > 0 order by name, id));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.optional_day(p_value text, p_field text)
  RETURNS date
  LANGUAGE plpgsql
@@ -2237,6 +2378,26 @@ begin
     where other.id <> c.id and other.end_date >= greatest(c.start_date, p_today) and other.start_date <= c.end_date
       and (other.room_id = c.room_id) is not false and private.slot_halves(other.slot) && private.slot_halves(c.slot)
     order by 1 limit 3);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.owed_by_age()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_today date := private.today();
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'from_days', from_days, 'to_days', to_days, 'count', coalesce(sum(count), 0), 'cents', coalesce(sum(cents), 0))
+    from (values (null, 0), (1, 30), (31, 60), (61, 90), (91, null)) band (from_days, to_days)
+    left join (
+      select due_date, count(*), sum(balance_cents) as cents from public.invoices
+      where status in ('unpaid', 'processing') group by due_date
+    ) owed on (v_today - due_date between from_days and to_days) is not false
+    group by from_days, to_days order by to_days));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.paper_terms(p_typed jsonb)
@@ -3012,6 +3173,24 @@ begin
     'removed_documents', array(
       select d ->> 'name' from jsonb_array_elements(v_before) d
       where not f.documents @> jsonb_build_array(jsonb_build_object('id', d -> 'id'))));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.revenue_by_month(p_months date[])
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return to_jsonb(array(
+    with days as (
+      select day, activity, sum(sign * ht_cents) as cents from private.sales
+      where day >= p_months[1] group by day, activity
+    ), sold as (
+      select date_trunc('month', day::timestamp)::date as month, activity, sum(cents) as cents from days group by 1, 2)
+    select jsonb_build_object('month', month, 'ht_cents', jsonb_object_agg(activity, coalesce(cents, 0)))
+    from unnest(p_months) month cross join unnest(enum_range(null::public.invoice_kind)) activity
+    left join sold using (month, activity) group by month order by month));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.reversal_obstacle(p public.payments)
@@ -6088,6 +6267,30 @@ begin
     'items', array(select to_jsonb(e) from public.extras e order by name, id));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.staff_figures()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+ SET jit TO 'off'
+AS $function$
+declare
+  v_staff uuid := private.require_staff();
+  v_today date := private.today();
+  v_months date[] := array(
+    select (date_trunc('month', v_today::timestamp) + n * interval '1 month')::date from generate_series(-11, 0) n);
+begin
+  return jsonb_build_object(
+    'today', v_today,
+    'revenue', private.revenue_by_month(v_months),
+    'occupancy', jsonb_build_object(
+      'year', private.occupancy(v_months[1], v_today), 'month', private.occupancy(v_today - 29, v_today)),
+    'markets', private.market_results(v_months[1]),
+    'domiciled', private.domiciled_by_month(v_months),
+    'owed', private.owed_by_age(),
+    'refunds_owed_cents', (select coalesce(sum(amount_cents), 0) from public.refunds where refunded_at is null));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.staff_home()
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -6106,6 +6309,7 @@ begin
     'counts', private.staff_counts() || jsonb_build_object(
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
+    'e_invoice_gaps', (select private.e_invoice_gaps(private.seller_snapshot(c)) from public.centre c),
     'due_lists', private.due_lists(),
     'next_bookings', to_jsonb(array(
       select private.booking_json(b) || jsonb_build_object('client', private.client_summary(b.user_id))
@@ -6462,6 +6666,10 @@ end $function$;
 
 ALTER TABLE "private"."former_client_accounts" ADD CONSTRAINT "former_client_accounts_invoice_id_fkey" FOREIGN KEY (invoice_id) REFERENCES public.invoices(id);
 
+ALTER TABLE "private"."former_stall_invoices" ADD CONSTRAINT "former_stall_invoices_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
+
+ALTER TABLE "private"."former_stall_invoices" ADD CONSTRAINT "former_stall_invoices_invoice_id_fkey" FOREIGN KEY (invoice_id) REFERENCES public.invoices(id);
+
 ALTER TABLE "private"."invitations" ADD CONSTRAINT "invitations_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."outbox" ADD CONSTRAINT "outbox_about_id_fkey" FOREIGN KEY (about_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
@@ -6720,6 +6928,8 @@ CREATE INDEX outbox_about_id_idx ON private.outbox USING btree (about_id) WHERE 
 
 CREATE INDEX reversals ON private.allocations USING btree (invoice_id) WHERE (kind = 'reversal'::private.allocation_kind);
 
+CREATE INDEX bookings_by_weekday ON public.bookings USING btree (room_id, ((date_part('isodow'::text, date))::integer), date) INCLUDE (slot) WHERE (status = 'confirmed'::public.booking_status);
+
 CREATE INDEX bookings_room_id_idx ON public.bookings USING btree (room_id) WHERE (status = 'cancelled'::public.booking_status);
 
 CREATE INDEX bookings_series_id_date_idx ON public.bookings USING btree (series_id, date) WHERE (series_id IS NOT NULL);
@@ -6735,6 +6945,8 @@ CREATE INDEX domiciliation_departures ON public.domiciliation_files USING btree 
 CREATE INDEX domiciliation_ids_to_request ON public.domiciliation_files USING btree (id_expires_on) WHERE ((status = ANY (ARRAY['active'::public.domiciliation_status, 'suspended'::public.domiciliation_status])) AND (id_requested_for IS DISTINCT FROM id_expires_on));
 
 CREATE INDEX domiciliation_sirens ON public.domiciliation_files USING btree ("left"(registration_no, 9));
+
+CREATE INDEX invoiced_applications ON public.applications USING btree (event_id) INCLUDE (invoice_id) WHERE (invoice_id IS NOT NULL);
 
 CREATE INDEX invoices_by_day ON public.invoices USING btree (issued_on, kind) INCLUDE (total_ht_cents);
 
@@ -6767,6 +6979,8 @@ CREATE TRIGGER guard_first_password BEFORE UPDATE ON auth.users FOR EACH ROW WHE
 CREATE TRIGGER keep_as_recorded BEFORE DELETE OR UPDATE ON private.allocations FOR EACH ROW EXECUTE FUNCTION private.refuse_rewrite();
 
 CREATE TRIGGER take_a_turn BEFORE INSERT ON private.outbox FOR EACH ROW EXECUTE FUNCTION private.give_mail_its_turn();
+
+CREATE TRIGGER keep_stall_invoice AFTER DELETE ON public.applications FOR EACH ROW WHEN ((old.invoice_id IS NOT NULL)) EXECUTE FUNCTION private.keep_stall_invoice();
 
 CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF pinned_documents ON public.applications FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.pinned_documents[*].file_key');
 
@@ -6928,6 +7142,10 @@ REVOKE ALL ON FUNCTION "private"."deadline_ahead"(date, public.slot) FROM PUBLIC
 
 GRANT EXECUTE ON FUNCTION "private"."deadline_ahead"(date, public.slot) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."domiciled_by_month"(date[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."domiciled_by_month"(date[]) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."domiciliation_alerts"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."domiciliation_alerts"(uuid) TO "postgres", "service_role";
@@ -7060,6 +7278,10 @@ REVOKE ALL ON FUNCTION "private"."keep_client_account"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."keep_client_account"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."keep_stall_invoice"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."keep_stall_invoice"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."known_clients"(text[], text[], text[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."known_clients"(text[], text[], text[]) TO "postgres", "service_role";
@@ -7152,6 +7374,10 @@ REVOKE ALL ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, te
 
 GRANT EXECUTE ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, text, timestamp with time zone) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."market_results"(date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."market_results"(date) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."matches"(text, text[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."matches"(text, text[]) TO "postgres", "service_role";
@@ -7200,6 +7426,10 @@ REVOKE ALL ON FUNCTION "private"."note_stored_file"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."note_stored_file"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."occupancy"(date, date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."occupancy"(date, date) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."optional_day"(text, text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."optional_day"(text, text) TO "postgres", "service_role";
@@ -7211,6 +7441,10 @@ GRANT EXECUTE ON FUNCTION "private"."optional_registration"(text) TO "postgres",
 REVOKE ALL ON FUNCTION "private"."overlapping_reasons"(public.closures, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."overlapping_reasons"(public.closures, date) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."owed_by_age"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."owed_by_age"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."paper_terms"(jsonb) FROM PUBLIC;
 
@@ -7363,6 +7597,10 @@ GRANT EXECUTE ON FUNCTION "private"."require_price_seen"(public.bookings, intege
 REVOKE ALL ON FUNCTION "private"."resubmission_json"(public.domiciliation_files) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."resubmission_json"(public.domiciliation_files) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."revenue_by_month"(date[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."revenue_by_month"(date[]) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."reversal_obstacle"(public.payments) FROM PUBLIC;
 
@@ -7812,6 +8050,10 @@ REVOKE ALL ON FUNCTION "public"."staff_extras"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."staff_extras"() TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."staff_figures"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."staff_figures"() TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."tell_slot_watchers"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."tell_slot_watchers"() TO "postgres", "service_role";
@@ -7855,6 +8097,8 @@ GRANT EXECUTE ON FUNCTION "public"."watch_slot"(uuid, date, public.slot) TO "aut
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."exported_months" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."former_client_accounts" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."former_stall_invoices" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."invitations" TO "postgres";
 

@@ -55,6 +55,7 @@ test('staff set every column of the centre, and clear the optional ones', async 
   await update(staff, SETTINGS);
   expect(await stored()).toEqual({ id: 1, open_weekdays: [1, 2, 3, 4, 5, 6, 7], ...SETTINGS });
 
+  await update(staff, { siret: `\u202D732829320\u200B00074\u202C`, vat_rate_bp: '\u202D210' });
   await update(staff, { mediator: ' ', domiciliation_yearly_cents: null });
   expect(await stored()).toMatchObject({
     ...SETTINGS,

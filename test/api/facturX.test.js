@@ -136,8 +136,7 @@ test('the option for VAT on debits is stated on the page and in the data', async
 test.each(['vat_number', 'late_penalty_terms'])(
   'without %s, staff are told and the invoice stays a plain PDF for good',
   async (field) => {
-    const missing = async () =>
-      (await one('select private.e_invoice_gaps(to_jsonb(c)) from centre c')).e_invoice_gaps;
+    const missing = async () => (await staff.rpc('staff_home')).e_invoice_gaps;
     expect(await missing()).toEqual([]);
     await sql(`update centre set ${field} = null where id = 1`);
     expect(await missing()).toEqual([field]);

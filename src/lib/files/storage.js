@@ -71,7 +71,7 @@ const lineDropped = () => {
   throw new AppError('network');
 };
 
-const download = async (key) => {
+export const downloadFile = async (key) => {
   const signal = AbortSignal.timeout(LINK_SECONDS * 1000);
   const response = await fetch(await signLink(key), { signal }).catch(lineDropped);
   if (!response.ok) throw new AppError('server');
@@ -84,5 +84,5 @@ const download = async (key) => {
 export const shareStoredFile = async ({ fileKey, name }) =>
   shareFile({
     name: `${name.replace(/\.(pdf|jpe?g|png)$/i, '')}.${fileKey.split('.').pop()}`,
-    ...(await download(fileKey)),
+    ...(await downloadFile(fileKey)),
   });

@@ -43,6 +43,7 @@ declare
 begin
   select * into v_text from private.centre_texts where field = p_field;
   if found then
+    if v_text.pattern is not null then p_value := private.without_invisibles(p_value); end if;
     p_value := case when v_text.required
       then private.required_text(p_value, p_field, v_text.max_length)
       else private.optional_text(p_value, p_field, v_text.max_length) end;
@@ -50,6 +51,7 @@ begin
     return p_value;
   end if;
 
+  p_value := private.without_invisibles(p_value);
   select * into v_number from private.centre_numbers where field = p_field;
   if not found or p_value is null and v_number.required or p_value !~ '^[0-9]{1,18}$' then
     perform private.refuse_invalid(p_field);

@@ -30,6 +30,7 @@ begin
     'counts', private.staff_counts() || jsonb_build_object(
       'bookings', (
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
+    'e_invoice_gaps', (select private.e_invoice_gaps(private.seller_snapshot(c)) from public.centre c),
     'due_lists', private.due_lists(),
     'next_bookings', to_jsonb(array(
       select private.booking_json(b) || jsonb_build_object('client', private.client_summary(b.user_id))

@@ -1,4 +1,5 @@
 import account from './account.js';
+import accounting from './accounting.js';
 import centre from './centre.js';
 import core from './core.js';
 import documents from './documents.js';
@@ -26,6 +27,7 @@ export default {
   ...popup,
   ...documents,
   ...invoices,
+  ...accounting,
   ...domiciliation,
   ...messages,
 };
