@@ -24,7 +24,8 @@ const Outcome = ({ write, error, isOutdated }) => {
   });
   const explain = () => {
     if (!error) return isOutdated && t('common.writes.outdated');
-    return outcome === 'none' ? errorMessage(error) : t(`common.writes.outcomes.${outcome}`);
+    if (outcome !== 'none') return t(`common.writes.outcomes.${outcome}`);
+    return [errorMessage(error), write.sent && t('common.writes.kept')].filter(Boolean).join(' ');
   };
   useAnnouncement(title);
 

@@ -7,7 +7,7 @@ import { fromFormat1 } from './draftsFormat1';
 const DRAFTS_VERSION = 2;
 
 // Both are kept by the key of their form. A draft is `{ changes, was, continues }`, and a request,
-// which is a write whose outcome is not known yet, is `{ id, label, at, sent }`.
+// which is a write whose outcome the person has yet to hear, is described in writeStore.js.
 const NOTHING = { drafts: {}, requests: {} };
 
 const useStore = create(
@@ -28,14 +28,15 @@ export const loadDrafts = async (userId) => {
 
 export const clearDrafts = () => useStore.setState({ ownerId: null, ...NOTHING });
 
-// A phone with no room left still works, from memory.
-const keepIn = (part) => (key, value) =>
-  Promise.allSettled([
-    useStore.setState((state) => {
-      const { [key]: _replaced, ...others } = state[part];
-      return { [part]: value ? { ...others, [key]: value } : others };
-    }),
+const keepIn = (part) => async (key, value) => {
+  const { [key]: kept, ...others } = useStore.getState()[part];
+  // Before sign-in nothing is loaded, and storing that would erase what waits for its owner.
+  if (!kept && !value) return;
+  // A phone with no room left still works, from memory.
+  await Promise.allSettled([
+    useStore.setState({ [part]: value ? { ...others, [key]: value } : others }),
   ]);
+};
 
 export const readDraft = (key) => useStore.getState().drafts[key];
 
@@ -48,5 +49,3 @@ export const removeDraft = (key) => saveDraft(key, null);
 export const readRequests = () => useStore.getState().requests;
 
 export const saveRequest = keepIn('requests');
-
-export const removeRequest = (key) => saveRequest(key, null);

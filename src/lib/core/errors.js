@@ -17,7 +17,8 @@ export const errorMessage = (error) =>
   i18n.t([`errors.${error.code}`, 'errors.server'], error instanceof AppError ? error.details : {});
 
 /** A fault of a write, with what is known of the write's fate: checking, unknown or none. */
-export const withOutcome = ({ code }, outcome) => Object.assign(new AppError(code), { outcome });
+export const withOutcome = ({ code = 'server', details }, outcome) =>
+  Object.assign(new AppError(code, details), { outcome });
 
 /** A second line: what became of a write, or more about the refusals that have one. */
 export const errorDetail = ({ code, details, outcome }) =>

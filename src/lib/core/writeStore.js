@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { readRequests } from './drafts';
-import { AppError, withOutcome } from './errors';
+import { readRequests, saveRequest } from './drafts';
+import { withOutcome } from './errors';
 import { useSession } from './session';
 
 /**
@@ -11,26 +11,47 @@ import { useSession } from './session';
  */
 const useStore = create(() => ({ states: {}, watchers: [] }));
 
-const resumed = ([key, request]) => {
-  const error = withOutcome(new AppError('no_reply'), 'checking');
-  return [key, { write: { ...request, key, refresh: true }, status: 'checking', error }];
+export const isPending = (state) => ['sending', 'checking'].includes(state?.status);
+
+// A write stays on the phone until the person has heard how it ended. Its input never does.
+const toRequest = (state) => {
+  if (!state || state.seenBy || (state.write.quiet && !state.write.id)) return undefined;
+  const { id, label, at, sent, quiet } = state.write;
+  const { status, isOutdated, error } = state;
+  const ending = {
+    status,
+    isOutdated,
+    error: error && { code: error.code, details: error.details, outcome: error.outcome },
+  };
+  return { id, label, at, sent, quiet, ending: isPending(state) ? undefined : ending };
 };
+
+const UNSETTLED = { status: 'checking', error: { code: 'no_reply', outcome: 'checking' } };
+
+const toState = (key, { ending = UNSETTLED, ...request }) => ({
+  ...ending,
+  write: { ...request, key, refresh: true },
+  error: ending.error && withOutcome(ending.error, ending.error.outcome),
+});
 
 // Each person starts with their own unsettled writes, so a late reply to another finds nothing.
 useSession.subscribe(({ userId }, before) => {
   if (userId === before.userId) return;
   const requests = userId ? Object.entries(readRequests()) : [];
-  useStore.setState({ states: Object.fromEntries(requests.map(resumed)) });
+  useStore.setState({
+    states: Object.fromEntries(requests.map(([key, request]) => [key, toState(key, request)])),
+  });
 });
 
 export const stateOf = (key) => useStore.getState().states[key];
 
-export const setState = (key, state) =>
+/** Takes effect at once, and resolves when the phone has stored it. */
+export const setState = async (key, state) => {
   useStore.setState(({ states: { [key]: _replaced, ...others } }) => ({
     states: state ? { ...others, [key]: state } : others,
   }));
-
-export const isPending = (state) => ['sending', 'checking'].includes(state?.status);
+  await saveRequest(key, toRequest(state));
+};
 
 /** Forgets how a write ended. One that has not ended stays. */
 export const dismissWrite = (key) => {

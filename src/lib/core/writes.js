@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import i18n from '../../i18n';
 import { rpc } from './calls';
 import { addedSince, changesFrom, isEmpty, isSame } from './changes';
-import { readDraft, removeRequest, saveDraft, saveRequest } from './drafts';
-import { AppError, withOutcome } from './errors';
+import { readDraft, saveDraft } from './drafts';
+import { AppError, isRefusal, withOutcome } from './errors';
 import { heirOf, setState, stateOf } from './writeStore';
 
 // As long as `forget_old_requests` keeps an id.
@@ -20,11 +20,8 @@ export const onWriteDone = (listener) => {
 
 const isCurrent = (write) => stateOf(write.key)?.write === write;
 
-const keepOnPhone = ({ key, id, label, at, sent }) => saveRequest(key, { id, label, at, sent });
-
 const conclude = (write, cache, state) => {
   setState(write.key, state && { write, ...state });
-  if (state?.status !== 'checking') removeRequest(write.key);
   if (write.refresh) cache.invalidateQueries({ predicate: (query) => !query.meta?.transient });
 };
 
@@ -57,6 +54,15 @@ const fail = (write, cache, error, status = 'failed') => {
   conclude(write, cache, isUnheard ? null : { status, error });
 };
 
+const meetError = (write, cache, error) => {
+  if (!isCurrent(write)) return;
+  const canAsk = write.id ? !isRefusal(error) : error.isUnanswered && write.lookUp;
+  if (canAsk) fail(write, cache, withOutcome(error, 'checking'), 'checking');
+  else if (error.isUnanswered && write.refresh) fail(write, cache, withOutcome(error, 'unknown'));
+  else fail(write, cache, error);
+  heirOf(write)?.hear({ error, input: write.input });
+};
+
 const send = async (write, cache) => {
   let isIdTaken = false;
   const result = await write.perform(write.input, {
@@ -69,7 +75,7 @@ const send = async (write, cache) => {
       if (!isCurrent(write)) throw new AppError('session_ended');
       isIdTaken = true;
       write.id ??= randomUUID();
-      await keepOnPhone(write);
+      await setState(write.key, stateOf(write.key));
       return write.id;
     },
   });
@@ -119,21 +125,8 @@ export const startWrite = async (options, cache) => {
 
   const write = { ...options, at: Date.now(), sent: readDraft(key)?.changes };
   setState(key, { write, status: 'sending' });
-  if (!write.quiet) keepOnPhone(write);
   await send(write, cache).then(
     (reply) => succeed(write, cache, reply),
-    (error) => {
-      if (!isCurrent(write)) return;
-      if (error.isUnanswered && (write.id || write.lookUp)) {
-        fail(write, cache, withOutcome(error, 'checking'), 'checking');
-      } else {
-        fail(
-          write,
-          cache,
-          error.isUnanswered && write.refresh ? withOutcome(error, 'unknown') : error,
-        );
-      }
-      heirOf(write)?.hear({ error, input });
-    },
+    (error) => meetError(write, cache, error),
   );
 };
