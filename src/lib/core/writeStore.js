@@ -35,13 +35,15 @@ const toState = (key, { ending = UNSETTLED, ...request }) => ({
 });
 
 // Each person starts with their own unsettled writes, so a late reply to another finds nothing.
-useSession.subscribe(({ userId }, before) => {
-  if (userId === before.userId) return;
+const resumeWrites = ({ userId }, before) => {
+  if (userId === before?.userId) return;
   const requests = userId ? Object.entries(readRequests()) : [];
   useStore.setState({
     states: Object.fromEntries(requests.map(([key, request]) => [key, toState(key, request)])),
   });
-});
+};
+resumeWrites(useSession.getState());
+useSession.subscribe(resumeWrites);
 
 export const stateOf = (key) => useStore.getState().states[key];
 
