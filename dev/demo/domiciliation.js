@@ -10,6 +10,7 @@ import {
 } from '../lib/domiciliation.js';
 import { payInvoice } from '../lib/payments.js';
 import { LOGINS } from './logins.js';
+import paperContracts from './paperContracts.js';
 
 const LONG_REASON =
   'L’extrait Kbis transmis est celui de la société mère. Merci de joindre celui de la filiale à domicilier, ainsi que le justificatif de domicile de sa présidente.';
@@ -94,7 +95,10 @@ const COMPANIES = [
     form: 'EI',
     number: '95140985300011',
     events: [
-      [1, 'draft'],
+      [4, 'draft'],
+      [4, 'submit'],
+      [3, 'reject', 'Comme convenu au téléphone, merci de choisir la formule annuelle.'],
+      [1, 'plan', 'yearly'],
       [1, 'submit'],
     ],
   },
@@ -114,6 +118,7 @@ const COMPANIES = [
 
 const actsOf = (client, staff, details) => ({
   draft: () => draftFile(client, details()),
+  plan: (file, plan) => client.rpc('save_domiciliation_plan', { p_file_id: file.id, p_plan: plan }),
   submit: (file) => submitFile(client, file),
   reject: (file, reason) => rejectFile(staff, file, reason),
   approve: (file) => approveFile(staff, file),
@@ -128,7 +133,7 @@ const actsOf = (client, staff, details) => ({
     Promise.all(file.mail.map(({ id }) => staff.rpc('mark_mail_collected', { p_notice_id: id }))),
 });
 
-export default ({ people, documents }) =>
+const dossiers = ({ people, documents }) =>
   COMPANIES.flatMap(({ who, events, ...company }) => {
     const acts = actsOf(people[who], people.staff, () => ({
       name: LOGINS[who].company_name,
@@ -146,3 +151,5 @@ export default ({ people, documents }) =>
       },
     }));
   });
+
+export default (demo) => [...paperContracts(demo), ...dossiers(demo)];

@@ -70,9 +70,15 @@ DROP FUNCTION "private"."domiciliation_evidence"(uuid);
 
 DROP FUNCTION "private"."end_domiciliations"(uuid);
 
+DROP FUNCTION "private"."fold"(text);
+
 DROP FUNCTION "private"."goes_through_processor"(public.refunds);
 
+DROP FUNCTION "private"."has_luhn_key"(text);
+
 DROP FUNCTION "private"."is_closed"(uuid, date);
+
+DROP FUNCTION "private"."is_registration"(text);
 
 DROP FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb);
 
@@ -333,8 +339,8 @@ begin
   select id, user_id, legal_name, legal_form, registration_no, manager_name, plan, price_cents,
     activated_on, next_renewal, renews_from, 'active', 3, private.now()
   from unnest(p_contracts);
-  perform private.grant_role(user_id, 'domiciled')
-  from (select distinct user_id from unnest(p_contracts) order by 1) clients;
+  perform private.grant_role(id, 'domiciled') from public.profiles
+  where id = any (array(select user_id from unnest(p_contracts))) and not 'domiciled' = any (roles) order by id;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.agenda_day(r public.rooms, p_date date, p_entries jsonb, p_taken int4multirange)
@@ -1208,6 +1214,16 @@ begin
     order by extra ->> 'name', extra ->> 'id');
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.fold(p_text text)
+ RETURNS text
+ LANGUAGE plpgsql
+ IMMUTABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.forget_login()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -1293,6 +1309,18 @@ begin
   return exists (
     select from public.domiciliation_files f join public.profiles p on p.id = f.user_id
     where f.id = p_file_id and p.email is not null);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.has_luhn_key(p_digits text)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ IMMUTABLE STRICT
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select sum(case when place % 2 = 0 then digit::int * 2 % 10 + digit::int / 5 else digit::int end) % 10 = 0
+    from string_to_table(reverse(p_digits), null) with ordinality d (digit, place));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.id_expiry(p_documents jsonb)
@@ -1491,6 +1519,19 @@ CREATE OR REPLACE FUNCTION private.is_over(b public.bookings)
  LANGUAGE sql
  STABLE
 AS $function$ select private.slot_end(b.date, b.slot) <= private.now() $function$;
+
+CREATE OR REPLACE FUNCTION private.is_registration(p_digits text)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ IMMUTABLE STRICT
+ SET search_path TO ''
+AS $function$
+begin
+  if p_digits !~ '^([0-9]{9}|[0-9]{14})$' then return false; end if;
+  if not private.has_luhn_key(left(p_digits, 9)) then return false; end if;
+  if length(p_digits) = 9 or private.has_luhn_key(p_digits) then return true; end if;
+  return p_digits like '356000000%' and (select sum(d::int) % 5 = 0 from string_to_table(p_digits, null) d);
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.is_released(p_key text)
  RETURNS boolean
@@ -2640,9 +2681,11 @@ begin
   client.billing_address := p_row ->> 'billing_address';
   client.language := 'fr';
   if concat(p_row ->> 'plan', p_row ->> 'price_cents', p_row ->> 'activated_on', p_row ->> 'next_renewal') = '' then
+    client.roles := '{visitor}';
     client.company_name := p_row ->> 'company_name';
     client.siren := left(private.optional_registration(p_row ->> 'registration_no'), 9);
   else
+    client.roles := '{domiciled}';
     contract := jsonb_populate_record(contract, private.paper_terms(
       p_row || jsonb_build_object('legal_name', p_row -> 'company_name', 'manager_name', client.full_name)));
     is_new_contract := not private.is_contract_known(contract);
@@ -3356,8 +3399,8 @@ begin
   if cardinality(v_contracts) > 0 then perform private.require_seller_identity(); end if;
 
   if p_is_real then
-    insert into public.profiles (id, full_name, email, phone, company_name, billing_address, siren)
-    select id, full_name, email, phone, company_name, billing_address, siren from unnest(v_clients);
+    insert into public.profiles (id, full_name, email, phone, company_name, billing_address, siren, roles)
+    select id, full_name, email, phone, company_name, billing_address, siren, roles from unnest(v_clients);
     perform private.add_paper_contracts(v_contracts);
   end if;
   return jsonb_build_object(
@@ -7182,6 +7225,10 @@ REVOKE ALL ON FUNCTION "private"."extras_for"(uuid, public.bookings) FROM PUBLIC
 
 GRANT EXECUTE ON FUNCTION "private"."extras_for"(uuid, public.bookings) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."fold"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."fold"(text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."forget_login"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."forget_login"() TO "postgres", "service_role";
@@ -7209,6 +7256,10 @@ GRANT EXECUTE ON FUNCTION "private"."guard_first_password"() TO "postgres", "ser
 REVOKE ALL ON FUNCTION "private"."has_email"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."has_email"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."has_luhn_key"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."has_luhn_key"(text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."id_expiry"(jsonb) FROM PUBLIC;
 
@@ -7257,6 +7308,10 @@ GRANT EXECUTE ON FUNCTION "private"."is_late"(public.invoices) TO "postgres", "s
 REVOKE ALL ON FUNCTION "private"."is_over"(public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."is_over"(public.bookings) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."is_registration"(text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_registration"(text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."is_released"(text) FROM PUBLIC;
 

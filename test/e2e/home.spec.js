@@ -58,7 +58,7 @@ test('Home shows all that needs the client from one request, each one tap from i
     [/Spot B3 is held for you.*1[345]:\d\d/, 'Your application'],
     [/An invoice is overdue/, overdue.number],
     [/Your contract is ready to sign/, /^Sign/],
-    [/A letter is waiting for you/, 'Tax office'],
+    [/Post is waiting for you/, 'Tax office'],
   ];
   for (const [entry, landmark] of destinations) {
     await card(page, entry).click();

@@ -6,8 +6,12 @@ import CompanyScreen from '../../presentation/domiciliation/steps/CompanyScreen'
 import EvidenceScreen from '../../presentation/domiciliation/steps/EvidenceScreen';
 import PlanScreen from '../../presentation/domiciliation/steps/PlanScreen';
 import ReviewScreen from '../../presentation/domiciliation/steps/ReviewScreen';
+import PaperContractScreen from '../../presentation/staff/domiciliation/PaperContractScreen';
 import StaffDomiciliationScreen from '../../presentation/staff/domiciliation/StaffDomiciliationScreen';
 import StaffDomiciliationsScreen from '../../presentation/staff/domiciliation/StaffDomiciliationsScreen';
+import ImportScreen from '../../presentation/staff/import/ImportScreen';
+import LegalListsScreen from '../../presentation/staff/lists/LegalListsScreen';
+import PostScreen from '../../presentation/staff/post/PostScreen';
 
 export default [
   { name: 'Domiciliations', component: DomiciliationsScreen, path: 'domiciliation' },
@@ -36,4 +40,8 @@ export default [
     component: StaffDomiciliationScreen,
     path: 'staff/domiciliation/:fileId',
   },
+  { name: 'StaffContract', component: PaperContractScreen, path: 'staff/contract/:fileId?' },
+  { name: 'StaffImport', component: ImportScreen, path: 'staff/import' },
+  { name: 'StaffPost', component: PostScreen, path: 'staff/post' },
+  { name: 'StaffLegalLists', component: LegalListsScreen, path: 'staff/legal-lists' },
 ];

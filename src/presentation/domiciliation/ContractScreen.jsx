@@ -16,9 +16,12 @@ const Contract = ({ file }) => {
   // A refresh never swaps the contract under its reader: they sign the one that they opened.
   const [opened, setOpened] = useState(file);
   const [isSigning, setSigning] = useState(false);
+  const [viewing, setViewing] = useState('loading');
+  const isReadable = ['shown', 'shared'].includes(viewing);
   const isReplaced = opened.contract_sha256 !== file.contract_sha256;
   const openNew = () => {
     setSigning(false);
+    setViewing('loading');
     setOpened(file);
   };
 
@@ -28,6 +31,7 @@ const Contract = ({ file }) => {
         key={opened.contract_pdf_key}
         fileKey={opened.contract_pdf_key}
         label={t('domiciliation.papers.contract.label')}
+        onState={setViewing}
       />
       <BottomBar>
         {isReplaced ? (
@@ -39,11 +43,14 @@ const Contract = ({ file }) => {
           <Button
             icon="create-outline"
             label={t('domiciliation.signing.start')}
+            disabled={!isReadable}
             onPress={() => setSigning(true)}
           />
         )}
       </BottomBar>
-      {isSigning && !isReplaced && <SignSheet file={opened} onClose={() => setSigning(false)} />}
+      {isSigning && isReadable && !isReplaced && (
+        <SignSheet file={opened} onClose={() => setSigning(false)} />
+      )}
     </>
   );
 };

@@ -7,11 +7,12 @@ import { useDomiciliation } from '../../lib/domiciliation';
 import PinnedDocuments from '../shared/documents/PinnedDocuments';
 import CompanyCard from '../shared/domiciliation/CompanyCard';
 import InvoicesMenu from '../shared/domiciliation/InvoicesMenu';
-import MailMenu from '../shared/domiciliation/MailMenu';
 import PapersMenu from '../shared/domiciliation/PapersMenu';
 import PlanCard from '../shared/domiciliation/PlanCard';
 import StandingNotice from '../shared/domiciliation/StandingNotice';
+import PostMenu from '../shared/post/PostMenu';
 import FileEnvelope from './components/FileEnvelope';
+import IdRequest from './components/IdRequest';
 import ManageMenu from './components/ManageMenu';
 import NextActionBar from './components/NextActionBar';
 import Progress from './components/Progress';
@@ -27,11 +28,12 @@ const DomiciliationScreen = ({ route, navigation }) => {
           <>
             <ScrollBody query={query}>
               <StandingNotice file={file} audience="client" />
+              <IdRequest file={file} />
               <FileEnvelope file={file} />
               <Progress file={file} />
               <PapersMenu file={file} />
               <PlanCard file={file} />
-              <MailMenu file={file} />
+              <PostMenu file={file} />
               <InvoicesMenu
                 file={file}
                 onSeeAll={() => navigation.popTo('Tabs', { screen: 'Invoices' })}

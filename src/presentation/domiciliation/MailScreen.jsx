@@ -2,38 +2,50 @@ import { useTranslation } from 'react-i18next';
 
 import Menu from '../../components/cards/Menu';
 import ErrorNotice from '../../components/feedback/ErrorNotice';
+import BottomBar from '../../components/layout/BottomBar';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
-import { toggleCollected, useFileAction, useMailNotices } from '../../lib/domiciliation';
-import MailRow from '../shared/domiciliation/MailRow';
+import { useMailNotices } from '../../lib/domiciliation';
+import HandOverButton from '../shared/post/HandOverButton';
+import PostRow from '../shared/post/PostRow';
+import { usePostDesk } from '../shared/post/usePostDesk';
 
 const MailScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
-  const mail = useMailNotices(route.params.fileId);
-  const handOver = useFileAction(toggleCollected);
+  const post = useMailNotices(route.params.fileId);
+  const desk = usePostDesk(post.data);
 
   return (
     <Screen
-      title={t('domiciliation.mail.title')}
-      subtitle={mail.data?.legal_name}
-      toolbar={handOver.error && <ErrorNotice error={handOver.error} />}
+      title={t('post.title')}
+      subtitle={post.data?.legal_name}
+      footer={
+        desk &&
+        Boolean(desk.mark.error || post.data.waiting_ids.length) && (
+          <BottomBar>
+            <ErrorNotice error={desk.mark.error} />
+            <HandOverButton company={post.data} />
+          </BottomBar>
+        )
+      }
     >
       <QueryList
-        query={mail}
+        query={post}
         tabIndex={0}
-        renderItem={(notice) => (
+        renderItem={(item) => (
           <Menu>
-            <MailRow notice={notice} handOver={mail.data.can_hand_over && handOver} />
+            <PostRow item={item} desk={desk} />
           </Menu>
         )}
         empty={{
           icon: 'mail-outline',
           tone: 'lagoon',
-          title: t('domiciliation.mail.none'),
-          text: t('domiciliation.mail.noneHint'),
-          action: { label: t('domiciliation.mail.backToFile'), onPress: navigation.goBack },
+          title: t('post.none'),
+          text: t('post.noneHint'),
+          action: { label: t('domiciliation.backToFile'), onPress: navigation.goBack },
         }}
       />
+      {desk?.sheet}
     </Screen>
   );
 };

@@ -65,6 +65,6 @@ begin
   select id, user_id, legal_name, legal_form, registration_no, manager_name, plan, price_cents,
     activated_on, next_renewal, renews_from, 'active', 3, private.now()
   from unnest(p_contracts);
-  perform private.grant_role(user_id, 'domiciled')
-  from (select distinct user_id from unnest(p_contracts) order by 1) clients;
+  perform private.grant_role(id, 'domiciled') from public.profiles
+  where id = any (array(select user_id from unnest(p_contracts))) and not 'domiciled' = any (roles) order by id;
 end $$;

@@ -30,8 +30,8 @@ begin
   if cardinality(v_contracts) > 0 then perform private.require_seller_identity(); end if;
 
   if p_is_real then
-    insert into public.profiles (id, full_name, email, phone, company_name, billing_address, siren)
-    select id, full_name, email, phone, company_name, billing_address, siren from unnest(v_clients);
+    insert into public.profiles (id, full_name, email, phone, company_name, billing_address, siren, roles)
+    select id, full_name, email, phone, company_name, billing_address, siren, roles from unnest(v_clients);
     perform private.add_paper_contracts(v_contracts);
   end if;
   return jsonb_build_object(

@@ -25,9 +25,11 @@ begin
   client.billing_address := p_row ->> 'billing_address';
   client.language := 'fr';
   if concat(p_row ->> 'plan', p_row ->> 'price_cents', p_row ->> 'activated_on', p_row ->> 'next_renewal') = '' then
+    client.roles := '{visitor}';
     client.company_name := p_row ->> 'company_name';
     client.siren := left(private.optional_registration(p_row ->> 'registration_no'), 9);
   else
+    client.roles := '{domiciled}';
     contract := jsonb_populate_record(contract, private.paper_terms(
       p_row || jsonb_build_object('legal_name', p_row -> 'company_name', 'manager_name', client.full_name)));
     is_new_contract := not private.is_contract_known(contract);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
-import { giveNotice, useShowFile, withdrawNotice } from '../../../lib/domiciliation';
+import { giveNotice, withdrawNotice } from '../../../lib/domiciliation';
 
 const CHANGES = {
   give: { perform: giveNotice, icon: 'exit-outline', tone: 'danger' },
@@ -10,7 +10,6 @@ const CHANGES = {
 
 const NoticeDialog = ({ file, change, onClose }) => {
   const { t } = useTranslation();
-  const showFile = useShowFile();
   const { perform, ...look } = CHANGES[change];
   return (
     <ConfirmDialog
@@ -18,9 +17,8 @@ const NoticeDialog = ({ file, change, onClose }) => {
       title={t(`domiciliation.notice.${change}.title`)}
       text={t(`domiciliation.notice.${change}.text`, { day: file.notice_ends_on })}
       confirmLabel={t(`domiciliation.notice.${change}.confirm`)}
-      perform={() => perform(file.id)}
+      perform={(write) => perform(file.id, write)}
       done={(changed) => t(`domiciliation.notice.${change}.done`, { day: changed.ends_on })}
-      onDone={showFile}
       onClose={onClose}
     />
   );

@@ -4,8 +4,9 @@ import { boolean, object, string } from 'yup';
 import ActionButton from '../../../components/buttons/ActionButton';
 import CheckField from '../../../components/inputs/CheckField';
 import Sheet from '../../../components/modals/Sheet';
+import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
-import { signContract, useFileAction } from '../../../lib/domiciliation';
+import { signContract } from '../../../lib/domiciliation';
 import { message } from '../../../utils/rules';
 import SignatureField from './SignatureField';
 
@@ -18,7 +19,7 @@ const schema = object({
 const SignSheet = ({ file, onClose }) => {
   const { t, i18n } = useTranslation();
   const form = useSchemaForm(schema, { signature: '', consent: false });
-  const sign = useFileAction(
+  const sign = useAction(
     ({ signature }, write) =>
       signContract(
         {
@@ -41,14 +42,17 @@ const SignSheet = ({ file, onClose }) => {
       title={t('domiciliation.signing.title')}
       onClose={onClose}
       footer={
-        <ActionButton
-          action={sign}
-          label={t('domiciliation.signing.confirm')}
-          onPress={form.handleSubmit(sign.run)}
-        />
+        <>
+          {/* Outside the part that scrolls, which would otherwise take a downward stroke for a scroll. */}
+          <SignatureField form={form} name="signature" />
+          <ActionButton
+            action={sign}
+            label={t('domiciliation.signing.confirm')}
+            onPress={form.handleSubmit(sign.run)}
+          />
+        </>
       }
     >
-      <SignatureField form={form} name="signature" />
       <CheckField form={form} name="consent" label={file.consent_texts[i18n.language]} />
     </Sheet>
   );

@@ -48,7 +48,7 @@ const EvidenceForm = ({ file }) => {
       form={form}
       title={t('domiciliation.documents.title')}
       text={t('domiciliation.documents.text')}
-      perform={({ documentIds }) => attachDocuments(file.id, documentIds)}
+      perform={({ documentIds }, write) => attachDocuments(file.id, documentIds, write)}
     >
       {types.map((type) => (
         <ChecklistCard

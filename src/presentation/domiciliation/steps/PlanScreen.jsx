@@ -27,7 +27,7 @@ const PlanForm = ({ file }) => {
       form={form}
       title={t('domiciliation.plan.title')}
       text={t('domiciliation.plan.text')}
-      perform={({ plan }) => savePlan(file.id, plan)}
+      perform={({ plan }, write) => savePlan(file.id, plan, write)}
     >
       <Field error={fieldState.error?.message}>
         <Stack role="radiogroup" aria-label={t('domiciliation.steps.plan')}>

@@ -8,17 +8,20 @@ import Notice from '../../../components/feedback/Notice';
 import BottomBar from '../../../components/layout/BottomBar';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import IconText from '../../../components/text/IconText';
-import { submitFile, useFileAction } from '../../../lib/domiciliation';
+import { useAction } from '../../../lib/core/useAction';
+import { submitFile } from '../../../lib/domiciliation';
+import { wordFor } from '../../../utils/codes';
 import CompanyCard from '../../shared/domiciliation/CompanyCard';
 import FactsCard from '../../shared/domiciliation/FactsCard';
 import StandingNotice from '../../shared/domiciliation/StandingNotice';
+import { planWord } from '../../shared/domiciliation/fileFacts';
 import StepScreen from './components/StepScreen';
 
 const Review = ({ file }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { blockers, documents } = file.draft;
-  const submit = useFileAction((_input, write) => submitFile(file, write), {
+  const submit = useAction((_input, write) => submitFile(file, write), {
     key: `domiciliation-submit:${file.id}`,
     label: t('domiciliation.review.submit'),
     done: t('domiciliation.review.done'),
@@ -33,7 +36,9 @@ const Review = ({ file }) => {
           <Notice
             role="alert"
             tone="warning"
-            title={blockers.map(({ code, ...details }) => t(`errors.${code}`, details)).join('\n')}
+            title={blockers
+              .map(({ code, ...details }) => wordFor('errors', code, details))
+              .join('\n')}
           >
             <Button
               small
@@ -45,7 +50,7 @@ const Review = ({ file }) => {
         <CompanyCard file={file} onEdit={reopen('DomiciliationCompany')} />
         <FactsCard
           icon="repeat"
-          title={t(`domiciliation.plan.${file.plan}.title`)}
+          title={planWord(file.plan, 'title')}
           onEdit={reopen('DomiciliationPlan')}
         >
           {file.price ? (

@@ -8,7 +8,7 @@ export const STEPS = [
   { name: 'review', route: 'DomiciliationReview' },
 ];
 
-export const nextStepOf = (file) => STEPS[file.steps_done];
+export const nextStepOf = (file) => STEPS[file.steps_done] ?? STEPS.at(-1);
 
 export const useStepIndex = () => {
   const { name } = useRoute();

@@ -12,7 +12,9 @@ const CompanyCard = ({ file, onEdit }) => {
   return (
     <FactsCard icon="business-outline" title={t('domiciliation.steps.company')} onEdit={onEdit}>
       <InfoRow label={t('domiciliation.company.legalName')} value={file.legal_name} />
-      <InfoRow label={t('domiciliation.company.legalForm')} value={file.legal_form} />
+      {Boolean(file.legal_form) && (
+        <InfoRow label={t('domiciliation.company.legalForm')} value={file.legal_form} />
+      )}
       <InfoRow
         label={t(isSiren ? 'domiciliation.company.siren' : 'domiciliation.company.siret')}
         value={formatRegistration(file.registration_no)}

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import StatusPill from '../../../components/pills/StatusPill';
+import { wordFor } from '../../../utils/codes';
 
 export const STATUS_TONES = {
   draft: 'neutral',
@@ -13,9 +12,8 @@ export const STATUS_TONES = {
   ended: 'neutral',
 };
 
-const FilePill = ({ status }) => {
-  const { t } = useTranslation();
-  return <StatusPill tone={STATUS_TONES[status]} label={t(`domiciliation.status.${status}`)} />;
-};
+const FilePill = ({ status }) => (
+  <StatusPill tone={STATUS_TONES[status]} label={wordFor('domiciliation.status', status)} />
+);
 
 export default FilePill;

@@ -14,6 +14,7 @@ const ICONS = {
   certificate: 'ribbon-outline',
   'signed-copy': 'document-lock-outline',
   contract: 'document-text-outline',
+  'paper-copy': 'document-attach-outline',
 };
 
 /** A file's PDFs. `withOriginal` adds the contract as uploaded, which is what the SHA-256 is of. */
@@ -22,7 +23,9 @@ const PapersMenu = ({ file, withOriginal }) => {
   const navigation = useNavigation();
   const open = useAction(
     async (paper) =>
-      paper === 'contract' ? { key: file.contract_pdf_key } : fetchPaper(file.id, paper),
+      ['contract', 'paper-copy'].includes(paper)
+        ? { key: file.contract_pdf_key }
+        : fetchPaper(file.id, paper),
     {
       refresh: false,
       onSuccess: ({ key }, paper) =>
@@ -35,7 +38,7 @@ const PapersMenu = ({ file, withOriginal }) => {
   const papers = [
     file.can_certify && 'certificate',
     file.signed_at && 'signed-copy',
-    withOriginal && file.contract_pdf_key && 'contract',
+    file.contract_pdf_key && (file.is_on_paper ? 'paper-copy' : withOriginal && 'contract'),
   ].filter(Boolean);
   if (papers.length === 0) return null;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import InfoRow from '../../../components/cards/InfoRow';
 import { formatDate } from '../../../utils/format';
 import FactsCard from './FactsCard';
+import { planWord } from './fileFacts';
 
 const DATES = ['activated_on', 'next_renewal', 'ends_on'];
 
@@ -10,10 +11,10 @@ const PlanCard = ({ file }) => {
   const { t } = useTranslation();
   const { plan, price } = file;
   return (
-    <FactsCard icon="repeat" title={t(`domiciliation.plan.${plan}.title`)}>
+    <FactsCard icon="repeat" title={planWord(plan, 'title')}>
       {Boolean(price) && (
         <InfoRow
-          label={t(`domiciliation.plan.${plan}.each`)}
+          label={planWord(plan, 'each')}
           value={[
             t('common.price.ht', { amount: price.ht_cents }),
             t('common.price.ttc', { amount: price.ttc_cents }),

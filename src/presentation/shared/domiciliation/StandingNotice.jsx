@@ -1,30 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/feedback/Notice';
-import { standingOf } from './fileFacts';
 
-const TONES = { rejected: 'danger', suspended: 'danger', leaving: 'warning', ended: 'neutral' };
+const TONES = { rejected: 'danger', suspended: 'danger', ended: 'neutral' };
 
 /** Tells its `audience`, client or staff, why a file is rejected, suspended, leaving or ended. */
 const StandingNotice = ({ file, audience }) => {
   const { t } = useTranslation();
-  const standing = standingOf(file);
-  if (!TONES[standing]) return null;
-
+  const { status, ends_on: day } = file;
   const numbers = file.late_invoices.map((invoice) => invoice.number);
+  const reason =
+    status === 'suspended'
+      ? t(`domiciliation.standing.late.${audience}`, {
+          count: numbers.length,
+          numbers: numbers.join(', '),
+        })
+      : file.staff_reason;
+
   return (
-    <Notice
-      tone={TONES[standing]}
-      title={t(`domiciliation.standing.${standing}`, { day: file.ends_on })}
-      text={
-        standing === 'suspended'
-          ? t(`domiciliation.standing.late.${audience}`, {
-              count: numbers.length,
-              numbers: numbers.join(', '),
-            })
-          : file.staff_reason
-      }
-    />
+    <>
+      {TONES[status] && (
+        <Notice
+          tone={TONES[status]}
+          title={t(`domiciliation.standing.${status}`, { day })}
+          text={reason}
+        />
+      )}
+      {Boolean(day) && status !== 'ended' && (
+        <Notice tone="warning" title={t('domiciliation.standing.leaving', { day })} />
+      )}
+    </>
   );
 };
 

@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
+import IconButton from '../../../components/buttons/IconButton';
 import SearchBar from '../../../components/inputs/SearchBar';
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import { useDomiciliationQueue } from '../../../lib/domiciliation';
+import { useDomiciliationQueue } from '../../../lib/staffDomiciliation';
 import FileCard from '../../shared/domiciliation/FileCard';
-import LogMailSheet from './components/LogMailSheet';
+import LogPostSheet from '../../shared/post/LogPostSheet';
 
 const QUEUES = ['todo', 'signing', 'running', 'closed'];
+const WAYS_OUT = { noPrices: 'StaffSettings', running: 'StaffImport' };
 
 const StaffDomiciliationsScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
@@ -24,14 +26,26 @@ const StaffDomiciliationsScreen = ({ route, navigation }) => {
   return (
     <Screen
       title={t('domiciliation.title')}
+      action={
+        <IconButton
+          icon="add"
+          label={t('import.byHand.label')}
+          onPress={() => navigation.navigate('StaffContract')}
+        />
+      }
       toolbar={
         <>
-          <SegmentedTabs
-            options={QUEUES.map((value) => ({ value, label: t(`domiciliation.queues.${value}`) }))}
-            value={queue}
-            onChange={(value) => navigation.setParams({ queue: value })}
-          />
           <SearchBar label={t('domiciliation.search')} onSearch={setSearch} />
+          {!search && (
+            <SegmentedTabs
+              options={QUEUES.map((value) => ({
+                value,
+                label: t(`domiciliation.queues.${value}`),
+              }))}
+              value={queue}
+              onChange={(value) => navigation.setParams({ queue: value })}
+            />
+          )}
         </>
       }
     >
@@ -49,7 +63,7 @@ const StaffDomiciliationsScreen = ({ route, navigation }) => {
                 small
                 variant="secondary"
                 icon="mail-outline"
-                label={t('domiciliation.logging.action')}
+                label={t('post.log.action')}
                 onPress={() => setAddressee(file)}
               />
             )}
@@ -60,13 +74,13 @@ const StaffDomiciliationsScreen = ({ route, navigation }) => {
           tone: 'lagoon',
           title: t(`domiciliation.emptyQueue.${emptiness}.title`),
           text: t(`domiciliation.emptyQueue.${emptiness}.text`),
-          action: emptiness === 'noPrices' && {
-            label: t('domiciliation.emptyQueue.noPrices.action'),
-            onPress: () => navigation.navigate('StaffSettings'),
+          action: WAYS_OUT[emptiness] && {
+            label: t(`domiciliation.emptyQueue.${emptiness}.action`),
+            onPress: () => navigation.navigate(WAYS_OUT[emptiness]),
           },
         }}
       />
-      {addressee && <LogMailSheet file={addressee} onClose={() => setAddressee(null)} />}
+      {addressee && <LogPostSheet file={addressee} onClose={() => setAddressee(null)} />}
     </Screen>
   );
 };

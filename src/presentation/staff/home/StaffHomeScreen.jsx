@@ -31,14 +31,14 @@ const StaffHomeScreen = ({ navigation }) => {
       }
     >
       <QueryView query={staffHome}>
-        {({ setup, counts, next_bookings: nextBookings }) => (
+        {({ setup, counts, next_bookings: nextBookings, due_lists: dueLists }) => (
           <ScrollBody usesWidth query={staffHome}>
             <SetupGuide setup={setup} />
             <Columns>
               <>
                 <QueueCounters counts={counts} />
                 <Shortcuts />
-                <ToDoMenu counts={counts} />
+                <ToDoMenu counts={counts} dueLists={dueLists} />
               </>
               <TodayMenu counts={counts} bookings={nextBookings} />
             </Columns>

@@ -11,7 +11,12 @@ const COLUMNS = [
   {
     clients: [
       { route: 'StaffClients', icon: 'people-outline', tone: 'success' },
+      { route: 'StaffImport', icon: 'cloud-upload-outline', tone: 'success' },
+    ],
+    domiciliation: [
       { route: 'StaffDomiciliations', icon: 'business-outline', tone: 'lagoon' },
+      { route: 'StaffPost', icon: 'mail-outline', tone: 'lagoon' },
+      { route: 'StaffLegalLists', icon: 'document-text-outline', tone: 'lagoon' },
     ],
     rooms: [
       { route: 'StaffRooms', icon: 'easel-outline' },

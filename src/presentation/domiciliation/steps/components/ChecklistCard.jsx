@@ -11,14 +11,14 @@ import StatusPill from '../../../../components/pills/StatusPill';
 import Text from '../../../../components/text/Text';
 import { space } from '../../../../constants/theme';
 import ExpiryPill from '../../../shared/documents/ExpiryPill';
-import { DOCUMENT_LOOKS } from '../../../shared/documents/documentLooks';
+import { typeLook, typeName } from '../../../shared/documents/documentLooks';
 
 /** One line of the checklist: the client's documents that could fill it, and a way to add one. */
 const ChecklistCard = ({ type, required, documents, selection, onChange, onAdd }) => {
   const { t } = useTranslation();
   const ticked = documents.filter((item) => selection.includes(item.id));
   const isReady = ticked.length > 0 && !ticked.some((item) => item.fault);
-  const look = isReady ? { icon: 'checkmark', tone: 'success', solid: true } : DOCUMENT_LOOKS[type];
+  const look = isReady ? { icon: 'checkmark', tone: 'success', solid: true } : typeLook(type);
 
   return (
     <Card stripe={required && (isReady ? 'success' : 'warning')} style={styles.card}>
@@ -26,10 +26,10 @@ const ChecklistCard = ({ type, required, documents, selection, onChange, onAdd }
         <IconBadge {...look} />
         <Stack gap="xxs" fill>
           <Text variant="cardTitle" role="heading">
-            {t(required ? `documents.types.${type}` : 'domiciliation.documents.optional')}
+            {required ? typeName(type) : t('domiciliation.documents.optional')}
           </Text>
           <Text variant="caption" color="hint">
-            {t(`domiciliation.documents.hints.${type}`)}
+            {t(`domiciliation.documents.hints.${type}`, { defaultValue: '' })}
           </Text>
         </Stack>
       </Row>
@@ -54,7 +54,7 @@ const ChecklistCard = ({ type, required, documents, selection, onChange, onAdd }
         small
         variant={required && !isReady ? 'secondary' : 'link'}
         icon="add"
-        label={t(`domiciliation.documents.add.${type}`)}
+        label={t([`domiciliation.documents.add.${type}`, 'documents.add'])}
         onPress={onAdd}
       />
     </Card>

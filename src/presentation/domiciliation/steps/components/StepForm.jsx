@@ -6,7 +6,7 @@ import FormBody from '../../../../components/forms/FormBody';
 import BottomBar from '../../../../components/layout/BottomBar';
 import Stack from '../../../../components/layout/Stack';
 import Text from '../../../../components/text/Text';
-import { useFileAction } from '../../../../lib/domiciliation';
+import { useAction } from '../../../../lib/core/useAction';
 import { nextStepOf, STEPS, useStepIndex } from '../steps';
 
 const REVIEW = STEPS.at(-1);
@@ -16,7 +16,7 @@ const StepForm = ({ form, title, text, perform, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const following = STEPS[useStepIndex() + 1];
-  const save = useFileAction(perform, {
+  const save = useAction(perform, {
     form,
     label: title,
     onSuccess: (file) => {

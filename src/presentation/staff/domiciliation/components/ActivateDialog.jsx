@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import PriceRows from '../../../../components/cards/PriceRows';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
-import { activateFile, useShowFile } from '../../../../lib/domiciliation';
+import { activateFile } from '../../../../lib/staffDomiciliation';
 
 const ActivateDialog = ({ file, onClose }) => {
   const { t } = useTranslation();
-  const showFile = useShowFile();
   return (
     <ConfirmDialog
       icon="flash-outline"
@@ -14,9 +13,8 @@ const ActivateDialog = ({ file, onClose }) => {
       title={t('domiciliation.activate.title')}
       text={t('domiciliation.activate.text')}
       confirmLabel={t('domiciliation.activate.confirm')}
-      perform={() => activateFile(file.id)}
+      perform={(write) => activateFile(file.id, write)}
       done={t('domiciliation.activate.done')}
-      onDone={showFile}
       onClose={onClose}
     >
       <PriceRows price={file.price} />

@@ -6,17 +6,17 @@ import Notice from '../../../../components/feedback/Notice';
 import FileField from '../../../../components/files/FileField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { approveFile, useShowFile } from '../../../../lib/domiciliation';
+import { approveFile } from '../../../../lib/staffDomiciliation';
 import { message } from '../../../../utils/rules';
+import { planWord } from '../../../shared/domiciliation/fileFacts';
 
 const schema = object({ contract: mixed().required(message('domiciliation.approve.required')) });
 
 /** Approves a file with its contract, or replaces a contract that is not signed yet. */
 const ApproveSheet = ({ file, onClose }) => {
   const { t } = useTranslation();
-  const showFile = useShowFile();
   // The wording follows the status that the sheet opened on.
-  const [status] = useState(file.status);
+  const [status] = useState(file.status === 'approved' ? 'approved' : 'submitted');
   const form = useSchemaForm(schema, { contract: null }, `domiciliation-contract:${file.id}`);
 
   return (
@@ -25,10 +25,9 @@ const ApproveSheet = ({ file, onClose }) => {
       subtitle={file.legal_name}
       onClose={onClose}
       form={form}
-      perform={({ contract }) => approveFile(file, contract)}
+      perform={({ contract }, write) => approveFile(file, contract, write)}
       submitLabel={t('domiciliation.approve.confirm')}
       done={t('domiciliation.approve.done')}
-      onDone={showFile}
     >
       {(approve) => (
         <>
@@ -44,7 +43,7 @@ const ApproveSheet = ({ file, onClose }) => {
           <Notice
             tone="lagoon"
             title={[
-              t(`domiciliation.plan.${file.plan}.title`),
+              planWord(file.plan, 'title'),
               t('common.price.ht', { amount: file.price.ht_cents }),
             ].join(' · ')}
             text={t('domiciliation.approve.reminder')}

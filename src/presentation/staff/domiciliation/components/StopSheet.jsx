@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ReasonSheet from '../../../../components/modals/ReasonSheet';
-import { endFile, rejectFile } from '../../../../lib/domiciliation';
+import { endFile, rejectFile } from '../../../../lib/staffDomiciliation';
 
 const TASKS = { reject: rejectFile, end: endFile };
 

@@ -22,7 +22,10 @@ const TaskBar = ({ file, onChoose }) => {
           <Button
             fill
             variant={file.status === 'approved' ? 'secondary' : 'primary'}
-            label={t(`domiciliation.approve.${file.status}.action`)}
+            label={t([
+              `domiciliation.approve.${file.status}.action`,
+              'domiciliation.approve.submitted.action',
+            ])}
             onPress={() => onChoose('approve')}
           />
         </Row>
@@ -35,11 +38,7 @@ const TaskBar = ({ file, onChoose }) => {
         />
       )}
       {file.can_log_mail && (
-        <Button
-          icon="mail-outline"
-          label={t('domiciliation.logging.action')}
-          onPress={() => onChoose('mail')}
-        />
+        <Button icon="mail-outline" label={t('post.log.action')} onPress={() => onChoose('post')} />
       )}
     </BottomBar>
   );

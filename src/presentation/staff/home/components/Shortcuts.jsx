@@ -12,6 +12,7 @@ const SHORTCUTS = [
   { route: 'StaffAgenda', icon: 'calendar-outline', tone: 'primary' },
   { route: 'StaffNewInvoice', icon: 'receipt-outline', tone: 'warning' },
   { route: 'StaffClients', icon: 'people-outline', tone: 'success' },
+  { route: 'StaffPost', icon: 'mail-outline', tone: 'lagoon' },
 ];
 
 /** What the desk does most often. */

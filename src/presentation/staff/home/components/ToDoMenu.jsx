@@ -17,11 +17,11 @@ const TASKS = [
   { task: 'refunds', route: 'StaffRefunds', icon: 'arrow-undo-outline', tone: 'warning' },
 ];
 
-const ToDoMenu = ({ counts }) => {
+const ToDoMenu = ({ counts, dueLists }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const due = TASKS.filter(({ task }) => counts[task] > 0);
-  if (due.length === 0) return null;
+  if (due.length + dueLists.length === 0) return null;
   return (
     <Menu title={t('staff.toDo.title')}>
       {due.map(({ task, route, params, ...look }) => (
@@ -30,6 +30,16 @@ const ToDoMenu = ({ counts }) => {
           {...look}
           label={t(`staff.toDo.${task}`, { count: counts[task], shown: shortCount(counts[task]) })}
           onPress={() => navigation.navigate(route, params)}
+        />
+      ))}
+      {dueLists.map(({ kind }) => (
+        <MenuRow
+          key={kind}
+          icon="document-text-outline"
+          tone="lagoon"
+          label={t([`legalLists.kinds.${kind}.title`, 'legalLists.title'])}
+          detail={t('legalLists.reminder')}
+          onPress={() => navigation.navigate('StaffLegalLists')}
         />
       ))}
     </Menu>

@@ -6,41 +6,48 @@ import Menu from '../../../components/cards/Menu';
 import MenuRow from '../../../components/cards/MenuRow';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Stack from '../../../components/layout/Stack';
-import { toggleCollected, useFileAction } from '../../../lib/domiciliation';
-import MailRow from './MailRow';
+import HandOverButton from './HandOverButton';
+import PostRow from './PostRow';
+import { usePostDesk } from './usePostDesk';
 
-const MailMenu = ({ file }) => {
+const PostMenu = ({ file }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const handOver = useFileAction(toggleCollected);
+  const desk = usePostDesk(file);
   const isRunning = Boolean(file.activated_on) && file.status !== 'ended';
   if (file.mail_count === 0 && !isRunning) return null;
 
   return (
     <Stack gap="sm">
-      <Menu title={t('domiciliation.mail.title')}>
+      <Menu title={t('post.title')}>
         {file.mail_count === 0 && (
           <MenuRow
             icon="mail-outline"
             tone="neutral"
-            label={t('domiciliation.mail.none')}
-            detail={t('domiciliation.mail.noneHint')}
+            label={t('post.none')}
+            detail={t('post.noneHint')}
           />
         )}
-        {file.mail.map((notice) => (
-          <MailRow key={notice.id} notice={notice} handOver={file.can_hand_over && handOver} />
+        {file.mail.map((item) => (
+          <PostRow key={item.id} item={item} desk={desk} />
         ))}
         {file.mail_count > file.mail.length && (
           <Button
             variant="link"
-            label={t('domiciliation.mail.all', { total: file.mail_count })}
+            label={t('post.all', { total: file.mail_count })}
             onPress={() => navigation.navigate('DomiciliationMail', { fileId: file.id })}
           />
         )}
       </Menu>
-      <ErrorNotice error={handOver.error} />
+      {desk && (
+        <>
+          <ErrorNotice error={desk.mark.error} />
+          <HandOverButton company={file} />
+          {desk.sheet}
+        </>
+      )}
     </Stack>
   );
 };
 
-export default MailMenu;
+export default PostMenu;

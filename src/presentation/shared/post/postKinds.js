@@ -1,0 +1,1 @@
+export const POST_ICONS = { letter: 'mail', registered: 'ribbon', parcel: 'cube' };
