@@ -70,8 +70,6 @@ DROP FUNCTION "private"."domiciliation_evidence"(uuid);
 
 DROP FUNCTION "private"."end_domiciliations"(uuid);
 
-DROP FUNCTION "private"."fold"(text);
-
 DROP FUNCTION "private"."goes_through_processor"(public.refunds);
 
 DROP FUNCTION "private"."has_luhn_key"(text);
@@ -1212,16 +1210,6 @@ begin
       coalesce(sold, to_jsonb(offered)) extra
     where offered.id is not null or b.room_id = p_room_id
     order by extra ->> 'name', extra ->> 'id');
-end $function$;
-
-CREATE OR REPLACE FUNCTION private.fold(p_text text)
- RETURNS text
- LANGUAGE plpgsql
- IMMUTABLE
- SET search_path TO ''
-AS $function$
-begin
-  return lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.forget_login()
@@ -7224,10 +7212,6 @@ GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slo
 REVOKE ALL ON FUNCTION "private"."extras_for"(uuid, public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."extras_for"(uuid, public.bookings) TO "postgres", "service_role";
-
-REVOKE ALL ON FUNCTION "private"."fold"(text) FROM PUBLIC;
-
-GRANT EXECUTE ON FUNCTION "private"."fold"(text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."forget_login"() FROM PUBLIC;
 

@@ -1,9 +1,8 @@
 -- Lower case without accents, for searching.
 create function private.fold(p_text text) returns text
-language plpgsql immutable set search_path = '' as $$
-begin
-  return lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text));
-end $$;
+language sql immutable set search_path = '' as $$
+  select lower(extensions.unaccent('extensions.unaccent'::regdictionary, p_text))
+$$;
 
 -- The one search rule: every word typed must appear, in any order, whatever its accents, case and
 -- punctuation. A table stores `searchable(...)` in a column with a trigram index, and its list

@@ -1,6 +1,6 @@
 import { wordFor } from '../../../utils/codes';
 
-export const DOCUMENT_LOOKS = {
+const DOCUMENT_LOOKS = {
   registration_extract: { icon: 'business', tone: 'primary' },
   id_card: { icon: 'id-card', tone: 'accent' },
   proof_of_address: { icon: 'home', tone: 'lagoon' },

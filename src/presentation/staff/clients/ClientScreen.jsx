@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
@@ -12,7 +14,7 @@ import OwedCard from './components/OwedCard';
 import RecordMenu from './components/RecordMenu';
 import StaffAccess from './components/StaffAccess';
 
-const ClientScreen = ({ route }) => {
+const ClientScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const query = useClient(route.params.userId);
   return (
@@ -25,6 +27,15 @@ const ClientScreen = ({ route }) => {
             <ContactMenu client={client} />
             <BillingMenu client={client} />
             <ClientHistory client={client} />
+            <Menu>
+              <MenuRow
+                icon="business-outline"
+                tone="lagoon"
+                label={t('domiciliation.paper.forClient')}
+                detail={t('domiciliation.paper.title')}
+                onPress={() => navigation.navigate('StaffContract', { userId: client.id })}
+              />
+            </Menu>
             {client.has_login ? <StaffAccess client={client} /> : <RecordMenu client={client} />}
           </ScrollBody>
         )}

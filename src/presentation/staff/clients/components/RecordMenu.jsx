@@ -6,12 +6,14 @@ import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { deleteClient } from '../../../../lib/staffClients';
+import InviteDialog from '../../../shared/invitations/InviteDialog';
 
 /** For a client without a login: how they get one, and the way to delete the record. */
 const RecordMenu = ({ client }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isDeleting, setDeleting] = useState(false);
+  const [isInviting, setInviting] = useState(false);
   const { email, full_name: name } = client;
 
   return (
@@ -23,6 +25,13 @@ const RecordMenu = ({ client }) => {
           label={t('staffClients.record.notInApp')}
           detail={t(`staffClients.record.${email ? 'canClaim' : 'needsEmail'}`, { email })}
         />
+        {Boolean(email) && (
+          <MenuRow
+            icon="paper-plane-outline"
+            label={t('import.invitations.one')}
+            onPress={() => setInviting(true)}
+          />
+        )}
         <MenuRow
           icon="trash-outline"
           tone="danger"
@@ -30,6 +39,13 @@ const RecordMenu = ({ client }) => {
           onPress={() => setDeleting(true)}
         />
       </Menu>
+      {isInviting && (
+        <InviteDialog
+          userId={client.id}
+          title={t('import.invitations.questionOne', { name })}
+          onClose={() => setInviting(false)}
+        />
+      )}
       {isDeleting && (
         <ConfirmDialog
           icon="trash-outline"
