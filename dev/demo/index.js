@@ -7,12 +7,22 @@ import documents from './documents.js';
 import domiciliation from './domiciliation.js';
 import invoices from './invoices.js';
 import { LOGINS } from './logins.js';
+import marketLife from './marketLife.js';
 import messages from './messages.js';
 import popup from './popup.js';
 import { createRooms } from './rooms.js';
 
 // Each story gives steps, `{ daysAgo, run }`.
-const STORIES = [documents, bookings, closures, popup, domiciliation, messages, invoices];
+const STORIES = [
+  documents,
+  bookings,
+  closures,
+  popup,
+  marketLife,
+  domiciliation,
+  messages,
+  invoices,
+];
 
 /** Replays the centre's last months through the real API, so the demo obeys every rule. */
 export const loadDemo = async () => {

@@ -1,4 +1,10 @@
-/** Days count from today. A plan's letters name a kind of stall, and its spaces are aisles. */
+const RULES =
+  'Installation dès 7 h, véhicules sortis à 8 h 30. Le stand reste tenu jusqu’à la fermeture. Ni gaz, ni sacs en plastique. Chacun repart avec ses déchets.';
+
+/**
+ * Days count from today. In a plan, a letter is a kind of stall, a sign is a landmark and a space
+ * is an aisle.
+ */
 export const MARKETS = {
   past: {
     title: 'Marché des artisans péi',
@@ -10,21 +16,38 @@ export const MARKETS = {
   makers: {
     title: 'Marché des créateurs',
     description:
-      'Le rendez-vous des marques réunionnaises, de 9 h à 18 h sous la varangue et dans la cour. Chaque stand dispose d’une table, de deux chaises et d’une prise. Joignez votre extrait Kbis.',
+      'Le rendez-vous des marques réunionnaises, sous la varangue et dans la cour. Chaque stand dispose d’une table et de deux chaises.',
+    hours: '9 h – 18 h',
+    rules: RULES,
     days: [16, 17],
     deadline: 9,
-    plan: ['LM MSL', 'MS SSM', '', 'MS SSM', 'LM MSL'],
+    plan: [
+      '    ###    ',
+      'LLMMM MMMLL',
+      'MSSSM MSSSM',
+      '',
+      'MSSSS SSSSM',
+      'MSSSS SSSSM',
+      '',
+      'MSSSM MSSSM',
+      'LMMLL LLMML',
+      '= >>   !   ',
+    ],
   },
   night: {
     title: 'Nuit des saveurs',
-    description: 'Samoussas, rhums arrangés et douceurs de l’île, de 17 h à 23 h.',
+    description: 'Samoussas, rhums arrangés et douceurs de l’île.',
+    hours: '17 h – 23 h',
     days: [6, 6],
     deadline: 1,
-    plan: ['MSSM', 'S  S', 'MSSM'],
+    plan: ['MSSM', 'S##S', 'MSSM', ' >> '],
   },
   fair: {
     title: 'Grande foire des producteurs, artisans et jeunes marques de l’océan Indien',
     description: 'Quatre cents stands sur le front de mer du Barachois.',
+    hours: '10 h – 20 h, nocturne le samedi jusqu’à 23 h',
+    rules: RULES,
+    requires: ['registration_extract', 'liability_insurance'],
     days: [58, 61],
     deadline: 44,
     grid: { p_rows: 20, p_cols: 20, p_aisle_every: 4 },
@@ -35,7 +58,52 @@ export const MARKETS = {
     days: [85, 86],
     deadline: 70,
   },
+  full: {
+    title: 'Grand bazar de la varangue',
+    description: 'Le plus couru de nos marchés, avec un concert de maloya chaque soir.',
+    hours: '9 h – 21 h',
+    rules: RULES,
+    days: [30, 31],
+    deadline: 23,
+    plan: [
+      '   ##     ',
+      'LMMMM MMMML',
+      'MSSSS SSSSM',
+      '',
+      'MSSSS SSSSM',
+      'MSSSS SSSSM',
+      '',
+      'LMMML LMMML',
+      '>>  =   !  ',
+    ],
+  },
+  today: {
+    title: 'Matinée des producteurs',
+    description: 'Fruits, fleurs et bocaux des Hauts.',
+    hours: '7 h – 13 h',
+    days: [0, 1],
+    deadline: -2,
+    plan: ['SS SS', 'MM MM', ' >   '],
+  },
+  postponed: {
+    title: 'Brocante de la cour',
+    description: 'Vaisselle, vinyles et meubles créoles.',
+    hours: '8 h – 16 h',
+    rules: RULES,
+    days: [3, 3],
+    deadline: -1,
+    plan: ['SSM MS', 'SSM MS', '= >  !'],
+  },
+  cancelled: {
+    title: 'Marché de la plage',
+    description: '',
+    days: [4, 4],
+    deadline: -1,
+    plan: ['SSSS'],
+  },
 };
+
+export const LANDMARKS = { '>': 'entrance', '#': 'stage', '=': 'toilets', '!': 'power' };
 
 export const STALLS = {
   S: { p_width_m: 2, p_depth_m: 2, p_price_cents: 4500 },

@@ -1,7 +1,8 @@
-import { dayFromToday } from '../lib/database.js';
 import { payInvoice } from '../lib/payments.js';
 import { createPerson } from '../lib/people.js';
-import { BRANDS, MARKETS, STALLS } from './markets.js';
+import { addDocument } from '../lib/samples.js';
+import { createMarket } from './createMarket.js';
+import { BRANDS, MARKETS } from './markets.js';
 
 const CREATED_DAYS_AGO = { past: 60, makers: 20, night: 15, fair: 10, unplanned: 1 };
 
@@ -31,38 +32,9 @@ const APPLICATIONS = [
 const REASON =
   'Cette soirée est réservée aux métiers de bouche. Le Marché des créateurs vous attend !';
 
-const drawPlan = async (staff, eventId, plan) => {
-  const letters = [...'ABCDEFGH'];
-  for (const [row, line] of plan.entries()) {
-    const letter = line && letters.shift();
-    for (const [number, { 0: kind, index }] of [...line.matchAll(/\w/g)].entries()) {
-      await staff.rpc('save_spot', {
-        p_event_id: eventId,
-        p_row: row + 1,
-        p_col: index + 1,
-        p_label: `${letter}${number + 1}`,
-        ...STALLS[kind],
-      });
-    }
-  }
-};
-
-/** Gives its spots. A market with neither plan nor grid stays closed. */
-const createMarket = async (staff, { title, description, days, deadline, plan, grid }, daysAgo) => {
-  const [start, end, lastDay] = await Promise.all(
-    [...days, deadline].map((day) => dayFromToday(day + daysAgo)),
-  );
-  const { id } = await staff.rpcOnce('save_event', {
-    p_title: title,
-    p_description: description,
-    p_start_date: start,
-    p_end_date: end,
-    p_apply_deadline: `${lastDay}T18:00:00+04:00`,
-  });
-  if (plan) await drawPlan(staff, id, plan);
-  if (grid) await staff.rpc('generate_spots', { p_event_id: id, ...grid, ...STALLS.M });
-  if (plan || grid) await staff.rpc('set_event_status', { p_event_id: id, p_status: 'open' });
-  return (await staff.rpc('event_map', { p_event_id: id })).spots;
+const PAPERS = {
+  registration_extract: 'Extrait Kbis.pdf',
+  liability_insurance: 'Attestation RC Pro.pdf',
 };
 
 const conclude = async ({ staff, exhibitor }, { id }, outcome) => {
@@ -83,7 +55,7 @@ export default ({ people, documents }) => {
   const markets = Object.entries(CREATED_DAYS_AGO).map(([market, daysAgo]) => ({
     daysAgo,
     run: async () => {
-      spots[market] = await createMarket(staff, MARKETS[market], daysAgo);
+      spots[market] = (await createMarket(staff, MARKETS[market], daysAgo)).spots;
     },
   }));
 
@@ -94,12 +66,17 @@ export default ({ people, documents }) => {
       const email = `${brand.normalize('NFD').replace(/\W/g, '').toLowerCase()}@varangue.test`;
       exhibitors[who] ??= await createPerson({ email, full_name: who, language: 'fr' });
       const { registration_extract: extract, id_card: identity } = documents[who] ?? {};
+      const attached = extract ? [extract, identity] : [];
+      for (const type of MARKETS[market].requires ?? []) {
+        if (attached.some((document) => document.type === type)) continue;
+        attached.push(await addDocument(exhibitors[who], { type, name: PAPERS[type] }));
+      }
       const application = await exhibitors[who].rpcOnce('submit_application', {
         p_spot_id: spots[market].find((spot) => spot.label === label).id,
         p_brand_name: brand,
         p_category: category,
         p_description: description,
-        p_document_ids: extract ? [extract.id, identity.id] : [],
+        p_document_ids: attached.map(({ id }) => id),
       });
       await conclude({ staff, exhibitor: exhibitors[who] }, application, outcome);
     },

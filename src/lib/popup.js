@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { REFRESH_EVERY } from '../constants/limits';
 import { rpc, rpcOnce } from './core/calls';
@@ -15,12 +15,18 @@ export const useMyApplications = () => usePagedRpc('my_applications');
 export const phoneTimeOf = (deadline, query) =>
   toPhoneTime(deadline, query.data.now, query.dataUpdatedAt);
 
-// The server leaves out spots that have not changed, and says nothing of a hold once it has lapsed.
+// The server leaves out spots that have not changed, and who is on them,
+// and says nothing of a hold once it has lapsed.
 const completeMap = (map, known) => {
   const lastHold = known?.hold ?? known?.lapsedHold;
   const hasLapsed =
     !map.hold && !map.application && Date.parse(lastHold?.held_until) <= Date.parse(map.now);
-  return { ...map, spots: map.spots ?? known.spots, lapsedHold: hasLapsed ? lastHold : null };
+  return {
+    ...known,
+    ...map,
+    spots: map.spots ?? known.spots,
+    lapsedHold: hasLapsed ? lastHold : null,
+  };
 };
 
 /**
@@ -41,15 +47,24 @@ export const useMapRpc = (name, eventId, { live }) => {
 
 export const useEventMap = (eventId, options) => useMapRpc('event_map', eventId, options);
 
-/** `run(spot)` holds a spot and `run(null)` gives it up. Both answer with the map, shown at once. */
-export const useHoldAction = (eventId) => {
-  const queryClient = useQueryClient();
-  const args = { p_event_id: eventId };
-  return useAction(async (spot) => {
-    const map = await (spot ? rpc('hold_spot', { p_spot_id: spot.id }) : rpc('release_spot', args));
-    queryClient.setQueryData(['event_map', args], map);
-  });
+// These writes answer with the map, which shows at once.
+const changeMap = async (write, eventId, name, args = { p_event_id: eventId }) => {
+  const queryKey = ['event_map', { p_event_id: eventId }];
+  const map = await rpc(name, args);
+  // A refresh that left before the write would put the old map back.
+  await write.cache.cancelQueries({ queryKey });
+  write.cache.setQueryData(queryKey, map);
 };
+
+/** Gives up a hold, or declines an offer. */
+export const releaseSpot = (eventId, write) => changeMap(write, eventId, 'release_spot');
+
+export const holdSpot = (eventId, spot, write) =>
+  changeMap(write, eventId, 'hold_spot', { p_spot_id: spot.id });
+
+export const joinWaitingList = (eventId, write) => changeMap(write, eventId, 'join_waiting_list');
+
+export const leaveWaitingList = (eventId, write) => changeMap(write, eventId, 'leave_waiting_list');
 
 export const submitApplication = (spot, { brandName, category, description, documentIds }, write) =>
   rpcOnce(write, 'submit_application', {
@@ -62,3 +77,18 @@ export const submitApplication = (spot, { brandName, category, description, docu
   });
 
 export const withdrawApplication = (id) => rpc('withdraw_application', { p_application_id: id });
+
+/** An application in full. The news that it shows count as read once they have arrived. */
+export const useMyApplication = (id) => {
+  const query = useRpc('my_application', { p_application_id: id });
+  const { run } = useAction(
+    (count) => rpc('mark_application_read', { p_application_id: id, p_count: count }),
+    { quiet: true },
+  );
+  const markRead = useEffectEvent(run);
+  const unreadUpTo = query.data?.has_news && query.data.news_count;
+  useEffect(() => {
+    if (unreadUpTo) markRead(unreadUpTo);
+  }, [unreadUpTo]);
+  return query;
+};

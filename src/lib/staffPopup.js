@@ -1,11 +1,12 @@
 import { toInstant } from '../utils/time';
 import { rpc, rpcOnce } from './core/calls';
 import { usePagedRpc, useRpc } from './core/queries';
+import { patchPart } from './core/replies';
 import { useMapRpc } from './popup';
 
 /** The database enforces the same figures. */
 export const EVENT_LIMITS = {
-  description: 2000,
+  text: 2000,
   rows: 26,
   cols: 40,
   spots: 400,
@@ -31,46 +32,28 @@ export const useStaffEvents = (period) => usePagedRpc('staff_events', { p_period
 
 export const useStaffEvent = (eventId, options) => useMapRpc('staff_event', eventId, options);
 
-export const saveEvent = (id, values, write) =>
-  rpcOnce(write, 'save_event', {
+export const dateArguments = (values) => ({
+  p_start_date: values.startDate,
+  p_end_date: values.endDate,
+  p_apply_deadline: toInstant(values.deadlineDay, values.deadlineTime),
+});
+
+export const saveEvent = async (id, values, write) => {
+  const event = await rpcOnce(write, 'save_event', {
     p_event_id: id,
     p_title: values.title,
     p_description: values.description,
-    p_start_date: values.startDate,
-    p_end_date: values.endDate,
-    p_apply_deadline: toInstant(values.deadlineDay, values.deadlineTime),
+    p_hours: values.hours ?? '',
+    p_rules: values.rules ?? '',
+    p_required_documents: values.requiredDocuments,
+    p_was: write.was,
+    ...dateArguments(values),
   });
+  patchPart(write.cache, ['staff_event', { p_event_id: event.id }], 'event', event);
+  return event;
+};
 
 export const setEventStatus = (id, status) =>
   rpc('set_event_status', { p_event_id: id, p_status: status });
 
 export const deleteEvent = (id) => rpc('delete_event', { p_event_id: id });
-
-const termsOf = ({ width, depth, price }) => ({
-  p_width_m: width,
-  p_depth_m: depth,
-  p_price_cents: price,
-});
-
-export const generateSpots = (eventId, values) =>
-  rpc('generate_spots', {
-    p_event_id: eventId,
-    p_rows: values.rows,
-    p_cols: values.cols,
-    p_aisle_every: values.aisleEvery,
-    ...termsOf(values),
-  });
-
-export const copySpots = (eventId, fromEventId) =>
-  rpc('copy_spots', { p_event_id: eventId, p_from_event_id: fromEventId });
-
-export const saveSpot = (eventId, { row, col }, values) =>
-  rpc('save_spot', {
-    p_event_id: eventId,
-    p_row: row,
-    p_col: col,
-    p_label: values.label,
-    ...termsOf(values),
-  });
-
-export const removeSpot = (id) => rpc('remove_spot', { p_spot_id: id });

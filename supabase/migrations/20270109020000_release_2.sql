@@ -58,6 +58,8 @@ ALTER TABLE "public"."payments" DROP CONSTRAINT "payments_amount_cents_check";
 
 ALTER TABLE "public"."refunds" DROP CONSTRAINT "refunds_payment_id_key";
 
+DROP FUNCTION "private"."application_standing"(public.applications);
+
 DROP FUNCTION "private"."book"(uuid, uuid, date[], public.slot, integer);
 
 DROP FUNCTION "private"."containing"(text);
@@ -94,7 +96,11 @@ DROP FUNCTION "private"."receive_payment"(public.invoices, integer, public.payme
 
 DROP FUNCTION "private"."refund_void_invoice"();
 
+DROP FUNCTION "private"."release_stalls"(uuid);
+
 DROP FUNCTION "private"."require_bookable"(uuid, date, public.slot);
+
+DROP FUNCTION "private"."require_free_spot"(public.spots);
 
 DROP FUNCTION "private"."share_with_staff"(text);
 
@@ -136,7 +142,11 @@ DROP FUNCTION "public"."save_document"(public.document_type, text, uuid, text, d
 
 DROP FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid, uuid);
 
+DROP FUNCTION "public"."save_event"(text, text, date, date, timestamp with time zone, uuid, uuid);
+
 DROP FUNCTION "public"."save_room"(text, integer, integer, integer, boolean, uuid, text, text[], text, uuid);
+
+DROP FUNCTION "public"."save_spot"(uuid, integer, integer, text, numeric, numeric, integer);
 
 DROP FUNCTION "public"."set_language"(text);
 
@@ -174,6 +184,10 @@ ALTER TABLE "private"."attempt_shares" ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE "private"."doubtful_passwords" ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."event_notes" ("id" bigint GENERATED ALWAYS AS IDENTITY NOT NULL, "event_id" uuid NOT NULL, "kind" text NOT NULL DEFAULT 'note'::text, "body" text NOT NULL, "was" jsonb, CONSTRAINT "event_notes_pkey" PRIMARY KEY (id), "created_at" timestamp with time zone NOT NULL DEFAULT private.now());
+
+ALTER TABLE "private"."event_notes" ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."exported_months" ("month" date NOT NULL, "exported_at" timestamp with time zone NOT NULL, "line_count" integer NOT NULL, CONSTRAINT "exported_months_pkey" PRIMARY KEY (month));
 
 ALTER TABLE "private"."exported_months" ENABLE ROW LEVEL SECURITY;
@@ -186,9 +200,17 @@ CREATE TABLE "private"."former_stall_invoices" ("event_id" uuid NOT NULL, "invoi
 
 ALTER TABLE "private"."former_stall_invoices" ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."hold_spans" ("user_id" uuid NOT NULL, "event_id" uuid NOT NULL, "started_at" timestamp with time zone NOT NULL, "ended_at" timestamp with time zone NOT NULL);
+
+ALTER TABLE "private"."hold_spans" ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."invitations" ("user_id" uuid NOT NULL, "email" text NOT NULL, CONSTRAINT "invitations_pkey" PRIMARY KEY (user_id, email), "sent_at" timestamp with time zone NOT NULL DEFAULT private.now());
 
 ALTER TABLE "private"."invitations" ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."landmarks" ("event_id" uuid NOT NULL, "row" integer NOT NULL, "col" integer NOT NULL, "kind" text NOT NULL, CONSTRAINT "landmarks_pkey" PRIMARY KEY (event_id, "row", col));
+
+ALTER TABLE "private"."landmarks" ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "private"."sent_lists" ("kind" text NOT NULL, "day" date NOT NULL, CONSTRAINT "sent_lists_pkey" PRIMARY KEY (kind, day), "sent_at" timestamp with time zone NOT NULL DEFAULT private.now());
 
@@ -197,6 +219,10 @@ ALTER TABLE "private"."sent_lists" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "private"."slot_watches" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "user_id" uuid NOT NULL, "room_id" uuid NOT NULL, "date" date NOT NULL, "slot" public.slot NOT NULL, "told" boolean NOT NULL DEFAULT false, CONSTRAINT "slot_watches_pkey" PRIMARY KEY (id), CONSTRAINT "slot_watches_user_id_date_room_id_slot_key" UNIQUE (user_id, date, room_id, slot));
 
 ALTER TABLE "private"."slot_watches" ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."waiting_list" ("event_id" uuid NOT NULL, "user_id" uuid NOT NULL, "position" bigint GENERATED ALWAYS AS IDENTITY NOT NULL, CONSTRAINT "waiting_list_pkey" PRIMARY KEY (event_id, user_id), "joined_at" timestamp with time zone NOT NULL DEFAULT private.now());
+
+ALTER TABLE "private"."waiting_list" ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "public"."extras" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "name" text NOT NULL, "price_cents" integer NOT NULL, "per_person" boolean NOT NULL DEFAULT false, "room_ids" uuid[] NOT NULL DEFAULT '{}'::uuid[], CONSTRAINT "extras_name_check" CHECK (((char_length(name) >= 1) AND (char_length(name) <= 120))), CONSTRAINT "extras_pkey" PRIMARY KEY (id), CONSTRAINT "extras_price_cents_check" CHECK ((price_cents >= 0)));
 
@@ -209,6 +235,16 @@ ALTER TABLE "private"."outbox" ADD COLUMN "turn" integer NOT NULL DEFAULT 0;
 ALTER TABLE "private"."payment_attempts" ADD COLUMN "reported_at" timestamp with time zone;
 
 ALTER TABLE "private"."payment_processor" ADD COLUMN "desk_payments" boolean NOT NULL DEFAULT false;
+
+ALTER TABLE "public"."applications" ADD COLUMN "called_off" boolean NOT NULL DEFAULT false;
+
+ALTER TABLE "public"."applications" ADD COLUMN "free_exit_until" timestamp with time zone;
+
+ALTER TABLE "public"."applications" ADD COLUMN "arrived_at" timestamp with time zone;
+
+ALTER TABLE "public"."applications" ADD COLUMN "news" text[] NOT NULL DEFAULT '{}'::text[];
+
+ALTER TABLE "public"."applications" ADD COLUMN "news_read" integer NOT NULL DEFAULT 0;
 
 ALTER TABLE "public"."bookings" ADD COLUMN "extras" jsonb NOT NULL DEFAULT '[]'::jsonb;
 
@@ -284,6 +320,16 @@ ALTER TABLE "public"."payments" ADD COLUMN "reverses" uuid;
 
 ALTER TABLE "public"."payments" ADD COLUMN "reason" text;
 
+ALTER TABLE "public"."popup_events" ADD COLUMN "hours" text NOT NULL DEFAULT ''::text;
+
+ALTER TABLE "public"."popup_events" ADD COLUMN "rules" text NOT NULL DEFAULT ''::text;
+
+ALTER TABLE "public"."popup_events" ADD COLUMN "required_documents" public.document_type[] NOT NULL DEFAULT '{}'::public.document_type[];
+
+ALTER TABLE "public"."popup_events" ADD COLUMN "cancelled_at" timestamp with time zone;
+
+ALTER TABLE "public"."spots" ADD COLUMN "block_note" text;
+
 ALTER TABLE "private"."outbox" ALTER COLUMN "next_attempt_at" DROP NOT NULL;
 
 ALTER TABLE "public"."domiciliation_files" ALTER COLUMN "legal_form" DROP NOT NULL;
@@ -302,11 +348,52 @@ ALTER TABLE "public"."profiles" ALTER COLUMN "id" SET DEFAULT gen_random_uuid();
 
 CREATE TYPE "private"."share" AS ("invoice_id" uuid, "cents" integer);
 
+CREATE OR REPLACE FUNCTION private.accept(a public.applications)
+ RETURNS public.applications
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events := (select e from public.popup_events e where id = a.event_id);
+  v_invoice public.invoices;
+begin
+  perform private.require_going_ahead(v_event);
+  perform private.set_spot_status(a.spot_id, 'allocated');
+  perform private.grant_role(a.user_id, 'exhibitor');
+  v_invoice := private.issue_invoice(
+    a.user_id, 'stall', private.stall_lines(a, v_event), private.stall_due_date(v_event), v_event.start_date);
+  update public.applications set status = 'accepted', invoice_id = v_invoice.id where id = a.id returning * into a;
+  return a;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.account_code(p_user_id uuid)
  RETURNS text
  LANGUAGE sql
  IMMUTABLE
 AS $function$ select 'C' || upper(right(p_user_id::text, 11)) $function$;
+
+CREATE OR REPLACE FUNCTION private.add_application(p_user_id uuid, s public.spots, p_brand_name text, p_category text, p_description text, p_documents jsonb)
+ RETURNS public.applications
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.step_aside(s.event_id, p_user_id);
+  perform private.set_spot_status(s.id, 'held');
+  insert into public.applications (
+    event_id, spot_id, user_id, brand_name, category, description, document_ids, pinned_documents, pinned_spot)
+  values (
+    s.event_id, s.id, p_user_id,
+    private.required_text(p_brand_name, 'brand_name', 120),
+    private.required_text(p_category, 'category', 120),
+    coalesce(private.optional_text(p_description, 'description', 500), ''),
+    array(select (d ->> 'id')::uuid from jsonb_array_elements(p_documents) d), p_documents, private.pin_spot(s))
+  returning * into v_application;
+  perform private.serve_waiting_list(s.event_id);
+  return v_application;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.add_client(p_details jsonb)
  RETURNS public.profiles
@@ -376,7 +463,6 @@ end $function$;
 CREATE OR REPLACE FUNCTION private.alerts(p_user_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
- STABLE
  SET search_path TO ''
 AS $function$
 begin
@@ -385,6 +471,20 @@ begin
     || private.room_alerts(p_user_id)
     || private.invoice_alerts(p_user_id)
     || private.domiciliation_alerts(p_user_id));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.announce_decision(a public.applications)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_result jsonb := private.decision_json(a);
+begin
+  perform private.tell_exhibitor(
+    a, v_result ->> 'standing', 'application_decided',
+    jsonb_build_object('status', v_result -> 'standing', 'reason', a.staff_reason));
+  return v_result;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.announce_post()
@@ -407,6 +507,70 @@ AS $function$
   select count(*) from batches join public.domiciliation_files f on f.id = file_id,
     private.mail_client(f.user_id, 'post_received', private.post_letter(f, items))
   where private.has_email(file_id)
+$function$;
+
+CREATE OR REPLACE FUNCTION private.application_json(a public.applications)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select jsonb_build_object(
+      'id', a.id, 'status', a.status, 'standing', private.application_standing(a, e),
+      'brand_name', a.brand_name, 'category', a.category, 'description', a.description,
+      'staff_reason', a.staff_reason, 'created_at', a.created_at,
+      'can_withdraw', a.status = 'pending' or private.has_free_exit(a),
+      'free_exit_until', case when private.has_free_exit(a) then a.free_exit_until end,
+      'has_news', cardinality(a.news) > a.news_read,
+      'spot', a.pinned_spot || jsonb_build_object('id', a.spot_id, 'ttc_cents', coalesce(
+        to_jsonb(i.total_ttc_cents), private.price((a.pinned_spot ->> 'price_cents')::int) -> 'ttc_cents')),
+      'event', private.event_heading(e),
+      'invoice', private.invoice_summary(i))
+    from public.popup_events e left join public.invoices i on i.id = a.invoice_id
+    where e.id = a.event_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.application_letter(a public.applications)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_application jsonb := private.application_json(a);
+begin
+  return jsonb_build_object(
+    'application_id', a.id, 'brand_name', a.brand_name, 'spot_label', a.pinned_spot -> 'label',
+    'event', v_application -> 'event', 'event_title', v_application #> '{event,title}',
+    'invoice', v_application -> 'invoice');
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.application_page(a public.applications)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return private.application_json(a) || jsonb_build_object(
+    'event', (select private.event_json(e) from public.popup_events e where id = a.event_id),
+    'documents', a.pinned_documents,
+    'document_faults', array(select to_jsonb(f) from private.document_faults(a.event_id, a.pinned_documents) f),
+    'spots', private.spots_json(a.event_id),
+    'landmarks', private.landmarks_json(a.event_id));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.application_standing(a public.applications, e public.popup_events)
+ RETURNS text
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select case
+    when a.status = 'rejected' and (a.invoice_id is not null or a.called_off) then 'cancelled'
+    when a.status = 'pending' and e.end_date < private.today() then 'lapsed'
+    else a.status::text end
 $function$;
 
 CREATE OR REPLACE FUNCTION private.as_ordered(b public.bookings, r public.rooms, p_slot public.slot, p_options jsonb)
@@ -825,6 +989,40 @@ begin
   update public.profiles set login_id = p_login_id where id = v_record;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.claimable_spot(p_user_id uuid, p_spot_id uuid)
+ RETURNS public.spots
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_spot public.spots;
+begin
+  perform private.enter_event(p_user_id, (select event_id from public.spots where id = p_spot_id));
+  select * into v_spot from public.spots where id = p_spot_id;
+  if not found then perform private.refuse_not_found(); end if;
+  if (case when private.current_spot_status(v_spot) = 'available'
+    then exists (select from private.still_waiting where event_id = v_spot.event_id)
+    else v_spot.held_by is distinct from p_user_id end)
+  then
+    perform private.refuse('spot_taken', 'This spot was just taken');
+  end if;
+  return v_spot;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.clear_map(p_event_id uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.drop_lapsed_offers(p_event_id);
+  if exists (select from public.spots s where event_id = p_event_id and private.is_in_use(s)) then
+    perform private.refuse('map_in_use', 'Some spots are held or allocated');
+  end if;
+  delete from public.spots where event_id = p_event_id;
+  delete from private.landmarks where event_id = p_event_id;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.client_json(p public.profiles)
  RETURNS jsonb
  LANGUAGE sql
@@ -968,12 +1166,26 @@ begin
     'DAY', private.slot_state('DAY', p_closed, p_taken));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.days_to_change_event()
+ RETURNS integer
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$ select 7 $function$;
+
 CREATE OR REPLACE FUNCTION private.deadline_ahead(p_date date, p_slot public.slot)
  RETURNS timestamp with time zone
  LANGUAGE sql
  STABLE
 AS $function$
   select case when private.is_cancellable(p_date, p_slot) then private.cancel_deadline(p_date, p_slot) end
+$function$;
+
+CREATE OR REPLACE FUNCTION private.decision_json(a public.applications)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select private.application_json(a) || jsonb_build_object('next_id', private.next_to_review(a))
 $function$;
 
 CREATE OR REPLACE FUNCTION private.deletion_blockers(p_user_id uuid)
@@ -1012,6 +1224,23 @@ begin
   exception when sqlstate 'PT409' then
     return query select 'last_staff', sqlerrm, '{}'::jsonb;
   end;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.document_faults(p_event_id uuid, p_documents jsonb)
+ RETURNS TABLE(type public.document_type, name text, expires_on date)
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return query
+    select required, best.name, best.expires_on
+    from public.popup_events e cross join unnest(e.required_documents) required
+    left join lateral (
+      select * from jsonb_to_recordset(p_documents) d (type public.document_type, name text, expires_on date)
+      where d.type = required order by d.expires_on desc nulls first limit 1) best on true
+    where e.id = p_event_id and (best.type is null or best.expires_on < e.end_date)
+    order by required;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.domiciled_by_month(p_months date[])
@@ -1113,6 +1342,16 @@ CREATE OR REPLACE FUNCTION private.dossier_heading(f public.domiciliation_files)
  STABLE
 AS $function$ select jsonb_build_object('id', f.id, 'legal_name', f.legal_name) $function$;
 
+CREATE OR REPLACE FUNCTION private.drop_lapsed_offers(p_event_id uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.step_aside(event_id, user_id) from private.offers
+  where event_id = p_event_id and held_until <= private.now();
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.due_lists()
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -1153,6 +1392,21 @@ CREATE OR REPLACE FUNCTION private.edit_own_details(p_sent jsonb, p_was jsonb DE
 AS $function$
 begin
   return private.store_details(private.with_details(private.lock_profile(private.require_user()), p_sent, p_was));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.end_application(p_application_id uuid, p_status public.application_status, p_reason text DEFAULT NULL::text)
+ RETURNS public.applications
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  update public.applications set status = p_status, staff_reason = p_reason
+  where id = p_application_id returning * into v_application;
+  perform private.set_spot_status(v_application.spot_id, 'available');
+  perform private.serve_waiting_list(v_application.event_id);
+  return v_application;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.end_domiciliations(p_user_id uuid)
@@ -1196,6 +1450,70 @@ begin
   end loop;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.enter_event(p_user_id uuid, p_event_id uuid)
+ RETURNS public.popup_events
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events;
+begin
+  perform private.lock_profile(p_user_id);
+  v_event := private.lock_event(p_event_id);
+  if v_event.status = 'closed' then
+    perform private.refuse('event_closed', 'This event is closed to applications');
+  elsif private.event_phase(v_event) <> 'open' then
+    perform private.refuse('deadline_passed', 'The application deadline has passed');
+  end if;
+  if private.has_applied(p_event_id, p_user_id) then
+    perform private.refuse('already_applied', 'You already have an application for this event');
+  end if;
+  perform private.serve_waiting_list(p_event_id);
+  return v_event;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.event_heading(e public.popup_events)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select jsonb_build_object(
+    'id', e.id, 'title', e.title, 'start_date', e.start_date, 'end_date', e.end_date, 'hours', e.hours,
+    'phase', private.event_phase(e))
+$function$;
+
+CREATE OR REPLACE FUNCTION private.event_phase(e public.popup_events)
+ RETURNS text
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select case
+    when e.cancelled_at is not null then 'cancelled'
+    when e.status = 'open' and private.now() <= e.apply_deadline then 'open'
+    when e.end_date < private.today() then 'over'
+    when e.status = 'open' then 'deadline_passed'
+    when e.was_opened then 'closed'
+    else 'draft' end
+$function$;
+
+CREATE OR REPLACE FUNCTION private.event_summary(e public.popup_events)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return private.event_json(e) || (
+    select jsonb_build_object(
+      'total_spots', count(*),
+      'free_spots', count(*) filter (where is_free),
+      'allocated_spots', count(*) filter (where s.status = 'allocated'),
+      'blocked_spots', count(*) filter (where s.status = 'blocked'),
+      'lowest_price', private.price(min(price_cents) filter (where is_free)))
+    from public.spots s, lateral (select private.current_spot_status(s) = 'available' as is_free) state
+    where event_id = e.id);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.extras_for(p_room_id uuid, b public.bookings)
  RETURNS jsonb[]
  LANGUAGE plpgsql
@@ -1210,6 +1528,16 @@ begin
       coalesce(sold, to_jsonb(offered)) extra
     where offered.id is not null or b.room_id = p_room_id
     order by extra ->> 'name', extra ->> 'id');
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.follow_deadline(e public.popup_events)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  update public.spots set held_until = e.apply_deadline where event_id = e.id and held_until > e.apply_deadline;
+  perform private.serve_waiting_list(e.id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.forget_login()
@@ -1287,6 +1615,27 @@ begin
   return new;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.has_applied(p_event_id uuid, p_user_id uuid)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return exists (
+    select from public.applications
+    where user_id = p_user_id and event_id = p_event_id and status in ('pending', 'accepted'));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.has_arrived(a public.applications, p_end_date date)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select a.arrived_at is not null
+    and (private.reunion_date(a.arrived_at) = private.today() or p_end_date < private.today())
+$function$;
+
 CREATE OR REPLACE FUNCTION private.has_email(p_file_id uuid)
  RETURNS boolean
  LANGUAGE plpgsql
@@ -1299,6 +1648,14 @@ begin
     where f.id = p_file_id and p.email is not null);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.has_free_exit(a public.applications)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select (a.status = 'accepted' and private.now() < a.free_exit_until) is true
+$function$;
+
 CREATE OR REPLACE FUNCTION private.has_luhn_key(p_digits text)
  RETURNS boolean
  LANGUAGE plpgsql
@@ -1309,6 +1666,17 @@ begin
   return (
     select sum(case when place % 2 = 0 then digit::int * 2 % 10 + digit::int / 5 else digit::int end) % 10 = 0
     from string_to_table(reverse(p_digits), null) with ordinality d (digit, place));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.has_participants(p_event_id uuid)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return exists (select from public.applications where event_id = p_event_id)
+    or exists (select from private.waiting_list where event_id = p_event_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.id_expiry(p_documents jsonb)
@@ -1496,6 +1864,12 @@ AS $function$
   select private.domiciliation_allows(f.status, 'serve') and coalesce(f.id_expires_on < private.today(), false)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.is_in_use(s public.spots)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$ select private.current_spot_status(s) in ('held', 'allocated') $function$;
+
 CREATE OR REPLACE FUNCTION private.is_late(i public.invoices)
  RETURNS boolean
  LANGUAGE sql
@@ -1556,6 +1930,26 @@ CREATE OR REPLACE FUNCTION private.is_shared_with_staff(p_key text)
 AS $function$
   select private.is_centre_paper(p_key) or exists (select from private.file_uses where key = p_key and is_shared)
 $function$;
+
+CREATE OR REPLACE FUNCTION private.is_staying(p_user_id uuid)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform from public.profiles where id = p_user_id for key share skip locked;
+  return found;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.is_waiting(p_event_id uuid, p_user_id uuid)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return exists (select from private.waiting_list where event_id = p_event_id and user_id = p_user_id);
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.issue_invoice(p_user_id uuid, p_kind public.invoice_kind, p_lines jsonb, p_due_date date, p_service_date date DEFAULT NULL::date, p_buyer jsonb DEFAULT '{}'::jsonb, p_replaced public.invoices DEFAULT NULL::public.invoices, p_vat_rate_bp integer DEFAULT NULL::integer)
  RETURNS public.invoices
@@ -1649,6 +2043,18 @@ begin
       ) keyed (key, id, is_running)
       join public.profiles p on p.id = keyed.id where private.is_client(p)
       order by p.id for key share of p) candidates);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.landmarks_json(p_event_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select coalesce(json_agg(landmark), '[]') from (
+      select "row", col, kind from private.landmarks where event_id = p_event_id order by "row", col) landmark);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.last_reminded_at(p_user_id uuid)
@@ -1775,6 +2181,34 @@ AS $function$
   select pg_advisory_xact_lock(hashtextextended('companies', 0))
 $function$;
 
+CREATE OR REPLACE FUNCTION private.lock_exhibitors(p_event_id uuid)
+ RETURNS public.applications[]
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_applications public.applications[] := array(
+    select a from public.applications a
+    where event_id = p_event_id and status in ('pending', 'accepted') order by position);
+begin
+  perform private.lock_invoices(array(select invoice_id from unnest(v_applications)));
+  return v_applications;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.lock_free_spots(p_event_id uuid, p_spot_ids uuid[])
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_spot_count(cardinality(p_spot_ids));
+  perform private.lock_event(p_event_id);
+  perform private.drop_lapsed_offers(p_event_id);
+  perform private.refuse(
+    'spot_in_use', 'A held or allocated spot cannot be changed or removed', jsonb_build_object('label', label))
+  from public.spots s where event_id = p_event_id and id = any (p_spot_ids) and private.is_in_use(s);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.lock_invoice(p_invoice_id uuid)
  RETURNS public.invoices
  LANGUAGE plpgsql
@@ -1824,6 +2258,27 @@ begin
     perform private.refuse('mixed_clients', 'A payment comes from one client', p_status => 400);
   end if;
   perform private.lock_invoices(p_invoice_ids);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.lock_market(p_event_id uuid)
+ RETURNS public.popup_events
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_people uuid[];
+  v_event public.popup_events;
+begin
+  loop
+    begin
+      v_people := private.people_in(p_event_id);
+      perform from public.profiles where id = any (v_people) order by id for no key update;
+      v_event := private.lock_event(p_event_id);
+      if private.people_in(p_event_id) <@ v_people then return v_event; end if;
+      raise sqlstate 'VR001';
+    exception when sqlstate 'VR001' then null;
+    end;
+  end loop;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.lock_post(p_notice_id uuid)
@@ -1990,6 +2445,40 @@ begin
     p_client.id, p_kind, private.message_mail(p_thread, p_message) || jsonb_build_object('by_mail', v_by_mail));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.makes_offers(e public.popup_events)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$ select e.status = 'open' and private.now() < e.apply_deadline $function$;
+
+CREATE OR REPLACE FUNCTION private.map_json(p_event_id uuid, p_user_id uuid, p_known_version text DEFAULT NULL::text)
+ RETURNS json
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_event jsonb := (select private.event_summary(e) from public.popup_events e where id = p_event_id);
+  v_stake jsonb := private.stake_in_event(p_event_id, p_user_id);
+  v_version text := private.spots_version(p_event_id);
+begin
+  if v_event is null then perform private.refuse_not_found(); end if;
+  return json_build_object(
+    'now', private.now(),
+    'event', v_event,
+    'hold', v_stake -> 'hold',
+    'waiting_place', v_stake -> 'waiting_place',
+    'application', v_stake -> 'application',
+    'version', v_version,
+    'spots', case when p_known_version is distinct from v_version then private.spots_json(p_event_id) end,
+    'landmarks', private.landmarks_json(p_event_id),
+    'last_details', (
+      select jsonb_build_object(
+        'brand_name', brand_name, 'category', category, 'description', description,
+        'document_ids', document_ids)
+      from public.applications where user_id = p_user_id order by position desc limit 1));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.mark_refunded(p_refund_id uuid, p_method public.payment_method, p_reference text, p_at timestamp with time zone)
  RETURNS public.refunds
  LANGUAGE plpgsql
@@ -2031,6 +2520,19 @@ begin
       select count(*) as spots, count(*) filter (where status = 'allocated') as sold
       from public.spots where event_id = e.id and status in ('available', 'held', 'allocated')) fill
     where fill.spots > 0 order by e.start_date desc, e.id desc));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.markets_between(p_start date, p_end date)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return to_jsonb(array(
+    select private.event_heading(e) from public.popup_events e
+    where end_date >= p_start and start_date <= p_end and cancelled_at is null
+    order by start_date, id));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.matches(p_text text, p_patterns text[])
@@ -2253,6 +2755,25 @@ CREATE OR REPLACE FUNCTION private.national_number(p_text text)
  IMMUTABLE
 RETURN regexp_replace(p_text, '^\(?(\+|00)([17]|(2[1-689]|3[578]|42|5[09]|6[7-9]|8[0357-9]|9[679])[0-9]|[2-689][0-9])0?(?=[0-9]{6})'::text, ''::text);
 
+CREATE OR REPLACE FUNCTION private.next_hold_length(p_user_id uuid, p_event_id uuid)
+ RETURNS interval
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_since timestamptz := private.now() - interval '24 hours';
+  v_left interval;
+begin
+  select interval '60 minutes'
+    - coalesce(sum(least(ended_at, private.now()) - greatest(started_at, v_since)), '0') into v_left
+  from private.hold_spans
+  where user_id = p_user_id and event_id = p_event_id and ended_at > v_since and started_at < private.now();
+  if v_left < interval '1 minute' then
+    perform private.refuse('hold_limit', 'A client may hold spots for 60 minutes in 24 hours', '{"max": 60}', 429);
+  end if;
+  return least(v_left, interval '15 minutes');
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.next_number(p_series text, OUT number text, OUT issued_on date)
  RETURNS record
  LANGUAGE plpgsql
@@ -2267,6 +2788,33 @@ begin
     set last_number = c.last_number + 1, last_date = greatest(c.last_date, excluded.last_date)
   returning format('%s-%s-%s', c.series, c.year, to_char(c.last_number, 'FM9999900000')), c.last_date
   into number, issued_on;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.next_stall(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select jsonb_build_object('id', a.id, 'label', a.pinned_spot -> 'label', 'event', private.event_heading(e))
+    from public.applications a join public.popup_events e on e.id = a.event_id
+    where a.user_id = p_user_id and a.status = 'accepted' and e.end_date >= private.today()
+    order by e.start_date, e.id limit 1);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.next_to_review(a public.applications)
+ RETURNS uuid
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return coalesce(
+    (select id from public.applications
+      where status = 'pending' and event_id = a.event_id and id <> a.id order by position limit 1),
+    (select id from public.applications where status = 'pending' and id <> a.id order by position limit 1));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.note_stored_file()
@@ -2293,6 +2841,17 @@ begin
     size_bytes = excluded.size_bytes, created_at = excluded.created_at,
     remove_at = case when f.state = 'uploaded' then excluded.remove_at else f.remove_at end;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.notes_json(p_event_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return to_jsonb(array(
+    select to_jsonb(n) - 'event_id' from private.event_notes n where event_id = p_event_id order by id desc));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.notice_ends_on(f public.domiciliation_files)
@@ -2352,6 +2911,29 @@ begin
     select jsonb_build_object(
       'id', id, 'name', name, 'open', array_agg(open order by weekday), 'booked', array_agg(booked order by weekday))
     from weekdays group by id, name, active having active or sum(booked) > 0 order by name, id));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.occupants_json(p_event_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select jsonb_build_object(
+      'applications_by_spot', (
+        select coalesce(jsonb_object_agg(spot_id, jsonb_build_object(
+          'id', id, 'brand_name', brand_name, 'standing', status, 'price_cents', pinned_spot -> 'price_cents')), '{}')
+        from public.applications
+        where event_id = p_event_id and status in ('pending', 'accepted') and spot_id is not null),
+      'holds_by_spot', coalesce(
+        jsonb_object_agg(id, jsonb_build_object(
+          'client', private.client_summary(held_by), 'held_until', held_until,
+          'is_offer', private.is_waiting(event_id, held_by)))
+        filter (where held_by is not null and held_until > private.now()), '{}'),
+      'block_notes', coalesce(jsonb_object_agg(id, block_note) filter (where block_note is not null), '{}'))
+    from public.spots where event_id = p_event_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.optional_day(p_value text, p_field text)
@@ -2484,6 +3066,17 @@ begin
     order by s.position);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.people_in(p_event_id uuid)
+ RETURNS uuid[]
+ LANGUAGE sql
+ STABLE
+ SET search_path TO ''
+AS $function$
+  select array(
+    select user_id from public.applications a where event_id = p_event_id and private.reads_notes(a)
+    union select user_id from private.waiting_list where event_id = p_event_id)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.phone_spellings(p_phone text)
  RETURNS text
  LANGUAGE sql
@@ -2509,6 +3102,15 @@ begin
   end if;
   return (select coalesce(jsonb_agg(private.document_json(d)), '[]') from unnest(v_documents) d);
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.pin_spot(s public.spots)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select jsonb_build_object(
+    'label', s.label, 'width_m', s.width_m, 'depth_m', s.depth_m, 'price_cents', s.price_cents)
+$function$;
 
 CREATE OR REPLACE FUNCTION private.plain_letters(p_text text)
  RETURNS text
@@ -2579,17 +3181,33 @@ end $function$;
 CREATE OR REPLACE FUNCTION private.popup_alerts(p_user_id uuid)
  RETURNS jsonb[]
  LANGUAGE plpgsql
- STABLE
  SET search_path TO ''
 AS $function$
 begin
+  perform private.serve_due_lists(array_agg(event_id)) from private.waiting_list
+  where user_id = p_user_id having count(*) > 0;
   return array(
     (select jsonb_build_object(
-      'kind', 'hold', 'id', s.id, 'params', jsonb_build_object('eventId', e.id, 'spotId', s.id),
-      'spot', s.label, 'event', e.title, 'until', s.held_until)
+      'id', s.id, 'params', jsonb_build_object('eventId', e.id, 'spotId', s.id), 'spot', s.label, 'event', e.title)
+      || case when private.is_waiting(e.id, p_user_id)
+        then jsonb_build_object('kind', 'stall_offered', 'at', s.held_until)
+        else jsonb_build_object('kind', 'hold', 'until', s.held_until) end
     from public.spots s join public.popup_events e on e.id = s.event_id
     where s.held_by = p_user_id and s.held_until > private.now()
-    order by s.held_until limit 3));
+    order by s.held_until limit 3)
+    union all
+    -- Each kind of unread news while the application lives. After that, only what ended it.
+    (select jsonb_build_object(
+      'kind', 'stall_' || unread.kind, 'id', a.id, 'params', jsonb_build_object('applicationId', a.id),
+      'spot', a.pinned_spot -> 'label', 'event', e.title, 'day', e.start_date)
+    from public.applications a join public.popup_events e on e.id = a.event_id,
+      lateral (select distinct unnest(a.news[a.news_read + 1:]) as kind) unread
+    where a.user_id = p_user_id and cardinality(a.news) > a.news_read and e.end_date >= private.today()
+      and case
+        when unread.kind = 'note' then private.reads_notes(a)
+        when unread.kind in ('rejected', 'cancelled', 'called_off') then true
+        else a.status in ('pending', 'accepted') end
+    order by e.start_date, a.id, unread.kind limit 5));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.post_json(m public.mail_notices)
@@ -2688,6 +3306,12 @@ exception when sqlstate 'PT400' then
   contract := null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.reads_notes(a public.applications)
+ RETURNS boolean
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$ select a.status in ('pending', 'accepted') or a.called_off $function$;
+
 CREATE OR REPLACE FUNCTION private.rebill(p_old public.bookings, p_new public.bookings)
  RETURNS uuid
  LANGUAGE plpgsql
@@ -2752,6 +3376,25 @@ begin
   v_receipt := private.receipt(v_payment);
   perform private.mail_client(user_id, 'invoice_paid', v_receipt) from public.invoices where id = v_payment.invoice_id;
   return v_receipt;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.record_hold_span()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  if old.held_until > private.now() then
+    update private.hold_spans set ended_at = private.now()
+    where user_id = old.held_by and event_id = old.event_id and ended_at > private.now();
+  end if;
+  if new.held_by is not null and new.held_until > private.now()
+    and not private.is_waiting(new.event_id, new.held_by)
+  then
+    insert into private.hold_spans values (new.held_by, new.event_id, private.now(), new.held_until);
+  end if;
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.refresh_reminder(p_user_id uuid)
@@ -2823,6 +3466,21 @@ AS $function$
   select private.refuse('file_missing', 'This file was not uploaded', p_status => 404)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.reinvoice_stall(a public.applications, e public.popup_events, p_reason text)
+ RETURNS public.applications
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_invoice public.invoices;
+begin
+  if a.invoice_id is null then return a; end if;
+  v_invoice := private.replace_invoice(
+    a.invoice_id, private.stall_lines(a, e), private.stall_due_date(e), e.start_date, p_reason, p_same_terms => true);
+  update public.applications set invoice_id = v_invoice.id where id = a.id returning * into a;
+  return a;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.release_bookings(p_user_id uuid)
  RETURNS jsonb
  LANGUAGE sql
@@ -2838,6 +3496,42 @@ AS $function$
   ) order by b.date, b.halves), '[]')
   from released b join public.rooms r on r.id = b.room_id join public.invoices i on i.id = b.invoice_id
 $function$;
+
+CREATE OR REPLACE FUNCTION private.release_stalls(p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_event_id uuid;
+  v_event public.popup_events;
+  v_application public.applications;
+  v_ended jsonb := '[]';
+begin
+  perform private.lock_profile(p_user_id);
+  for v_event_id in
+    select event_id from public.spots where held_by = p_user_id
+    union
+    select event_id from private.waiting_list where user_id = p_user_id
+    union
+    select event_id from public.applications where user_id = p_user_id and status in ('pending', 'accepted')
+    order by 1
+  loop
+    v_event := private.lock_event(v_event_id);
+    perform private.step_aside(v_event_id, p_user_id);
+    select * into v_application from public.applications
+    where user_id = p_user_id and event_id = v_event_id
+      and (status = 'pending' or status = 'accepted' and v_event.end_date >= private.today());
+    if found then
+      perform private.end_application(v_application.id, 'withdrawn');
+      v_ended := v_ended || jsonb_build_object(
+        'event_title', v_event.title, 'start_date', v_event.start_date,
+        'spot_label', v_application.pinned_spot -> 'label', 'status', v_application.status);
+    end if;
+    perform private.serve_waiting_list(v_event_id);
+  end loop;
+  return v_ended;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.release_uploads()
  RETURNS trigger
@@ -3042,6 +3736,41 @@ begin
   end if;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.require_documents(p_event_id uuid, p_documents jsonb)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_fault record;
+begin
+  for v_fault in select * from private.document_faults(p_event_id, p_documents) loop
+    if v_fault.name is null then
+      perform private.refuse(
+        'required_document_missing', format('This event requires a document: %s', v_fault.type), to_jsonb(v_fault));
+    end if;
+    perform private.refuse(
+      'required_document_expires', format('%s expires before the event ends', v_fault.name), to_jsonb(v_fault));
+  end loop;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_event_dates(e public.popup_events, p_have_moved boolean)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if (e.start_date between '2000-01-01' and e.end_date and e.end_date < '2200-01-01') is not true then
+    perform private.refuse_invalid('dates');
+  end if;
+  if (private.reunion_date(e.apply_deadline) between '2000-01-01' and e.end_date) is not true then
+    perform private.refuse_invalid('apply_deadline');
+  end if;
+  if p_have_moved and e.end_date < private.today() then
+    perform private.refuse('event_in_past', 'These dates have passed', p_status => 400);
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.require_free(p_room_id uuid, p_date date, p_slot public.slot)
  RETURNS void
  LANGUAGE plpgsql
@@ -3089,6 +3818,19 @@ begin
   end loop;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.require_going_ahead(e public.popup_events, p_grace_days integer DEFAULT 0)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if e.cancelled_at is not null then
+    perform private.refuse('event_cancelled', 'This event was cancelled');
+  elsif e.end_date + p_grace_days < private.today() then
+    perform private.refuse('event_over', 'This event is over');
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.require_only_contract(f public.domiciliation_files)
  RETURNS void
  LANGUAGE plpgsql
@@ -3113,6 +3855,17 @@ begin
     perform private.refuse('invoice_already_paid', 'This invoice is already paid', jsonb_build_object('number', i.number));
   elsif i.status = 'void' then
     perform private.refuse('invoice_is_void', 'This invoice is void', jsonb_build_object('number', i.number));
+  end if;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_place(p_row integer, p_col integer)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if (p_row between 0 and 99 and p_col between 0 and 99) is not true then
+    perform private.refuse_invalid('place');
   end if;
 end $function$;
 
@@ -3467,6 +4220,23 @@ CREATE OR REPLACE FUNCTION private.searchable(VARIADIC p_fields text[])
  IMMUTABLE
 RETURN replace(regexp_replace(regexp_replace(private.plain_letters(array_to_string(p_fields, chr(1))), '[!-/:-@\[-`{-~°·•]'::text, ''::text, 'g'::text), '\s*([0-9]+)\s*'::text, '\1'::text, 'g'::text), chr(1), ' '::text);
 
+CREATE OR REPLACE FUNCTION private.seat_exhibitor(a public.applications, s public.spots, e public.popup_events, p_keep_price boolean)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_from jsonb := a.pinned_spot;
+begin
+  if p_keep_price then s.price_cents := v_from ->> 'price_cents'; end if;
+  update public.applications set spot_id = s.id, pinned_spot = private.pin_spot(s) where id = a.id returning * into a;
+  perform private.set_spot_status(
+    s.id, case a.status when 'accepted' then 'allocated' else 'held' end::public.spot_status);
+  perform private.tell_exhibitor(
+    private.reinvoice_stall(a, e, 'Changement d’emplacement'), 'moved', 'stall_moved',
+    jsonb_build_object('old_label', v_from -> 'label', 'price', private.price(s.price_cents)));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.seller_snapshot(c public.centre)
  RETURNS jsonb
  LANGUAGE sql
@@ -3504,6 +4274,71 @@ begin
     from private.series_ahead(p_series_id, p_today) b join public.invoices i on i.id = b.invoice_id
     having count(*) > 1);
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.serve_due_lists(p_event_ids uuid[] DEFAULT NULL::uuid[])
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_event_ids uuid[] := coalesce(p_event_ids, array(select distinct event_id from private.waiting_list));
+  v_event_id uuid;
+begin
+  for v_event_id in
+    select id from public.popup_events e
+    where id = any (v_event_ids) and case
+      when not exists (select from private.waiting_list where event_id = e.id) then false
+      when (select min(held_until) from private.offers where event_id = e.id) <= private.now() then true
+      else private.makes_offers(e)
+        and (select count(*) from private.still_waiting where event_id = e.id) > 0
+        and (private.event_summary(e) ->> 'free_spots')::int > 0 end
+    order by id for no key update
+  loop
+    perform private.serve_waiting_list(v_event_id);
+  end loop;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.serve_waiting_list(p_event_id uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events;
+  v_until timestamptz;
+  v_offer record;
+begin
+  if not exists (select from private.waiting_list where event_id = p_event_id) then return; end if;
+  perform private.drop_lapsed_offers(p_event_id);
+  select * into v_event from public.popup_events e where id = p_event_id and private.makes_offers(e);
+  if not found then return; end if;
+  v_until := least(private.now() + interval '24 hours', v_event.apply_deadline);
+
+  for v_offer in
+    select * from (
+      select id, label, price_cents, row_number() over (order by "row", col) as turn from public.spots s
+      where event_id = p_event_id and private.current_spot_status(s) = 'available'
+    ) free join (
+      select user_id, row_number() over (order by position) as turn from private.still_waiting
+      where event_id = p_event_id
+    ) waiting using (turn) order by turn
+  loop
+    continue when not private.is_staying(v_offer.user_id);
+    update public.spots set status = 'held', held_by = v_offer.user_id, held_until = v_until where id = v_offer.id;
+    perform private.mail_client(v_offer.user_id, 'spot_offered', jsonb_build_object(
+      'event', private.event_heading(v_event), 'spot_label', v_offer.label,
+      'price', private.price(v_offer.price_cents), 'until', v_until));
+  end loop;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.set_spot_status(p_spot_id uuid, p_status public.spot_status)
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  update public.spots set status = p_status, held_by = null, held_until = null, block_note = null
+  where id = p_spot_id
+$function$;
 
 CREATE OR REPLACE FUNCTION private.set_termination(f public.domiciliation_files, p_is_given boolean)
  RETURNS boolean
@@ -3631,6 +4466,21 @@ begin
   return v_until;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.spot_to_give(e public.popup_events, p_spot_id uuid)
+ RETURNS public.spots
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_spot public.spots;
+begin
+  perform private.require_going_ahead(e);
+  perform private.serve_waiting_list(e.id);
+  select * into v_spot from public.spots where id = p_spot_id and event_id = e.id;
+  if not found then perform private.refuse_not_found(); end if;
+  return v_spot;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.staff_counts()
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -3652,6 +4502,18 @@ begin
     'on_closed_days', (select count(distinct booking_id) from private.bookings_hit));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.staff_map_json(p_event_id uuid, p_staff_id uuid, p_known_version text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+declare
+  v_map jsonb := private.map_json(p_event_id, p_staff_id, p_known_version);
+begin
+  return v_map || case when v_map -> 'spots' = 'null' then '{}' else private.occupants_json(p_event_id) end;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.staff_room_json(r public.rooms)
  RETURNS jsonb
  LANGUAGE sql
@@ -3659,6 +4521,55 @@ CREATE OR REPLACE FUNCTION private.staff_room_json(r public.rooms)
 AS $function$
   select to_jsonb(r) || private.room_json(r) || jsonb_build_object('can_delete', not private.was_booked(r.id))
 $function$;
+
+CREATE OR REPLACE FUNCTION private.stake_in_event(p_event_id uuid, p_user_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return jsonb_build_object(
+    'hold', (
+      select jsonb_build_object(
+        'spot_id', id, 'label', label, 'held_until', held_until,
+        'is_offer', private.is_waiting(p_event_id, p_user_id))
+      from public.spots
+      where held_by = p_user_id and event_id = p_event_id and held_until > private.now()),
+    'waiting_place', private.waiting_place(p_event_id, p_user_id),
+    'application', (
+      select private.application_json(a) from public.applications a
+      where user_id = p_user_id and event_id = p_event_id and status in ('pending', 'accepted')));
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.stall_due_date(e public.popup_events)
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+AS $function$ select greatest(private.today(), least(private.today() + 7, e.start_date)) $function$;
+
+CREATE OR REPLACE FUNCTION private.stall_lines(a public.applications, e public.popup_events)
+ RETURNS jsonb
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select jsonb_build_array(jsonb_build_object(
+    'label', format('Emplacement %s, %s, %s', a.pinned_spot ->> 'label', e.title,
+      format(case when e.start_date = e.end_date then 'le %s' else 'du %s au %s' end,
+        to_char(e.start_date, 'DD/MM/YYYY'), to_char(e.end_date, 'DD/MM/YYYY'))),
+    'qty', 1, 'unitCents', a.pinned_spot -> 'price_cents'))
+$function$;
+
+CREATE OR REPLACE FUNCTION private.step_aside(p_event_id uuid, p_user_id uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.release_hold(p_user_id, p_event_id);
+  delete from private.waiting_list where event_id = p_event_id and user_id = p_user_id;
+  if found then perform private.unsend_offer(p_event_id, p_user_id); end if;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.store_details(p public.profiles)
  RETURNS jsonb
@@ -3701,6 +4612,29 @@ CREATE OR REPLACE FUNCTION private.takes_cards_only()
  LANGUAGE sql
  STABLE
 AS $function$ select exists (select from private.payment_processor where not desk_payments) $function$;
+
+CREATE OR REPLACE FUNCTION private.tell_exhibitor(a public.applications, p_news text, p_mail_kind text, p_data jsonb)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  update public.applications set news = news || p_news where id = a.id;
+  perform private.mail_client(a.user_id, p_mail_kind, private.application_letter(a) || p_data);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.tell_hold_ended(e public.popup_events, p_user_id uuid, p_cause text)
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  if private.is_staying(p_user_id) then
+    perform private.unsend_offer(e.id, p_user_id);
+    perform private.mail_client(
+      p_user_id, 'hold_ended', jsonb_build_object('event', private.event_heading(e), 'cause', p_cause));
+  end if;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.track_file_uses()
  RETURNS trigger
@@ -3782,6 +4716,15 @@ AS $function$
     and received_at < private.reunion_instant((p_day - interval '3 months')::date + 1, '00:00')
 $function$;
 
+CREATE OR REPLACE FUNCTION private.unsend_offer(p_event_id uuid, p_user_id uuid)
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  select private.withdraw_mail(
+    p_user_id, 'spot_offered', jsonb_build_object('event', jsonb_build_object('id', p_event_id)))
+$function$;
+
 CREATE OR REPLACE FUNCTION private.vat_within(p_paid_cents bigint, p_vat_cents bigint, p_ttc_cents bigint)
  RETURNS bigint
  LANGUAGE sql
@@ -3812,6 +4755,18 @@ begin
   insert into public.refunds (invoice_id, payment_id, amount_cents, cause)
   select invoice_id, payment_id, -amount_cents, v_cause from released;
   perform private.settle_invoices(array[p_invoice_id]);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.waiting_place(p_event_id uuid, p_user_id uuid)
+ RETURNS bigint
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return (
+    select (select count(*) from private.still_waiting where event_id = p_event_id and position <= me.position)
+    from private.still_waiting me where event_id = p_event_id and user_id = p_user_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.waiting_post(p_file_id uuid)
@@ -3920,6 +4875,22 @@ AS $function$
     order by random() limit 20) batch
 $function$;
 
+CREATE OR REPLACE FUNCTION public.accept_application(p_application_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_application := private.lock_application(p_application_id);
+  if v_application.status = 'accepted' then return private.decision_json(v_application); end if;
+  perform private.require_application_status(v_application, 'pending');
+  return private.announce_decision(private.accept(v_application));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.activate_domiciliation(p_file_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4003,6 +4974,41 @@ begin
   perform private.bill_domiciliation(f);
   perform private.remember(p_request_id, jsonb_build_object('id', f.id));
   return public.domiciliation_file(f.id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.allocate_spot(p_spot_id uuid, p_user_id uuid, p_brand_name text, p_category text, p_request_id uuid, p_price_cents integer DEFAULT NULL::integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_event public.popup_events;
+  v_spot public.spots;
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'allocate_spot');
+  if v_first is not null then return v_first; end if;
+  perform private.lock_profile(p_user_id);
+  v_event := private.lock_event((select event_id from public.spots where id = p_spot_id));
+  -- Opening an event has made the same check.
+  if private.event_phase(v_event) = 'draft' then perform private.require_seller_identity(); end if;
+  if private.has_applied(v_event.id, p_user_id) then
+    perform private.refuse('client_has_spot', 'This client already has a spot in this event');
+  end if;
+  v_spot := private.spot_to_give(v_event, p_spot_id);
+  if private.is_in_use(v_spot) and v_spot.held_by is distinct from p_user_id then
+    perform private.refuse('spot_taken', 'This spot was just taken');
+  end if;
+  if p_price_cents <> v_spot.price_cents then
+    perform private.refuse('spot_price_changed', 'The price has changed', private.price(v_spot.price_cents));
+  end if;
+
+  v_application := private.accept(private.add_application(p_user_id, v_spot, p_brand_name, p_category, '', '[]'));
+  perform private.tell_exhibitor(v_application, 'accepted', 'application_decided', '{"status": "placed"}');
+  return private.remember(p_request_id, private.application_json(v_application));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.announce_due_post()
@@ -4095,6 +5101,28 @@ AS $function$
 begin
   perform private.require_staff();
   return private.month_journal(private.month_days(p_month));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.block_spots(p_event_id uuid, p_spot_ids uuid[], p_blocked boolean DEFAULT true, p_note text DEFAULT NULL::text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  if p_blocked then
+    perform private.lock_free_spots(p_event_id, p_spot_ids);
+    update public.spots set
+      status = 'blocked', held_by = null, held_until = null, block_note = private.optional_text(p_note, 'note', 120)
+    where event_id = p_event_id and id = any (p_spot_ids);
+  else
+    perform private.lock_event(p_event_id);
+    update public.spots set status = 'available', block_note = null
+    where event_id = p_event_id and id = any (p_spot_ids) and status = 'blocked';
+    perform private.serve_waiting_list(p_event_id);
+  end if;
+  return '{}';
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.book_for_client(p_user_id uuid, p_room_id uuid, p_date date, p_slot public.slot, p_request_id uuid, p_price_cents integer DEFAULT NULL::integer, p_vat_rate_bp integer DEFAULT NULL::integer, p_options jsonb DEFAULT NULL::jsonb, p_more_dates date[] DEFAULT '{}'::date[])
@@ -4208,6 +5236,27 @@ begin
       where series_id = p_series_id order by date, halves, id));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.cancel_allocation(p_application_id uuid, p_reason text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_application := private.lock_application(p_application_id);
+  if private.application_json(v_application) ->> 'standing' = 'cancelled' then
+    return private.decision_json(v_application);
+  end if;
+  perform private.require_application_status(v_application, 'accepted');
+  v_application := private.end_application(
+    p_application_id, 'rejected', private.required_text(p_reason, 'reason', 500));
+  perform private.void_invoice(v_application.invoice_id, v_application.staff_reason);
+  return private.announce_decision(v_application);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.cancel_booking(p_booking_id uuid, p_reason text DEFAULT NULL::text)
  RETURNS jsonb
  LANGUAGE sql
@@ -4268,6 +5317,44 @@ begin
   v_ids := array(select distinct booking_id from private.bookings_hit where booking_id = any (p_booking_ids));
   perform private.cancel_bookings(v_ids, private.required_text(p_reason, 'reason', 500));
   return private.remember(p_request_id, jsonb_build_object('cancelled', cardinality(v_ids)));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.cancel_event(p_event_id uuid, p_reason text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_reason text;
+  v_event public.popup_events;
+  v_change jsonb;
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_reason := private.required_text(p_reason, 'reason', 500);
+  v_event := private.lock_market(p_event_id);
+  if v_event.cancelled_at is not null then return private.event_json(v_event); end if;
+  perform private.require_going_ahead(v_event, private.days_to_change_event());
+
+  update public.popup_events set status = 'closed', cancelled_at = private.now()
+  where id = p_event_id returning * into v_event;
+  insert into private.event_notes (event_id, kind, body) values (p_event_id, 'cancelled', v_reason);
+  v_change := jsonb_build_object('reason', v_reason, 'event', private.event_heading(v_event));
+  perform private.step_aside(event_id, user_id), private.mail_client(user_id, 'event_cancelled', v_change)
+  from private.waiting_list where event_id = p_event_id;
+  perform private.set_spot_status(id, 'available') from public.spots
+  where event_id = p_event_id and held_by is not null;
+
+  foreach v_application in array private.lock_exhibitors(p_event_id) loop
+    update public.applications set called_off = true where id = v_application.id;
+    v_application := private.end_application(v_application.id, 'rejected', v_reason);
+    if v_application.invoice_id is not null then
+      perform private.void_invoice(v_application.invoice_id, 'Marché annulé : ' || v_reason);
+    end if;
+    perform private.tell_exhibitor(v_application, 'called_off', 'event_cancelled', v_change);
+  end loop;
+  return private.event_json(v_event);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.claim_mail()
@@ -4370,6 +5457,26 @@ begin
       p_refund_id, 'card', private.required_text(p_reference, 'reference', 120), private.now());
   end if;
   return private.refund_json(v_refund);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.copy_spots(p_event_id uuid, p_from_event_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform private.lock_event(p_event_id);
+  perform private.clear_map(p_event_id);
+  insert into public.spots (event_id, label, "row", col, width_m, depth_m, price_cents)
+  select p_event_id, label, "row", col, width_m, depth_m, price_cents
+  from public.spots where event_id = p_from_event_id;
+  if not found then perform private.refuse('map_empty', 'The map has no spots'); end if;
+  insert into private.landmarks (event_id, "row", col, kind)
+  select p_event_id, "row", col, kind from private.landmarks where event_id = p_from_event_id;
+  perform private.serve_waiting_list(p_event_id);
+  return '{}';
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.correct_paper_contract(p_file_id uuid, p_contract jsonb, p_was jsonb DEFAULT NULL::jsonb)
@@ -4484,6 +5591,23 @@ begin
   delete from public.documents where id = p_document_id and user_id = v_user;
   if not found then perform private.refuse_not_found(); end if;
   return private.remember(p_request_id, '{}');
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.delete_event(p_event_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform from public.popup_events where id = p_event_id for update;
+  if private.has_participants(p_event_id) then
+    perform private.refuse('event_has_applications', 'An event with applications cannot be deleted');
+  end if;
+  perform private.clear_map(p_event_id);
+  delete from public.popup_events where id = p_event_id;
+  return '{}';
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.delete_extra(p_extra_id uuid)
@@ -4644,6 +5768,69 @@ begin
   return private.remember(p_request_id, jsonb_build_object('email', v_email));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.event_map(p_event_id uuid, p_known_version text DEFAULT NULL::text)
+ RETURNS json
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  perform private.serve_due_lists(array[p_event_id]);
+  return private.map_json(p_event_id, v_user, p_known_version);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.event_roster(p_event_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events;
+begin
+  perform private.require_staff();
+  select * into v_event from public.popup_events where id = p_event_id;
+  if not found then perform private.refuse_not_found(); end if;
+  return json_build_object(
+    'event', private.event_heading(v_event),
+    'waiting', (select count(*) from private.waiting_list where event_id = p_event_id),
+    'items', (
+      select coalesce(json_agg(entry), '[]') from (
+        select a.id, a.spot_id, s.label, a.brand_name, a.category, a.status,
+          private.has_arrived(a, v_event.end_date) as has_arrived, p.full_name, p.phone, p.email,
+          i.number as invoice_number, i.total_ttc_cents, i.paid_cents, i.balance_cents
+        from public.applications a
+        join public.spots s on s.id = a.spot_id and s.event_id = a.event_id
+        join public.profiles p on p.id = a.user_id
+        left join public.invoices i on i.id = a.invoice_id
+        where a.event_id = p_event_id and a.status in ('pending', 'accepted')
+        order by s."row", s.col) entry));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.expire_holds()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_lapsed uuid[];
+begin
+  perform private.serve_due_lists();
+  v_lapsed := array(
+    select id from public.spots s
+    where held_until <= private.now() and private.current_spot_status(s) = 'available'
+      and not private.is_waiting(event_id, held_by)
+    for no key update skip locked);
+  perform private.set_spot_status(id, 'available') from unnest(v_lapsed) id;
+  delete from private.hold_spans where ended_at < private.now() - interval '24 hours';
+  delete from private.waiting_list w using public.popup_events e
+  where e.id = w.event_id and e.end_date + private.days_to_change_event() < private.today();
+  return jsonb_build_object('expired', cardinality(v_lapsed));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.export_month(p_month date)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4705,6 +5892,29 @@ AS $function$
   delete from private.outbox where coalesce(sent_at, abandoned_at) < private.now() - interval '7 days';
 $function$;
 
+CREATE OR REPLACE FUNCTION public.generate_spots(p_event_id uuid, p_rows integer, p_cols integer, p_width_m numeric, p_depth_m numeric, p_price_cents integer, p_aisle_every integer DEFAULT NULL::integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  if (p_rows between 1 and 26 and p_cols between 1 and 40 and coalesce(p_aisle_every, 1) > 0) is not true then
+    perform private.refuse_invalid('grid');
+  end if;
+  perform private.require_spot_count(p_rows * p_cols);
+  perform private.require_spot_terms(p_width_m, p_depth_m, p_price_cents);
+  perform private.lock_event(p_event_id);
+  perform private.clear_map(p_event_id);
+  insert into public.spots (event_id, label, "row", col, width_m, depth_m, price_cents)
+  select p_event_id, chr(ascii('A') + r - 1) || c, r, c + coalesce((c - 1) / p_aisle_every, 0),
+    p_width_m, p_depth_m, p_price_cents
+  from generate_series(1, p_rows) r, generate_series(1, p_cols) c;
+  perform private.serve_waiting_list(p_event_id);
+  return '{}';
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.give_domiciliation_notice(p_file_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -4742,6 +5952,62 @@ AS $function$
   select exists (select from private.pending_mail where next_attempt_at is null)
     or exists (select from private.pending_mail where next_attempt_at <= private.now())
 $function$;
+
+CREATE OR REPLACE FUNCTION public.hold_spot(p_spot_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_spot public.spots := private.claimable_spot(v_user, p_spot_id);
+  v_until timestamptz;
+begin
+  if private.current_spot_status(v_spot) = 'available' then
+    perform private.limit_per_hour('hold_spot', 120);
+    select held_until into v_until from private.offers where event_id = v_spot.event_id and user_id = v_user;
+    if not found then
+      select least(private.now() + private.next_hold_length(v_user, id), apply_deadline) into v_until
+      from public.popup_events where id = v_spot.event_id;
+    end if;
+    perform private.release_hold(v_user, v_spot.event_id);
+    update public.spots set status = 'held', held_by = v_user, held_until = v_until where id = p_spot_id;
+  end if;
+  return private.map_json(v_spot.event_id, v_user);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.home()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  return jsonb_build_object(
+    'now', private.now(),
+    'today', private.today(),
+    'profile', public.my_profile(),
+    'centre', (
+      select to_jsonb(c) || jsonb_build_object('has_seller_identity', private.has_seller_identity())
+      from public.centre c),
+    'unpaid_invoices', (
+      select count(*) from public.invoices where user_id = v_user and status in ('unpaid', 'processing')),
+    'unread_messages', private.unread_messages(v_user),
+    'alerts', private.alerts(v_user),
+    'next_booking', (
+      select private.booking_json(b) from public.bookings b
+      where user_id = v_user and date >= private.today() and status = 'confirmed'
+        and private.slot_end(date, slot) > private.now()
+      order by date, lower(halves) limit 1),
+    'next_stall', private.next_stall(v_user),
+    'featured_room', (
+      select jsonb_build_object('id', id, 'photo_url', photo_url,
+        'from_cents', (select min(price_half_day_cents) from public.rooms where active))
+      from public.rooms where active order by photo_url is null, price_half_day_cents, id limit 1));
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.honour_bookings(p_booking_ids uuid[])
  RETURNS jsonb
@@ -4920,6 +6186,32 @@ begin
   return private.remember(p_request_id, private.invoice_summary(v_invoice));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.join_waiting_list(p_event_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_event public.popup_events := private.enter_event(v_user, p_event_id);
+begin
+  if not private.is_waiting(p_event_id, v_user) then
+    if private.stake_in_event(p_event_id, v_user) ->> 'hold' is not null then
+      perform private.refuse('already_holding', 'You already hold a spot in this event');
+    end if;
+    if (private.event_summary(v_event) ->> 'free_spots')::int > 0 then
+      perform private.refuse('spots_free', 'A spot is free');
+    end if;
+    if (select count(*) from private.waiting_list where event_id = p_event_id) >= 400 then
+      perform private.refuse('waiting_list_full', 'The waiting list is limited to 400 clients', '{"max": 400}');
+    end if;
+    perform private.limit_per_hour('join_waiting_list', 30);
+    insert into private.waiting_list (event_id, user_id) values (p_event_id, v_user);
+  end if;
+  return private.map_json(p_event_id, v_user);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.keep_certificate(p_file_id uuid, p_key text)
  RETURNS void
  LANGUAGE sql
@@ -4949,6 +6241,22 @@ begin
       select * from late
       where p_after is null or (due_date, user_id) > ((p_after ->> 0)::date, (p_after ->> 1)::uuid)
       order by due_date, user_id limit private.page_limit()) page);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.leave_waiting_list(p_event_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  perform private.lock_event(p_event_id);
+  perform private.refuse('offer_waiting', 'A spot has just been offered to you', jsonb_build_object('label', label))
+  from private.offers where event_id = p_event_id and user_id = v_user and held_until > private.now();
+  if private.is_waiting(p_event_id, v_user) then perform private.step_aside(p_event_id, v_user); end if;
+  return public.event_map(p_event_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.legal_list_source(p_kind text, p_day date DEFAULT NULL::date)
@@ -5055,6 +6363,21 @@ begin
     perform private.remember(p_request_id, '{}');
   end if;
   return public.domiciliation_file(p_file_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.mark_application_read(p_application_id uuid, p_count integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  update public.applications set news_read = greatest(news_read, least(p_count, cardinality(news)))
+  where id = p_application_id and user_id = v_user;
+  if not found then perform private.refuse_not_found(); end if;
+  return '{}';
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.mark_list_sent(p_kind text, p_day date DEFAULT NULL::date)
@@ -5176,6 +6499,66 @@ begin
   return private.remember(p_request_id, private.booking_json(v));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.move_exhibitor(p_application_id uuid, p_spot_id uuid, p_swap_with uuid DEFAULT NULL::uuid, p_keep_price boolean DEFAULT true)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_moved public.applications;
+  v_other public.applications;
+  v_event public.popup_events;
+  v_from public.spots;
+  v_to public.spots;
+begin
+  perform private.require_staff();
+  perform from public.profiles
+  where id in (select user_id from public.applications where id in (p_application_id, p_swap_with))
+  order by id for no key update;
+  v_moved := private.lock_application(p_application_id);
+  if v_moved.status <> 'pending' then perform private.require_application_status(v_moved, 'accepted'); end if;
+  if v_moved.spot_id = p_spot_id then return private.application_json(v_moved); end if;
+
+  select * into v_event from public.popup_events where id = v_moved.event_id;
+  select * into v_from from public.spots where id = v_moved.spot_id;
+  v_to := private.spot_to_give(v_event, p_spot_id);
+  select * into v_other from public.applications where spot_id = p_spot_id and status in ('pending', 'accepted');
+  if v_other.id is distinct from p_swap_with or v_other.id is null and private.is_in_use(v_to) then
+    perform private.refuse('map_changed', 'The map has changed meanwhile');
+  end if;
+
+  perform private.lock_invoices(array[v_moved.invoice_id, v_other.invoice_id]);
+  -- A spot has one active application at any moment, so the other steps off first.
+  update public.applications set spot_id = null where id = v_other.id;
+  perform private.seat_exhibitor(v_moved, v_to, v_event, p_keep_price is not false);
+  if v_other.id is null then
+    perform private.set_spot_status(v_from.id, 'available');
+    perform private.serve_waiting_list(v_event.id);
+  else
+    perform private.seat_exhibitor(v_other, v_from, v_event, p_keep_price is not false);
+  end if;
+  return (select private.application_json(a) from public.applications a where id = p_application_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.my_application(p_application_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_application public.applications;
+begin
+  select * into v_application from public.applications where id = p_application_id and user_id = v_user;
+  if not found then perform private.refuse_not_found(); end if;
+  return private.application_page(v_application) || jsonb_build_object(
+    'news_count', cardinality(v_application.news),
+    'notes', case when private.reads_notes(v_application) then private.notes_json(v_application.event_id)
+      else '[]' end);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.my_bookings(p_period text DEFAULT 'upcoming'::text, p_after jsonb DEFAULT NULL::jsonb, p_folded boolean DEFAULT false)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5275,6 +6658,29 @@ declare
   v_user uuid := private.require_user();
 begin
   return (select private.profile_json(p) from public.profiles p where id = v_user);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.open_events(p_after jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_date date := p_after ->> 0;
+  v_id uuid := p_after ->> 1;
+begin
+  perform private.serve_due_lists();
+  return jsonb_build_object('now', private.now()) || (
+    select private.page(
+      jsonb_agg(private.event_summary(e) || private.stake_in_event(e.id, v_user)),
+      jsonb_agg(jsonb_build_array(e.start_date, e.id)))
+    from unnest(array(
+      select e from public.popup_events e
+      where status = 'open' and end_date >= private.today()
+        and (v_date is null or (start_date, id) > (v_date, v_id))
+      order by start_date, id limit private.page_limit())) e);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.open_thread_with(p_user_id uuid, p_subject text, p_body text, p_request_id uuid, p_attachments jsonb DEFAULT NULL::jsonb)
@@ -5531,6 +6937,23 @@ begin
   return public.domiciliation_file(p_file_id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.reject_application(p_application_id uuid, p_reason text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_application := private.lock_application(p_application_id);
+  if v_application.status = 'rejected' then return private.decision_json(v_application); end if;
+  perform private.require_application_status(v_application, 'pending');
+  return private.announce_decision(
+    private.end_application(p_application_id, 'rejected', private.required_text(p_reason, 'reason', 500)));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.reject_domiciliation(p_file_id uuid, p_reason text, p_request_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5553,6 +6976,54 @@ begin
     perform private.remember(p_request_id, '{}');
   end if;
   return public.domiciliation_file(p_file_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.release_client(p_event_id uuid, p_user_id uuid, p_block boolean DEFAULT false)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events;
+  v_spot_id uuid;
+  v_was_waiting boolean;
+begin
+  perform private.require_staff();
+  v_event := private.lock_event(p_event_id);
+  perform private.serve_waiting_list(p_event_id);
+  v_spot_id := private.stake_in_event(p_event_id, p_user_id) #>> '{hold,spot_id}';
+  v_was_waiting := private.is_waiting(p_event_id, p_user_id);
+  if private.has_applied(p_event_id, p_user_id) then
+    perform private.refuse('client_has_spot', 'This client already has a spot in this event');
+  end if;
+  if v_spot_id is null and (p_block or not v_was_waiting) then return '{}'; end if;
+
+  if p_block then
+    perform private.set_spot_status(v_spot_id, 'blocked');
+  else
+    perform private.step_aside(p_event_id, p_user_id);
+  end if;
+  perform private.tell_hold_ended(
+    v_event, p_user_id, case when not v_was_waiting then 'released' when p_block then 'blocked' else 'removed' end);
+  perform private.serve_waiting_list(p_event_id);
+  return '{}';
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.release_spot(p_event_id uuid)
+ RETURNS json
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+begin
+  perform private.lock_event(p_event_id);
+  if exists (select from public.spots where held_by = v_user and event_id = p_event_id) then
+    perform private.step_aside(p_event_id, v_user);
+  end if;
+  return public.event_map(p_event_id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.remind_bookings()
@@ -5651,6 +7122,31 @@ begin
   return public.domiciliation_file(m.file_id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.remove_spot(p_spot_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform public.remove_spots(event_id, array[id]) from public.spots where id = p_spot_id;
+  return '{}';
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.remove_spots(p_event_id uuid, p_spot_ids uuid[])
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform private.lock_free_spots(p_event_id, p_spot_ids);
+  delete from public.spots where event_id = p_event_id and id = any (p_spot_ids);
+  return '{}';
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.report_reused_reference(p_attempt_id uuid, p_amount_cents integer, p_reference text)
  RETURNS void
  LANGUAGE plpgsql
@@ -5700,6 +7196,60 @@ begin
   return (
     select jsonb_build_object('done', action <> 'abandoned') from private.requests
     where user_id = v_user and request_id = p_request_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.reschedule_event(p_event_id uuid, p_start_date date, p_end_date date, p_apply_deadline timestamp with time zone, p_reason text, p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_reason text;
+  v_old public.popup_events;
+  v_event public.popup_events;
+  v_have_moved boolean;
+  v_change jsonb;
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'reschedule_event');
+  if v_first is not null then return v_first; end if;
+  v_reason := private.required_text(p_reason, 'reason', 500);
+  v_old := private.lock_market(p_event_id);
+  perform private.require_going_ahead(v_old, private.days_to_change_event());
+
+  v_event := v_old;
+  select p_start_date, p_end_date, p_apply_deadline into v_event.start_date, v_event.end_date, v_event.apply_deadline;
+  v_have_moved := (p_start_date, p_end_date) <> (v_old.start_date, v_old.end_date);
+  perform private.require_event_dates(v_event, v_have_moved);
+  if p_start_date < private.today() and p_start_date <> v_old.start_date then
+    perform private.refuse('event_in_past', 'These dates have passed', p_status => 400);
+  end if;
+  update public.popup_events set start_date = p_start_date, end_date = p_end_date, apply_deadline = p_apply_deadline
+  where id = p_event_id;
+
+  if v_have_moved then
+    v_change := jsonb_build_object(
+      'reason', v_reason, 'event', private.event_heading(v_event),
+      'was', jsonb_build_object('start_date', v_old.start_date, 'end_date', v_old.end_date));
+    insert into private.event_notes (event_id, kind, body, was)
+    values (p_event_id, 'postponed', v_reason, v_change -> 'was');
+    update public.applications set arrived_at = null, free_exit_until = least(
+      private.now() + interval '7 days', private.reunion_instant(p_start_date, '00:00'))
+    where event_id = p_event_id and status = 'accepted';
+
+    foreach v_application in array private.lock_exhibitors(p_event_id) loop
+      v_application := private.reinvoice_stall(v_application, v_event, 'Marché reporté : ' || v_reason);
+      perform private.tell_exhibitor(v_application, 'postponed', 'event_postponed', v_change || jsonb_build_object(
+        'free_exit_until', case when private.has_free_exit(v_application) then v_application.free_exit_until end));
+    end loop;
+    perform private.mail_client(user_id, 'event_postponed', v_change)
+    from private.waiting_list where event_id = p_event_id;
+  end if;
+  perform private.follow_deadline(v_event);
+  return private.remember(p_request_id, private.event_json(v_event));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.reverse_payment(p_payment_id uuid, p_reason text)
@@ -5849,6 +7399,54 @@ begin
   return public.domiciliation_file(f.id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.save_event(p_title text, p_description text, p_start_date date, p_end_date date, p_apply_deadline timestamp with time zone, p_request_id uuid, p_event_id uuid DEFAULT NULL::uuid, p_hours text DEFAULT NULL::text, p_rules text DEFAULT NULL::text, p_required_documents public.document_type[] DEFAULT NULL::public.document_type[], p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_stored public.popup_events;
+  v_event public.popup_events;
+  v_have_moved boolean;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'save_event');
+  if v_first is not null then return v_first; end if;
+  if p_event_id is not null then perform private.lock_event(p_event_id); end if;
+  select * into v_stored from public.popup_events where id = p_event_id;
+
+  v_event := private.merge_edit(v_stored, jsonb_build_object(
+    'title', private.required_text(p_title, 'title', 120),
+    'description', coalesce(private.optional_text(p_description, 'description', 2000), ''),
+    'hours', coalesce(private.optional_text(coalesce(p_hours, v_stored.hours), 'hours', 120), ''),
+    'rules', coalesce(private.optional_text(coalesce(p_rules, v_stored.rules), 'rules', 2000), ''),
+    'required_documents', array(
+      select distinct type from unnest(coalesce(p_required_documents, v_stored.required_documents)) type
+      where type is not null order by type),
+    'start_date', p_start_date, 'end_date', p_end_date, 'apply_deadline', p_apply_deadline),
+    case when p_event_id is not null then p_was end);
+  v_have_moved := (v_event.start_date, v_event.end_date) is distinct from (v_stored.start_date, v_stored.end_date);
+  perform private.require_event_dates(v_event, v_have_moved);
+  if v_have_moved and private.has_participants(p_event_id) then
+    perform private.refuse('event_dates_fixed', 'Postpone the event to change its dates');
+  end if;
+
+  insert into public.popup_events (
+    id, title, description, hours, rules, required_documents, start_date, end_date, apply_deadline, status)
+  values (
+    coalesce(p_event_id, gen_random_uuid()), v_event.title, v_event.description, v_event.hours, v_event.rules,
+    v_event.required_documents, v_event.start_date, v_event.end_date, v_event.apply_deadline, 'closed')
+  on conflict (id) do update set
+    title = excluded.title, description = excluded.description, hours = excluded.hours, rules = excluded.rules,
+    required_documents = excluded.required_documents, start_date = excluded.start_date,
+    end_date = excluded.end_date, apply_deadline = excluded.apply_deadline
+  returning * into v_event;
+  perform private.follow_deadline(v_event);
+  return private.remember(p_request_id, private.event_json(v_event));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.save_extra(p_name text, p_price_cents integer, p_per_person boolean, p_room_ids uuid[], p_request_id uuid, p_extra_id uuid DEFAULT NULL::uuid, p_was jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5925,6 +7523,51 @@ begin
   return private.remember(p_request_id, private.staff_room_json(v));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.save_spot(p_event_id uuid, p_row integer, p_col integer, p_label text, p_width_m numeric, p_depth_m numeric, p_price_cents integer, p_was jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_sent jsonb;
+  v_spot public.spots;
+begin
+  perform private.require_staff();
+  v_sent := jsonb_build_object(
+    'label', upper(private.required_text(p_label, 'label', 6)),
+    'width_m', p_width_m, 'depth_m', p_depth_m, 'price_cents', p_price_cents);
+  perform private.require_place(p_row, p_col);
+  perform private.require_spot_terms(p_width_m, p_depth_m, p_price_cents);
+  perform private.lock_event(p_event_id);
+  select * into v_spot from public.spots where event_id = p_event_id and ("row", col) = (p_row, p_col);
+  -- A repeat, by which time the new spot may have gone to the waiting list.
+  if private.pin_spot(v_spot) = v_sent then return '{}'; end if;
+
+  if p_was is not null and (p_was ->> 'id') is distinct from v_spot.id::text
+    or exists (select from private.landmarks where event_id = p_event_id and ("row", col) = (p_row, p_col))
+  then
+    perform private.refuse('map_changed', 'The map has changed meanwhile');
+  end if;
+  perform private.lock_free_spots(p_event_id, array[v_spot.id]);
+  v_spot := private.merge_edit(v_spot, v_sent, case when v_spot.id is not null then p_was end);
+  if exists (
+    select from public.spots where event_id = p_event_id and label = v_spot.label and ("row", col) <> (p_row, p_col)
+  ) then
+    perform private.refuse(
+      'spot_label_taken', 'Another spot has this label', jsonb_build_object('label', v_spot.label));
+  end if;
+
+  insert into public.spots (event_id, label, "row", col, width_m, depth_m, price_cents)
+  values (p_event_id, v_spot.label, p_row, p_col, v_spot.width_m, v_spot.depth_m, v_spot.price_cents)
+  on conflict (event_id, "row", col) do update set
+    label = excluded.label, width_m = excluded.width_m, depth_m = excluded.depth_m,
+    price_cents = excluded.price_cents;
+  perform private.require_spot_count(count(*)) from public.spots where event_id = p_event_id;
+  perform private.serve_waiting_list(p_event_id);
+  return '{}';
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.search_clients(p_search text DEFAULT NULL::text, p_after jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -5999,6 +7642,80 @@ begin
     perform private.mail_centre('client_reply', private.message_mail(v_thread, v_message));
   end if;
   return private.remember(p_request_id, v_message);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.set_arrived(p_application_id uuid, p_arrived boolean DEFAULT true)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  update public.applications set arrived_at = case when p_arrived then private.now() end
+  where id = p_application_id returning * into v_application;
+  if not found then perform private.refuse_not_found(); end if;
+  perform private.require_application_status(v_application, 'accepted');
+  return jsonb_build_object('id', p_application_id, 'has_arrived', v_application.arrived_at is not null);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.set_event_status(p_event_id uuid, p_status public.event_status)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_event public.popup_events;
+begin
+  perform private.require_staff();
+  if p_status is null then perform private.refuse_invalid('status'); end if;
+  v_event := private.lock_event(p_event_id);
+  if p_status = 'open' then
+    if v_event.cancelled_at is not null then perform private.require_going_ahead(v_event); end if;
+    perform private.require_seller_identity();
+    if not exists (select from public.spots where event_id = p_event_id) then
+      perform private.refuse('map_empty', 'The map has no spots');
+    end if;
+    if v_event.apply_deadline < private.now() then
+      perform private.refuse('deadline_passed', 'The application deadline has passed');
+    end if;
+  else
+    perform private.drop_lapsed_offers(p_event_id);
+    perform private.tell_hold_ended(v_event, user_id, 'closed') from private.offers where event_id = p_event_id;
+    perform private.set_spot_status(id, 'available') from public.spots
+    where event_id = p_event_id and held_by is not null;
+  end if;
+  update public.popup_events set status = p_status, was_opened = was_opened or 'open' in (status, p_status)
+  where id = p_event_id returning * into v_event;
+  perform private.serve_waiting_list(p_event_id);
+  return private.event_json(v_event);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.set_landmark(p_event_id uuid, p_row integer, p_col integer, p_kind text DEFAULT NULL::text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform private.require_place(p_row, p_col);
+  if p_kind not in ('entrance', 'stage', 'toilets', 'power') then perform private.refuse_invalid('kind'); end if;
+  perform private.lock_event(p_event_id);
+  delete from private.landmarks where event_id = p_event_id and ("row", col) = (p_row, p_col);
+  if p_kind is null then return '{}'; end if;
+
+  if exists (select from public.spots where event_id = p_event_id and ("row", col) = (p_row, p_col)) then
+    perform private.refuse('map_changed', 'The map has changed meanwhile');
+  end if;
+  if (select count(*) from private.landmarks where event_id = p_event_id) >= 60 then
+    perform private.refuse('too_many_landmarks', 'A map is limited to 60 landmarks', '{"max": 60}', 400);
+  end if;
+  insert into private.landmarks values (p_event_id, p_row, p_col, p_kind);
+  return '{}';
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.set_language(p_language text)
@@ -6169,6 +7886,29 @@ begin
       from schedules join public.rooms r using (id) order by r.capacity, r.name, r.id));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.staff_application(p_application_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_application public.applications;
+begin
+  perform private.require_staff();
+  select * into v_application from public.applications where id = p_application_id;
+  if not found then perform private.refuse_not_found(); end if;
+  return private.application_page(v_application) || jsonb_build_object(
+    'client', private.client_summary(v_application.user_id),
+    'categories', array(
+      select jsonb_build_object(
+        'category', category, 'accepted', count(*) filter (where status = 'accepted'),
+        'pending', count(*) filter (where status = 'pending'))
+      from public.applications
+      where event_id = v_application.event_id and status in ('pending', 'accepted') and id <> p_application_id
+      group by category order by category));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.staff_bookings_hit(p_closure_id uuid DEFAULT NULL::uuid, p_weekdays integer[] DEFAULT NULL::integer[])
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -6283,6 +8023,65 @@ begin
       select * from private.queued_domiciliations(p_queue, p_after) where v_patterns is null
       union all
       select * from private.matching_domiciliations(v_patterns, null, p_after) where v_patterns is not null) listed);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.staff_event(p_event_id uuid, p_known_version text DEFAULT NULL::text)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_staff uuid := private.require_staff();
+begin
+  perform private.serve_due_lists(array[p_event_id]);
+  return private.staff_map_json(p_event_id, v_staff, p_known_version) || (
+    select jsonb_build_object(
+      'pending_applications', private.pending_applications(id),
+      'waiting', (select count(*) from private.waiting_list where event_id = e.id),
+      'notes', private.notes_json(id),
+      'can_delete', not private.has_participants(id),
+      'can_change', cancelled_at is null and end_date + private.days_to_change_event() >= private.today(),
+      'refunds_owed', case when cancelled_at is not null then (
+        select jsonb_build_object('invoice_ids', jsonb_agg(i.id), 'total_cents', sum(i.refund_owed_cents))
+        from public.applications a join public.invoices i on i.id = a.invoice_id
+        where a.event_id = e.id and i.refund_owed_cents > 0 having count(*) > 0) end)
+    from public.popup_events e where id = p_event_id);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.staff_events(p_period text DEFAULT 'upcoming'::text, p_after jsonb DEFAULT NULL::jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_date date := p_after ->> 0;
+  v_id uuid := p_after ->> 1;
+  v_events public.popup_events[];
+begin
+  perform private.require_staff();
+  perform private.serve_due_lists();
+  if p_period = 'upcoming' then
+    v_events := array(
+      select e from public.popup_events e
+      where end_date >= private.today() and (v_date is null or (start_date, id) > (v_date, v_id))
+      order by start_date, id limit private.page_limit());
+  else
+    v_events := array(
+      select e from public.popup_events e
+      where (p_period = 'all' or end_date < private.today())
+        and (v_date is null or (start_date, id) < (v_date, v_id))
+      order by start_date desc, id desc limit private.page_limit());
+  end if;
+  return (
+    select private.page(
+      jsonb_agg(private.event_summary(e)
+        || jsonb_build_object(
+          'pending_applications', private.pending_applications(e.id),
+          'waiting', (select count(*) from private.waiting_list where event_id = e.id))),
+      jsonb_agg(jsonb_build_array(e.start_date, e.id)))
+    from unnest(v_events) e);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.staff_extras()
@@ -6402,6 +8201,62 @@ begin
   perform private.require_staff();
   return jsonb_build_object('items', array(
     select private.staff_room_json(r) from public.rooms r order by not active, capacity, name, id));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.staff_waiting_list(p_event_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_event jsonb := (select private.event_heading(e) from public.popup_events e where id = p_event_id);
+begin
+  perform private.require_staff();
+  if v_event is null then perform private.refuse_not_found(); end if;
+  perform private.serve_due_lists(array[p_event_id]);
+  return jsonb_build_object('event', v_event, 'items', array(
+    select private.client_json(p) || jsonb_build_object(
+      'joined_at', w.joined_at,
+      'place', case when o.spot_id is null then
+        count(*) filter (where o.spot_id is null) over (order by w.position) end,
+      'offer', case when o.spot_id is not null then
+        jsonb_build_object('label', o.label, 'held_until', o.held_until) end)
+    from private.waiting_list w
+    left join private.offers o using (event_id, user_id)
+    join public.profiles p on p.id = w.user_id
+    where w.event_id = p_event_id order by w.position));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.submit_application(p_spot_id uuid, p_brand_name text, p_category text, p_description text, p_document_ids uuid[], p_request_id uuid, p_price_cents integer DEFAULT NULL::integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_first jsonb := private.replay(p_request_id, 'submit_application');
+  v_spot public.spots;
+  v_documents jsonb;
+  v_application public.applications;
+  v_result jsonb;
+begin
+  if v_first is not null then return v_first; end if;
+  v_spot := private.claimable_spot(v_user, p_spot_id);
+  if p_price_cents <> v_spot.price_cents then
+    perform private.refuse('spot_price_changed', 'The price has changed', private.price(v_spot.price_cents));
+  end if;
+  perform private.limit_per_hour('submit_application', 30);
+  v_documents := private.pin_documents(v_user, p_document_ids);
+  perform private.require_documents(v_spot.event_id, v_documents);
+  v_application := private.add_application(v_user, v_spot, p_brand_name, p_category, p_description, v_documents);
+
+  v_result := private.application_json(v_application);
+  perform private.mail_centre('application_received', jsonb_build_object(
+    'application_id', v_application.id, 'event_title', v_result #> '{event,title}', 'spot_label', v_spot.label,
+    'brand_name', v_application.brand_name, 'client_name', private.client_summary(v_user) -> 'full_name'));
+  return private.remember(p_request_id, v_result);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.submit_domiciliation(p_file_id uuid, p_request_id uuid, p_price_cents integer DEFAULT NULL::integer)
@@ -6611,6 +8466,23 @@ AS $function$
   select private.edit_own_details(jsonb_build_object('full_name', p_full_name, 'phone', p_phone), p_was)
 $function$;
 
+CREATE OR REPLACE FUNCTION public.update_spots(p_event_id uuid, p_spot_ids uuid[], p_width_m numeric DEFAULT NULL::numeric, p_depth_m numeric DEFAULT NULL::numeric, p_price_cents integer DEFAULT NULL::integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  perform private.require_spot_terms(coalesce(p_width_m, 1), coalesce(p_depth_m, 1), coalesce(p_price_cents, 0));
+  perform private.lock_free_spots(p_event_id, p_spot_ids);
+  update public.spots set
+    width_m = coalesce(p_width_m, width_m), depth_m = coalesce(p_depth_m, depth_m),
+    price_cents = coalesce(p_price_cents, price_cents)
+  where event_id = p_event_id and id = any (p_spot_ids);
+  return '{}';
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.upload_refusal(p_key text)
  RETURNS text
  LANGUAGE plpgsql
@@ -6682,6 +8554,29 @@ begin
   return '{}';
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.withdraw_application(p_application_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_user uuid := private.require_user();
+  v_application public.applications := private.lock_application(
+    (select id from public.applications where id = p_application_id and user_id = v_user));
+begin
+  if private.has_free_exit(v_application) then
+    v_application := private.end_application(p_application_id, 'withdrawn');
+    perform private.void_invoice(v_application.invoice_id, 'Désistement après le report du marché');
+    perform private.mail_client(v_user, 'stall_withdrawn', private.application_letter(v_application));
+    perform private.mail_centre('exhibitor_withdrew', private.application_letter(v_application));
+  elsif v_application.status <> 'withdrawn' then
+    perform private.require_application_status(v_application, 'pending');
+    v_application := private.end_application(p_application_id, 'withdrawn');
+  end if;
+  return private.application_json(v_application);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.withdraw_domiciliation_notice(p_file_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -6695,6 +8590,34 @@ begin
   return public.domiciliation_file(p_file_id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.write_to_exhibitors(p_event_id uuid, p_body text, p_request_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+declare
+  v_first jsonb;
+  v_body text;
+  v_told bigint;
+begin
+  perform private.require_staff();
+  v_first := private.replay(p_request_id, 'write_to_exhibitors');
+  if v_first is not null then return v_first; end if;
+  v_body := private.required_text(p_body, 'body', 2000);
+  perform private.lock_market(p_event_id);
+  if (select count(*) from private.event_notes where event_id = p_event_id and kind = 'note') >= 50 then
+    perform private.refuse('too_many_notes', 'An event is limited to 50 notes', '{"max": 50}');
+  end if;
+
+  insert into private.event_notes (event_id, body) values (p_event_id, v_body);
+  select count(private.tell_exhibitor(a, 'note', 'event_note', jsonb_build_object('body', v_body))) into v_told
+  from public.applications a where event_id = p_event_id and private.reads_notes(a);
+  return private.remember(p_request_id, jsonb_build_object('told', v_told));
+end $function$;
+
+ALTER TABLE "private"."event_notes" ADD CONSTRAINT "event_notes_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
+
 ALTER TABLE "private"."former_client_accounts" ADD CONSTRAINT "former_client_accounts_invoice_id_fkey" FOREIGN KEY (invoice_id) REFERENCES public.invoices(id);
 
 ALTER TABLE "private"."former_stall_invoices" ADD CONSTRAINT "former_stall_invoices_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
@@ -6703,6 +8626,8 @@ ALTER TABLE "private"."former_stall_invoices" ADD CONSTRAINT "former_stall_invoi
 
 ALTER TABLE "private"."invitations" ADD CONSTRAINT "invitations_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
+ALTER TABLE "private"."landmarks" ADD CONSTRAINT "landmarks_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
+
 ALTER TABLE "private"."outbox" ADD CONSTRAINT "outbox_about_id_fkey" FOREIGN KEY (about_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."rate_windows" ADD CONSTRAINT "rate_windows_pkey" PRIMARY KEY (user_id, action, ends_at);
@@ -6710,6 +8635,10 @@ ALTER TABLE "private"."rate_windows" ADD CONSTRAINT "rate_windows_pkey" PRIMARY 
 ALTER TABLE "private"."slot_watches" ADD CONSTRAINT "slot_watches_room_id_fkey" FOREIGN KEY (room_id) REFERENCES public.rooms(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."slot_watches" ADD CONSTRAINT "slot_watches_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+ALTER TABLE "private"."waiting_list" ADD CONSTRAINT "waiting_list_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
+
+ALTER TABLE "private"."waiting_list" ADD CONSTRAINT "waiting_list_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "public"."bookings" ADD CONSTRAINT "bookings_note_check" CHECK ((char_length(note) <= 500));
 
@@ -6897,6 +8826,14 @@ UNION ALL
    FROM public.refunds
   WHERE (refunds.refunded_at IS NOT NULL);
 
+CREATE VIEW "private"."offers" AS  SELECT w.event_id,
+    w.user_id,
+    s.id AS spot_id,
+    s.label,
+    s.held_until
+   FROM (private.waiting_list w
+     JOIN public.spots s ON (((s.held_by = w.user_id) AND (s.event_id = w.event_id))));
+
 CREATE VIEW "private"."pending_mail" AS  SELECT outbox.id,
     outbox.recipient,
     outbox.created_at,
@@ -6930,6 +8867,14 @@ UNION ALL
    FROM (public.credit_notes c
      JOIN public.invoices i ON ((i.id = c.invoice_id)));
 
+CREATE VIEW "private"."still_waiting" AS  SELECT w.event_id,
+    w.user_id,
+    w."position"
+   FROM private.waiting_list w
+  WHERE (NOT (EXISTS ( SELECT
+           FROM public.spots s
+          WHERE ((s.held_by = w.user_id) AND (s.event_id = w.event_id)))));
+
 CREATE VIEW "private"."waiting_reminders" AS  SELECT outbox.user_id,
     outbox.data,
     outbox.next_attempt_at,
@@ -6942,6 +8887,12 @@ CREATE INDEX allocations_day_idx ON private.allocations USING btree (day);
 CREATE INDEX allocations_invoice_id_position_idx ON private.allocations USING btree (invoice_id, "position");
 
 CREATE INDEX allocations_payment_id_idx ON private.allocations USING btree (payment_id);
+
+CREATE INDEX event_notes_event_id_id_idx ON private.event_notes USING btree (event_id, id);
+
+CREATE INDEX hold_spans_ended_at_idx ON private.hold_spans USING btree (ended_at);
+
+CREATE INDEX hold_spans_user_id_event_id_idx ON private.hold_spans USING btree (user_id, event_id);
 
 CREATE INDEX live_attempts ON private.payment_attempts USING btree (created_at) WHERE (closed_at IS NULL);
 
@@ -6958,6 +8909,10 @@ CREATE INDEX mail_resting ON private.outbox USING btree (next_attempt_at) WHERE 
 CREATE INDEX outbox_about_id_idx ON private.outbox USING btree (about_id) WHERE (about_id IS NOT NULL);
 
 CREATE INDEX reversals ON private.allocations USING btree (invoice_id) WHERE (kind = 'reversal'::private.allocation_kind);
+
+CREATE INDEX waiting_list_user_id_idx ON private.waiting_list USING btree (user_id);
+
+CREATE INDEX applications_with_news ON public.applications USING btree (user_id) WHERE (cardinality(news) > news_read);
 
 CREATE INDEX bookings_by_weekday ON public.bookings USING btree (room_id, ((date_part('isodow'::text, date))::integer), date) INCLUDE (slot) WHERE (status = 'confirmed'::public.booking_status);
 
@@ -7041,6 +8996,8 @@ CREATE TRIGGER keep_once_made BEFORE DELETE OR UPDATE ON public.refunds FOR EACH
 
 CREATE TRIGGER use_files AFTER INSERT OR DELETE OR UPDATE OF photo_url ON public.rooms FOR EACH ROW EXECUTE FUNCTION private.track_file_uses('shared', '$.photo_url');
 
+CREATE TRIGGER record_hold_span AFTER UPDATE OF held_by, held_until ON public.spots FOR EACH ROW WHEN (((old.held_by IS NOT NULL) OR (new.held_by IS NOT NULL))) EXECUTE FUNCTION private.record_hold_span();
+
 CREATE TRIGGER forget_stored_file AFTER DELETE ON storage.objects FOR EACH ROW EXECUTE FUNCTION private.forget_stored_file();
 
 CREATE TRIGGER note_stored_file AFTER INSERT OR UPDATE OF metadata, created_at ON storage.objects FOR EACH ROW WHEN ((new.bucket_id = ANY (ARRAY['files'::text, 'room-photos'::text]))) EXECUTE FUNCTION private.note_stored_file();
@@ -7053,9 +9010,17 @@ CREATE POLICY "Clients read their folders, and staff what is shared or theirs" O
 
 CREATE POLICY "Staff read room photos" ON "storage"."objects" FOR SELECT TO "authenticated" USING (((bucket_id = 'room-photos'::text) AND ( SELECT private.is_staff() AS is_staff)));
 
+REVOKE ALL ON FUNCTION "private"."accept"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."accept"(public.applications) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."account_code"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."account_code"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."add_application"(uuid, public.spots, text, text, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."add_application"(uuid, public.spots, text, text, text, jsonb) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."add_client"(jsonb) FROM PUBLIC;
 
@@ -7072,6 +9037,18 @@ GRANT EXECUTE ON FUNCTION "private"."agenda_day"(public.rooms, date, jsonb, int4
 REVOKE ALL ON FUNCTION "private"."announce_post"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."announce_post"() TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."application_letter"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."application_letter"(public.applications) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."application_page"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."application_page"(public.applications) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."application_standing"(public.applications, public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."application_standing"(public.applications, public.popup_events) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."as_ordered"(public.bookings, public.rooms, public.slot, jsonb) FROM PUBLIC;
 
@@ -7169,9 +9146,21 @@ REVOKE ALL ON FUNCTION "private"."day_states"(int4multirange, int4multirange) FR
 
 GRANT EXECUTE ON FUNCTION "private"."day_states"(int4multirange, int4multirange) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."days_to_change_event"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."days_to_change_event"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."deadline_ahead"(date, public.slot) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."deadline_ahead"(date, public.slot) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."decision_json"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."decision_json"(public.applications) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."document_faults"(uuid, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."document_faults"(uuid, jsonb) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."domiciled_by_month"(date[]) FROM PUBLIC;
 
@@ -7188,6 +9177,10 @@ GRANT EXECUTE ON FUNCTION "private"."dossier_alert"(text, public.domiciliation_f
 REVOKE ALL ON FUNCTION "private"."dossier_heading"(public.domiciliation_files) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."dossier_heading"(public.domiciliation_files) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."drop_lapsed_offers"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."drop_lapsed_offers"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."due_lists"() FROM PUBLIC;
 
@@ -7209,9 +9202,21 @@ REVOKE ALL ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) 
 
 GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slot) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."enter_event"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."enter_event"(uuid, uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."event_heading"(public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."event_heading"(public.popup_events) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."extras_for"(uuid, public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."extras_for"(uuid, public.bookings) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."follow_deadline"(public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."follow_deadline"(public.popup_events) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."forget_login"() FROM PUBLIC;
 
@@ -7237,13 +9242,29 @@ REVOKE ALL ON FUNCTION "private"."guard_first_password"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."guard_first_password"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."has_applied"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."has_applied"(uuid, uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."has_arrived"(public.applications, date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."has_arrived"(public.applications, date) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."has_email"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."has_email"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."has_free_exit"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."has_free_exit"(public.applications) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."has_luhn_key"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."has_luhn_key"(text) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."has_participants"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."has_participants"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."id_expiry"(jsonb) FROM PUBLIC;
 
@@ -7285,6 +9306,10 @@ REVOKE ALL ON FUNCTION "private"."is_id_expired"(public.domiciliation_files) FRO
 
 GRANT EXECUTE ON FUNCTION "private"."is_id_expired"(public.domiciliation_files) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."is_in_use"(public.spots) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_in_use"(public.spots) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."is_late"(public.invoices) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."is_late"(public.invoices) TO "postgres", "service_role";
@@ -7309,6 +9334,14 @@ REVOKE ALL ON FUNCTION "private"."is_removable"(public.domiciliation_files) FROM
 
 GRANT EXECUTE ON FUNCTION "private"."is_removable"(public.domiciliation_files) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."is_staying"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_staying"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."is_waiting"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_waiting"(uuid, uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb, public.invoices, integer) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb, public.invoices, integer) TO "postgres", "service_role";
@@ -7324,6 +9357,10 @@ GRANT EXECUTE ON FUNCTION "private"."keep_stall_invoice"() TO "postgres", "servi
 REVOKE ALL ON FUNCTION "private"."known_clients"(text[], text[], text[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."known_clients"(text[], text[], text[]) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."landmarks_json"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."landmarks_json"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."last_reminded_at"(uuid) FROM PUBLIC;
 
@@ -7361,6 +9398,14 @@ REVOKE ALL ON FUNCTION "private"."lock_companies"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_companies"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."lock_exhibitors"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."lock_exhibitors"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."lock_free_spots"(uuid, uuid[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."lock_free_spots"(uuid, uuid[]) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."lock_invoices"(uuid[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_invoices"(uuid[]) TO "postgres", "service_role";
@@ -7368,6 +9413,10 @@ GRANT EXECUTE ON FUNCTION "private"."lock_invoices"(uuid[]) TO "postgres", "serv
 REVOKE ALL ON FUNCTION "private"."lock_invoices_to_pay"(uuid[], uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_invoices_to_pay"(uuid[], uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."lock_market"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."lock_market"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."lock_post"(uuid) FROM PUBLIC;
 
@@ -7409,6 +9458,14 @@ REVOKE ALL ON FUNCTION "private"."mail_staff_message"(public.profiles, text, pub
 
 GRANT EXECUTE ON FUNCTION "private"."mail_staff_message"(public.profiles, text, public.threads, jsonb) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."makes_offers"(public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."makes_offers"(public.popup_events) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."map_json"(uuid, uuid, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."map_json"(uuid, uuid, text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, text, timestamp with time zone) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method, text, timestamp with time zone) TO "postgres", "service_role";
@@ -7416,6 +9473,10 @@ GRANT EXECUTE ON FUNCTION "private"."mark_refunded"(uuid, public.payment_method,
 REVOKE ALL ON FUNCTION "private"."market_results"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."market_results"(date) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."markets_between"(date, date) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."markets_between"(date, date) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."matches"(text, text[]) FROM PUBLIC;
 
@@ -7461,13 +9522,33 @@ REVOKE ALL ON FUNCTION "private"."national_number"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."national_number"(text) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."next_hold_length"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."next_hold_length"(uuid, uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."next_stall"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."next_stall"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."next_to_review"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."next_to_review"(public.applications) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."note_stored_file"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."note_stored_file"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."notes_json"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."notes_json"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."occupancy"(date, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."occupancy"(date, date) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."occupants_json"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."occupants_json"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."optional_day"(text, text) FROM PUBLIC;
 
@@ -7497,9 +9578,17 @@ REVOKE ALL ON FUNCTION "private"."payments_of"(uuid, boolean) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."payments_of"(uuid, boolean) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."people_in"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."people_in"(uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."phone_spellings"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."phone_spellings"(text) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."pin_spot"(public.spots) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."pin_spot"(public.spots) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."plain_letters"(text) FROM PUBLIC;
 
@@ -7541,6 +9630,10 @@ REVOKE ALL ON FUNCTION "private"."read_import_row"(jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."read_import_row"(jsonb) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."reads_notes"(public.applications) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."reads_notes"(public.applications) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."rebill"(public.bookings, public.bookings) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."rebill"(public.bookings, public.bookings) TO "postgres", "service_role";
@@ -7552,6 +9645,10 @@ GRANT EXECUTE ON FUNCTION "private"."receipt"(public.payments) TO "postgres", "s
 REVOKE ALL ON FUNCTION "private"."receive_payment"(private.share[], public.payment_method, text, timestamp with time zone, uuid, boolean) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."receive_payment"(private.share[], public.payment_method, text, timestamp with time zone, uuid, boolean) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."record_hold_span"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."record_hold_span"() TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."refresh_reminder"(uuid) FROM PUBLIC;
 
@@ -7573,9 +9670,17 @@ REVOKE ALL ON FUNCTION "private"."refuse_missing_file"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."refuse_missing_file"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."reinvoice_stall"(public.applications, public.popup_events, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."reinvoice_stall"(public.applications, public.popup_events, text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."release_bookings"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."release_bookings"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."release_stalls"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."release_stalls"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."release_uploads"() FROM PUBLIC;
 
@@ -7613,6 +9718,14 @@ REVOKE ALL ON FUNCTION "private"."require_changeable"(public.bookings) FROM PUBL
 
 GRANT EXECUTE ON FUNCTION "private"."require_changeable"(public.bookings) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."require_documents"(uuid, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."require_documents"(uuid, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."require_event_dates"(public.popup_events, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."require_event_dates"(public.popup_events, boolean) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."require_free"(uuid, date, public.slot) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."require_free"(uuid, date, public.slot) TO "postgres", "service_role";
@@ -7625,9 +9738,17 @@ REVOKE ALL ON FUNCTION "private"."require_gain_bookable"(public.bookings, public
 
 GRANT EXECUTE ON FUNCTION "private"."require_gain_bookable"(public.bookings, public.bookings) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."require_going_ahead"(public.popup_events, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."require_going_ahead"(public.popup_events, integer) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."require_only_contract"(public.domiciliation_files) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."require_only_contract"(public.domiciliation_files) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."require_place"(integer, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."require_place"(integer, integer) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."require_price_seen"(public.bookings, integer, integer) FROM PUBLIC;
 
@@ -7689,6 +9810,10 @@ REVOKE ALL ON FUNCTION "private"."searchable"(text[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."searchable"(text[]) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."seat_exhibitor"(public.applications, public.spots, public.popup_events, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."seat_exhibitor"(public.applications, public.spots, public.popup_events, boolean) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."seller_snapshot"(public.centre) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."seller_snapshot"(public.centre) TO "postgres", "service_role";
@@ -7700,6 +9825,14 @@ GRANT EXECUTE ON FUNCTION "private"."series_ahead"(uuid, date) TO "postgres", "s
 REVOKE ALL ON FUNCTION "private"."series_summary"(uuid, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."series_summary"(uuid, date) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."serve_due_lists"(uuid[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."serve_due_lists"(uuid[]) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."serve_waiting_list"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."serve_waiting_list"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."set_termination"(public.domiciliation_files, boolean) FROM PUBLIC;
 
@@ -7725,13 +9858,33 @@ REVOKE ALL ON FUNCTION "private"."spend_allowance"(uuid, text, integer, integer,
 
 GRANT EXECUTE ON FUNCTION "private"."spend_allowance"(uuid, text, integer, integer, interval) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."spot_to_give"(public.popup_events, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."spot_to_give"(public.popup_events, uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."staff_counts"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."staff_counts"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."staff_map_json"(uuid, uuid, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."staff_map_json"(uuid, uuid, text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."staff_room_json"(public.rooms) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."staff_room_json"(public.rooms) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."stall_due_date"(public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."stall_due_date"(public.popup_events) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."stall_lines"(public.applications, public.popup_events) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."stall_lines"(public.applications, public.popup_events) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."step_aside"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."step_aside"(uuid, uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."store_details"(public.profiles) FROM PUBLIC;
 
@@ -7749,6 +9902,14 @@ REVOKE ALL ON FUNCTION "private"."takes_cards_only"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."takes_cards_only"() TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."tell_exhibitor"(public.applications, text, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."tell_exhibitor"(public.applications, text, text, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."tell_hold_ended"(public.popup_events, uuid, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."tell_hold_ended"(public.popup_events, uuid, text) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."track_file_uses"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."track_file_uses"() TO "postgres", "service_role";
@@ -7761,9 +9922,17 @@ REVOKE ALL ON FUNCTION "private"."uncollected_post"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."uncollected_post"(date) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."unsend_offer"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."unsend_offer"(uuid, uuid) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."vat_within"(bigint, bigint, bigint) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."vat_within"(bigint, bigint, bigint) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."waiting_place"(uuid, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."waiting_place"(uuid, uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."waiting_post"(uuid) FROM PUBLIC;
 
@@ -7805,6 +9974,10 @@ REVOKE ALL ON FUNCTION "public"."add_paper_contract"(uuid, jsonb, uuid, text) FR
 
 GRANT EXECUTE ON FUNCTION "public"."add_paper_contract"(uuid, jsonb, uuid, text) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."allocate_spot"(uuid, uuid, text, text, uuid, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."allocate_spot"(uuid, uuid, text, text, uuid, integer) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."announce_due_post"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."announce_due_post"() TO "postgres", "service_role";
@@ -7816,6 +9989,10 @@ GRANT EXECUTE ON FUNCTION "public"."attach_paper_copy"(uuid, text) TO "authentic
 REVOKE ALL ON FUNCTION "public"."begin_payment"(uuid, uuid[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."begin_payment"(uuid, uuid[]) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."block_spots"(uuid, uuid[], boolean, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."block_spots"(uuid, uuid[], boolean, text) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."book_for_client"(uuid, uuid, date, public.slot, uuid, integer, integer, jsonb, date[]) FROM PUBLIC;
 
@@ -7848,6 +10025,10 @@ GRANT EXECUTE ON FUNCTION "public"."cancel_booking_dates"(uuid[], text) TO "auth
 REVOKE ALL ON FUNCTION "public"."cancel_bookings_hit"(uuid[], text, uuid, uuid[]) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."cancel_bookings_hit"(uuid[], text, uuid, uuid[]) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."cancel_event"(uuid, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."cancel_event"(uuid, text) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."close_days"(jsonb, uuid) FROM PUBLIC;
 
@@ -7885,6 +10066,10 @@ REVOKE ALL ON FUNCTION "public"."email_invoice"(uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."email_invoice"(uuid, uuid) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."event_roster"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."event_roster"(uuid) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."export_month"(date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."export_month"(date) TO "authenticated", "postgres", "service_role";
@@ -7921,9 +10106,17 @@ REVOKE ALL ON FUNCTION "public"."issue_invoice"(uuid, jsonb, date, uuid, date, i
 
 GRANT EXECUTE ON FUNCTION "public"."issue_invoice"(uuid, jsonb, date, uuid, date, integer) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."join_waiting_list"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."join_waiting_list"(uuid) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."late_clients"(jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."late_clients"(jsonb) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."leave_waiting_list"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."leave_waiting_list"(uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."legal_list_source"(text, date) FROM PUBLIC;
 
@@ -7941,6 +10134,10 @@ REVOKE ALL ON FUNCTION "public"."log_mail_notice"(uuid, text, uuid, text, text, 
 
 GRANT EXECUTE ON FUNCTION "public"."log_mail_notice"(uuid, text, uuid, text, text, text, boolean) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."mark_application_read"(uuid, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."mark_application_read"(uuid, integer) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."mark_list_sent"(text, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."mark_list_sent"(text, date) TO "authenticated", "postgres", "service_role";
@@ -7956,6 +10153,14 @@ GRANT EXECUTE ON FUNCTION "public"."month_summary"(date) TO "authenticated", "po
 REVOKE ALL ON FUNCTION "public"."move_booking"(uuid, uuid, date, public.slot, uuid, integer, integer, jsonb, integer) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."move_booking"(uuid, uuid, date, public.slot, uuid, integer, integer, jsonb, integer) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."move_exhibitor"(uuid, uuid, uuid, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."move_exhibitor"(uuid, uuid, uuid, boolean) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."my_application"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."my_application"(uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."my_bookings"(text, jsonb, boolean) FROM PUBLIC;
 
@@ -8005,6 +10210,10 @@ REVOKE ALL ON FUNCTION "public"."record_termination"(uuid, boolean) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."record_termination"(uuid, boolean) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."release_client"(uuid, uuid, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."release_client"(uuid, uuid, boolean) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."remind_bookings"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."remind_bookings"() TO "postgres", "service_role";
@@ -8025,6 +10234,10 @@ REVOKE ALL ON FUNCTION "public"."remove_post"(uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."remove_post"(uuid, uuid) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."remove_spots"(uuid, uuid[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."remove_spots"(uuid, uuid[]) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."report_reused_reference"(uuid, integer, text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."report_reused_reference"(uuid, integer, text) TO "postgres", "service_role";
@@ -8036,6 +10249,10 @@ GRANT EXECUTE ON FUNCTION "public"."request_new_ids"() TO "postgres", "service_r
 REVOKE ALL ON FUNCTION "public"."request_outcome"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."request_outcome"(uuid) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."reschedule_event"(uuid, date, date, timestamp with time zone, text, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."reschedule_event"(uuid, date, date, timestamp with time zone, text, uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."reverse_payment"(uuid, text) FROM PUBLIC;
 
@@ -8053,6 +10270,10 @@ REVOKE ALL ON FUNCTION "public"."save_domiciliation_company"(text, text, text, t
 
 GRANT EXECUTE ON FUNCTION "public"."save_domiciliation_company"(text, text, text, text, uuid, uuid, jsonb) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."save_event"(text, text, date, date, timestamp with time zone, uuid, uuid, text, text, public.document_type[], jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."save_event"(text, text, date, date, timestamp with time zone, uuid, uuid, text, text, public.document_type[], jsonb) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."save_extra"(text, integer, boolean, uuid[], uuid, uuid, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."save_extra"(text, integer, boolean, uuid[], uuid, uuid, jsonb) TO "authenticated", "postgres", "service_role";
@@ -8061,9 +10282,21 @@ REVOKE ALL ON FUNCTION "public"."save_room"(text, integer, integer, integer, boo
 
 GRANT EXECUTE ON FUNCTION "public"."save_room"(text, integer, integer, integer, boolean, uuid, text, text[], text, uuid, jsonb) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."save_spot"(uuid, integer, integer, text, numeric, numeric, integer, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."save_spot"(uuid, integer, integer, text, numeric, numeric, integer, jsonb) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."send_domiciliation_id"(uuid, uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."send_domiciliation_id"(uuid, uuid, uuid) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."set_arrived"(uuid, boolean) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."set_arrived"(uuid, boolean) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."set_landmark"(uuid, integer, integer, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."set_landmark"(uuid, integer, integer, text) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."set_language"(text) FROM PUBLIC;
 
@@ -8092,6 +10325,10 @@ GRANT EXECUTE ON FUNCTION "public"."staff_extras"() TO "authenticated", "postgre
 REVOKE ALL ON FUNCTION "public"."staff_figures"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."staff_figures"() TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."staff_waiting_list"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."staff_waiting_list"(uuid) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."tell_slot_watchers"() FROM PUBLIC;
 
@@ -8125,6 +10362,10 @@ REVOKE ALL ON FUNCTION "public"."update_profile"(text, text, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."update_profile"(text, text, jsonb) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."update_spots"(uuid, uuid[], numeric, numeric, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."update_spots"(uuid, uuid[], numeric, numeric, integer) TO "authenticated", "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "public"."upload_refusal"(text) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."upload_refusal"(text) TO "authenticated", "postgres", "service_role";
@@ -8133,17 +10374,29 @@ REVOKE ALL ON FUNCTION "public"."watch_slot"(uuid, date, public.slot) FROM PUBLI
 
 GRANT EXECUTE ON FUNCTION "public"."watch_slot"(uuid, date, public.slot) TO "authenticated", "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "public"."write_to_exhibitors"(uuid, text, uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."write_to_exhibitors"(uuid, text, uuid) TO "authenticated", "postgres", "service_role";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."event_notes" TO "postgres";
+
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."exported_months" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."former_client_accounts" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."former_stall_invoices" TO "postgres";
 
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."hold_spans" TO "postgres";
+
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."invitations" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."landmarks" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."sent_lists" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."slot_watches" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."waiting_list" TO "postgres";
 
 GRANT SELECT ON TABLE "public"."extras" TO "authenticated";
 
@@ -8173,11 +10426,15 @@ GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "pr
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."money_movements" TO "postgres";
 
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."offers" TO "postgres";
+
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."pending_mail" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."reminders_due" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."sales" TO "postgres";
+
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."still_waiting" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."waiting_reminders" TO "postgres";
 

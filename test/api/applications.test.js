@@ -9,6 +9,7 @@ import {
   apply,
   createEvent,
   hold,
+  postponement,
   statusOnMap,
   storedSpot,
   withdraw,
@@ -139,4 +140,39 @@ test('staff review the file that was submitted, whatever becomes of the document
   const { documents } = await staff.rpc('staff_application', { p_application_id: application.id });
   expect(documents).toMatchObject([{ name: 'Insurance.pdf' }]);
   expect(await download(staff, documents[0].file_key)).toEqual(original);
+});
+
+test('a market that is over accepts nobody, and its pending application says so', async () => {
+  const application = await apply(client, spots.B3);
+  await setClock('2040-04-06T00:00:00+04:00');
+  await expect(accept(staff, application)).rejects.toMatchObject({ code: 'event_over' });
+  expect((await client.rpc('my_applications')).items).toMatchObject([
+    { status: 'pending', standing: 'lapsed' },
+  ]);
+  expect(await countRows('invoices')).toBe(0);
+});
+
+test('a required document that is missing, or expires before the last day, is named', async () => {
+  const event = await createEvent({ required_documents: '{id_card,liability_insurance}' });
+  const identity = await addDocument(client, { type: 'id_card' });
+  const insured = (expiresOn) =>
+    addDocument(client, { type: 'liability_insurance', name: 'RC Pro.pdf', expiresOn });
+  const send = (...documents) =>
+    apply(client, event.spots.A1, { p_document_ids: documents.map(({ id }) => id) });
+
+  await expect(send(identity)).rejects.toMatchObject({
+    code: 'required_document_missing',
+    details: { type: 'liability_insurance' },
+  });
+  const short = await insured('2040-04-04');
+  await expect(send(identity, short)).rejects.toMatchObject({
+    code: 'required_document_expires',
+    details: { name: 'RC Pro.pdf', expires_on: '2040-04-04' },
+  });
+  const { id } = await send(identity, short, await insured('2040-04-05'));
+
+  await staff.rpc('reschedule_event', postponement(event));
+  expect((await staff.rpc('staff_application', { p_application_id: id })).document_faults).toEqual([
+    { type: 'liability_insurance', name: 'RC Pro.pdf', expires_on: '2040-04-05' },
+  ]);
 });

@@ -3,7 +3,15 @@ import { setClock } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { startOnMonday } from '../support/centre.js';
 import { countRows } from '../support/fixtures.js';
-import { accept, apply, createEvent, hold, statusOnMap, withdraw } from '../support/popup.js';
+import {
+  accept,
+  apply,
+  createEvent,
+  eventEdit,
+  hold,
+  statusOnMap,
+  withdraw,
+} from '../support/popup.js';
 
 const TERMS = { p_width_m: 2.5, p_depth_m: 2, p_price_cents: 3000 };
 
@@ -106,4 +114,75 @@ test('closing an event ends its holds and keeps its applications', async () => {
   expect(await statusOnMap(staff, event.spots.A1)).toBe('available');
   await expect(apply(client, event.spots.A1)).rejects.toMatchObject({ code: 'event_closed' });
   expect((await accept(staff, pending)).status).toBe('accepted');
+});
+
+test('an event reads Draft until it has been opened, and is never edited into the past', async () => {
+  const draft = await saveEvent();
+  expect([draft.phase, (await setStatus(draft, 'closed')).phase]).toEqual(['draft', 'draft']);
+  const live = await createEvent();
+  const past = {
+    p_start_date: '2040-03-03',
+    p_end_date: '2040-03-04',
+    p_apply_deadline: '2040-03-01',
+  };
+  await expect(staff.rpc('save_event', eventEdit(live, past))).rejects.toMatchObject({
+    code: 'event_in_past',
+  });
+  expect((await setStatus(live, 'closed')).phase).toBe('closed');
+});
+
+test('an edit of an event or a spot changes only what the person changed', async () => {
+  const event = await saveEvent({ p_hours: '9:00–18:00', p_required_documents: ['id_card'] });
+  const edit = (args) => staff.rpc('save_event', eventEdit(event, { p_was: event, ...args }));
+  await edit({ p_end_date: '2040-04-08' });
+  expect(await edit({ p_title: 'Day market' })).toMatchObject({
+    title: 'Day market',
+    end_date: '2040-04-08',
+    hours: '9:00–18:00',
+    required_documents: ['id_card'],
+  });
+  await expect(edit({ p_title: 'Fair' })).rejects.toMatchObject({ code: 'edit_clash' });
+
+  await generate(event);
+  const firstSpot = async () => (await on(event, 'staff_event')).spots[0];
+  const was = await firstSpot();
+  const editSpot = (args) =>
+    on(event, 'save_spot', { p_row: 1, p_col: 1, p_label: 'A1', ...TERMS, p_was: was, ...args });
+  await editSpot({ p_price_cents: 9000 });
+  await editSpot({ p_width_m: 4 });
+  expect(await firstSpot()).toMatchObject({ price_cents: 9000, width_m: 4 });
+  await expect(editSpot({ p_price_cents: 100 })).rejects.toMatchObject({ code: 'edit_clash' });
+  await staff.rpc('remove_spot', { p_spot_id: was.id });
+  await expect(editSpot({ p_depth_m: 4 })).rejects.toMatchObject({ code: 'map_changed' });
+});
+
+test('several spots are priced, sized or removed together, all or none', async () => {
+  const event = await createEvent();
+  const row = (letter) => ({ p_spot_ids: [1, 2, 3, 4].map((n) => event.spots[letter + n].id) });
+  await hold(await createPerson(), event.spots.B2);
+  await on(event, 'update_spots', { ...row('A'), p_price_cents: 7000 });
+  await on(event, 'update_spots', { ...row('A'), p_width_m: 4.5 });
+  await on(event, 'remove_spots', row('C'));
+  await expect(on(event, 'remove_spots', row('B'))).rejects.toMatchObject({
+    code: 'spot_in_use',
+    details: { label: 'B2' },
+  });
+  expect(await countRows('spots')).toBe(8);
+  expect(await countRows('spots where (price_cents, width_m, depth_m) = (7000, 4.5, 2)')).toBe(4);
+});
+
+test('a landmark never shares a place with a spot, and is copied with the map', async () => {
+  const [earlier, event] = [await createEvent(), await saveEvent()];
+  const place = { p_row: 0, p_col: 1 };
+  await on(earlier, 'set_landmark', { ...place, p_kind: 'entrance' });
+  for (const attempt of [
+    () => on(earlier, 'set_landmark', { p_row: 1, p_col: 1, p_kind: 'stage' }),
+    () => on(earlier, 'save_spot', { ...place, p_label: 'Z9', ...TERMS }),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({ code: 'map_changed' });
+  }
+  await on(event, 'copy_spots', { p_from_event_id: earlier.id });
+  await on(earlier, 'set_landmark', place);
+  expect((await on(earlier, 'event_map')).landmarks).toEqual([]);
+  expect((await on(event, 'event_map')).landmarks).toEqual([{ row: 0, col: 1, kind: 'entrance' }]);
 });

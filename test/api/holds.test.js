@@ -3,7 +3,7 @@ import { createPerson } from '../../dev/lib/people.js';
 import { runJobs } from '../../dev/lib/stack.js';
 import { startOnMonday } from '../support/centre.js';
 import { countRows, createAccounts } from '../support/fixtures.js';
-import { apply, createEvent, hold, statusOnMap, storedSpot } from '../support/popup.js';
+import { apply, createEvent, hold, statusOnMap, storedSpot, withdraw } from '../support/popup.js';
 import { race } from '../support/race.js';
 
 const at = (time) => setClock(`2040-03-05T${time}+04:00`);
@@ -120,4 +120,29 @@ test('holds are limited to 120 an hour', async () => {
   });
   await at('11:00:00');
   expect((await hold(x, spots.A3)).hold.label).toBe('A3');
+});
+
+test('a client holds for 60 minutes in any 24 hours of an event, and can still apply', async () => {
+  const holdAt = async (time, spot) => {
+    await at(time);
+    return new Date((await hold(x, spot)).hold.held_until);
+  };
+  for (const time of ['10:00:00', '10:15:00', '10:30:00']) await holdAt(time, spots.A1);
+  await holdAt('10:40:00', spots.A2);
+  await at('10:50:00');
+  await x.rpc('release_spot', { p_event_id: event.id });
+  expect(await holdAt('12:00:00', spots.A1)).toEqual(new Date('2040-03-05T12:10:00+04:00'));
+
+  await expect(holdAt('23:00:00', spots.A1)).rejects.toMatchObject({ code: 'hold_limit' });
+  await hold(x, (await createEvent()).spots.A1);
+  await withdraw(x, await apply(x, spots.A1));
+  await setClock('2040-03-06T10:05:00+04:00');
+  expect(new Date((await hold(x, spots.A1)).hold.held_until)).toEqual(
+    new Date('2040-03-06T10:10:00+04:00'),
+  );
+});
+
+test('a hold ends at the deadline', async () => {
+  await setClock('2040-03-25T17:58:00+04:00');
+  expect(new Date((await hold(x, spots.A1)).hold.held_until)).toEqual(event.apply_deadline);
 });

@@ -31,11 +31,22 @@ test('staff create an event, draw its map, open and close it, each through fault
     'Price excl. VAT': '35,00',
   });
   await card(page, 'Spot A1,').click();
+  await button(page, 'Edit').click();
   await confirmThroughFaults(page, 'save_spot', 'Save', { Width: '4,5', 'Price excl. VAT': '50' });
   await card(page, 'Spot B2,').click();
-  await confirmThroughFaults(page, 'remove_spot', 'Remove this spot');
+  await button(page, 'Remove').click();
+  await confirmThroughFaults(page, 'remove_spots', 'Remove from the map');
+  await button(page, 'Select the row of A1').click();
+  await button(page, 'Edit').click();
+  await confirmThroughFaults(page, 'update_spots', 'Save', { Depth: '3' });
+  expect(await countRows(`spots where depth_m = 3 and label like 'A_'`)).toBe(2);
+  await button(page, 'Add in row 2, column 2').click();
+  await button(page, 'Stage').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page.getByRole('group', { name: 'Stall map' }), 'Stage')).toBeVisible();
 
   await button(page, 'Back').click();
+  await expect(text(page, 'Draft')).toBeVisible();
   await button(page, 'Open to applications').click();
   await confirmThroughFaults(page, 'set_event_status', 'Open the event');
   expect(await sql('select status, apply_deadline from popup_events')).toEqual([
@@ -88,9 +99,7 @@ test('staff reject, accept and take back applications, each once through faults'
   await confirmThroughFaults(page, 'reject_application', 'Reject application', {
     Reason: 'Enough jam',
   });
-  await button(page, 'Back').click();
 
-  await card(page, 'Atelier Vacoa').click();
   await expect(card(page, 'Insurance.pdf')).toBeVisible();
   await expect(page.getByLabel('Spot B3, This one')).toBeVisible();
   await button(page, 'Accept').click();

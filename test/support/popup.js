@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { dayFromToday, insert, one, sql } from '../../dev/lib/database.js';
+import { createPerson } from '../../dev/lib/people.js';
 
 /** An open event 30 days ahead, with `spots` by label: A1 to C4 at 45 euros unless told otherwise. */
 export const createEvent = async ({ rows = 3, cols = 4, firstIndex = 1, ...fields } = {}) => {
@@ -50,3 +51,58 @@ export const statusOnMap = async (person, spot) =>
   (await person.rpc('event_map', { p_event_id: spot.event_id })).spots.find(
     ({ id }) => id === spot.id,
   ).status;
+
+export const mapFor = (person, event) => person.rpc('event_map', { p_event_id: event.id });
+
+export const joinList = (person, event) =>
+  person.rpc('join_waiting_list', { p_event_id: event.id });
+
+/** A new client with an accepted application for `spot`. */
+export const createExhibitor = async (staff, spot, args) => {
+  const person = await createPerson();
+  return { ...person, application: await accept(staff, await apply(person, spot, args)) };
+};
+
+/** Gives every free spot of an event to a new client without a login, each with an invoice. */
+export const fillMarket = (event) =>
+  sql(
+    `with free as materialized (
+       select s as spot, gen_random_uuid() as client from spots s where event_id = $1 and status = 'available'),
+     clients as (
+       insert into profiles (id, full_name, email, phone)
+       select client, 'Exposant ' || (spot).label, client || '@example.test', '+262692445566' from free)
+     select (spot).id, client from free`,
+    [event.id],
+  ).then((places) =>
+    sql(
+      `select (private.accept(private.add_application(client, s, 'Marque ' || label, 'Artisanat', '', '[]'))).invoice_id
+       from json_to_recordset($1) place (id uuid, client uuid) join spots s using (id) order by "row", col`,
+      [JSON.stringify(places)],
+    ),
+  );
+
+/** Moves a market to 5 and 6 May 2040, unless `args` say otherwise. */
+export const postponement = (event, args) => ({
+  p_event_id: event.id,
+  p_start_date: '2040-05-05',
+  p_end_date: '2040-05-06',
+  p_apply_deadline: '2040-04-28T18:00:00+04:00',
+  p_reason: 'Cyclone alert',
+  p_request_id: randomUUID(),
+  ...args,
+});
+
+/** The arguments of `save_event` that leave an event as it is, but for `args`. */
+export const eventEdit = (event, args) => ({
+  p_event_id: event.id,
+  p_title: event.title,
+  p_description: event.description,
+  p_start_date: event.start_date,
+  p_end_date: event.end_date,
+  p_apply_deadline: event.apply_deadline,
+  p_request_id: randomUUID(),
+  ...args,
+});
+
+export const alertKinds = async (person) =>
+  (await person.rpc('home')).alerts.map(({ kind }) => kind);

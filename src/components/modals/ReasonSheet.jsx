@@ -17,6 +17,7 @@ const ReasonSheet = ({
   draftKey,
   initialReason = '',
   perform,
+  children,
   ...sheet
 }) => {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ const ReasonSheet = ({
       submitLabel={confirmLabel}
       {...sheet}
     >
+      {children}
       <Notice tone="warning" text={consequence} />
       <TextField
         form={form}

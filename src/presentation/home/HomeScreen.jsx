@@ -10,6 +10,7 @@ import QueryView from '../../components/lists/QueryView';
 import Text from '../../components/text/Text';
 import { useHome } from '../../lib/home';
 import { inReunion } from '../../utils/time';
+import NextStall from '../shared/popup/NextStall';
 import Alerts from './components/Alerts';
 import NextBooking from './components/NextBooking';
 import Tiles from './components/Tiles';
@@ -47,6 +48,7 @@ const HomeScreen = () => {
           <ScrollBody query={home}>
             <NextBooking home={data} />
             <Alerts alerts={data.alerts} serverNow={now} receivedAt={home.dataUpdatedAt} />
+            {data.next_stall && <NextStall stall={data.next_stall} />}
             <Tiles home={data} />
           </ScrollBody>
         )}

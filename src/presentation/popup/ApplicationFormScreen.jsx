@@ -9,17 +9,18 @@ import HoldClock from './components/HoldClock';
 const ApplicationFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const { eventId, spotId } = route.params;
-  const map = useEventMap(eventId, { live: false });
-  const hold = map.data?.hold;
-  const holdEndsAt = hold?.spot_id === spotId ? phoneTimeOf(hold.held_until, map) : null;
+  // Staff or another phone can end the hold, and another client can then take the spot.
+  const map = useEventMap(eventId, { live: true });
+  const held = map.data?.hold;
+  const hold = held?.spot_id === spotId && { ...held, endsAt: phoneTimeOf(held.held_until, map) };
 
   return (
     <Screen
       title={t('popup.form.title')}
-      action={holdEndsAt !== null && <HoldClock endsAt={holdEndsAt} />}
+      action={hold && !hold.is_offer && <HoldClock endsAt={hold.endsAt} />}
     >
       <QueryView query={map}>
-        {(data) => <ApplicationForm map={data} spotId={spotId} holdEndsAt={holdEndsAt} />}
+        {(data) => <ApplicationForm map={data} spotId={spotId} hold={hold} />}
       </QueryView>
     </Screen>
   );

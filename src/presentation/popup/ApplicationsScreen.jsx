@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/lists/QueryList';
-import { useMyApplications, withdrawApplication } from '../../lib/popup';
-import ActionDialog from '../shared/popup/ActionDialog';
+import { useMyApplications } from '../../lib/popup';
 import ApplicationCard from './components/ApplicationCard';
+import WithdrawDialog from './components/WithdrawDialog';
 
 const ApplicationsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const applications = useMyApplications();
-  const [withdrawing, setWithdrawing] = useState(null);
+  const [withdrawingId, setWithdrawingId] = useState(null);
+  const withdrawing = applications.data?.items.find(({ id }) => id === withdrawingId);
 
   return (
     <Screen title={t('popup.applications.title')}>
@@ -19,8 +20,7 @@ const ApplicationsScreen = ({ navigation }) => {
         renderItem={(application) => (
           <ApplicationCard
             application={application}
-            onMap={() => navigation.navigate('Event', { eventId: application.event.id })}
-            onWithdraw={() => setWithdrawing(application)}
+            onWithdraw={() => setWithdrawingId(application.id)}
           />
         )}
         empty={{
@@ -32,13 +32,7 @@ const ApplicationsScreen = ({ navigation }) => {
         }}
       />
       {withdrawing && (
-        <ActionDialog
-          icon="arrow-undo-outline"
-          words="popup.withdraw"
-          values={{ label: withdrawing.spot.label, event: withdrawing.event.title }}
-          perform={() => withdrawApplication(withdrawing.id)}
-          onClose={() => setWithdrawing(null)}
-        />
+        <WithdrawDialog application={withdrawing} onClose={() => setWithdrawingId(null)} />
       )}
     </Screen>
   );

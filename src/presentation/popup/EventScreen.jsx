@@ -1,26 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '../../components/buttons/IconButton';
 import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/lists/QueryView';
-import { useEventMap, useHoldAction } from '../../lib/popup';
+import { useAction } from '../../lib/core/useAction';
+import { holdSpot, releaseSpot, useEventMap } from '../../lib/popup';
 import StallMap from '../shared/map/StallMap';
 import { formatEventDates } from '../shared/popup/wording';
 import AboutEventSheet from './components/AboutEventSheet';
 import EventBar from './components/EventBar';
+import EventBrief from './components/EventBrief';
 import FreeSpotsSheet from './components/FreeSpotsSheet';
 
 const EventScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { eventId } = route.params;
   const map = useEventMap(eventId, { live: true });
-  const holding = useHoldAction(eventId);
+  const holding = useAction(
+    (spot, write) => (spot ? holdSpot(eventId, spot, write) : releaseSpot(eventId, write)),
+    { quiet: true },
+  );
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  const { event, spots, hold, application } = map.data ?? {};
+  const { event, spots, landmarks, hold, application } = map.data ?? {};
   // A tapped spot shows as the client's at once, and goes back if the server says no.
   const chosenId = (holding.busy && holding.input?.id) || hold?.spot_id || application?.spot.id;
   const mayHold = event?.phase === 'open' && !application && !holding.offline;
@@ -30,15 +34,6 @@ const EventScreen = ({ route, navigation }) => {
     <Screen
       title={event?.title ?? t('popup.map.title')}
       subtitle={event && formatEventDates(event)}
-      action={
-        event && (
-          <IconButton
-            icon="information-circle-outline"
-            label={t('popup.event.about')}
-            onPress={() => setSheet('about')}
-          />
-        )
-      }
     >
       <QueryView query={map}>
         {() =>
@@ -55,8 +50,10 @@ const EventScreen = ({ route, navigation }) => {
             />
           ) : (
             <>
+              <EventBrief event={event} onPress={() => setSheet('about')} />
               <StallMap
                 spots={spots}
+                landmarks={landmarks}
                 chosenId={chosenId}
                 chosenLook="mine"
                 canPick={canPick}

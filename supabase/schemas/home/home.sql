@@ -1,6 +1,6 @@
 -- What needs the client now, most pressing first. `params` open the screen that settles it.
 create function private.alerts(p_user_id uuid) returns jsonb
-language plpgsql stable set search_path = '' as $$
+language plpgsql set search_path = '' as $$
 begin
   return to_jsonb(
     private.popup_alerts(p_user_id)
@@ -31,6 +31,7 @@ begin
       where user_id = v_user and date >= private.today() and status = 'confirmed'
         and private.slot_end(date, slot) > private.now()
       order by date, lower(halves) limit 1),
+    'next_stall', private.next_stall(v_user),
     'featured_room', (
       select jsonb_build_object('id', id, 'photo_url', photo_url,
         'from_cents', (select min(price_half_day_cents) from public.rooms where active))

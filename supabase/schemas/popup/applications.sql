@@ -17,7 +17,15 @@ create table public.applications (
   pinned_documents jsonb not null default '[]',
   pinned_spot jsonb not null default '{}',
   -- Order of arrival, for paging.
-  position bigint generated always as identity
+  position bigint generated always as identity,
+  -- Ended because its whole market was cancelled.
+  called_off boolean not null default false,
+  -- After a postponement, an accepted exhibitor may leave with a full credit until then.
+  free_exit_until timestamptz,
+  arrived_at timestamptz,
+  -- The kind of each change that the client was told of, and how many of them they have read.
+  news text[] not null default '{}',
+  news_read int not null default 0
 );
 create unique index one_active_application_per_event on public.applications (user_id, event_id)
 where status in ('pending', 'accepted');
@@ -28,6 +36,7 @@ create index on public.applications (status, position);
 create index on public.applications (position) where status in ('rejected', 'withdrawn');
 create index on public.applications (event_id, status);
 create index on public.applications (spot_id);
+create index applications_with_news on public.applications (user_id) where cardinality(news) > news_read;
 
 alter table public.applications enable row level security;
 grant select on public.applications to authenticated;
@@ -35,9 +44,17 @@ create policy "Owner and staff read" on public.applications for select to authen
 using (user_id = (select private.uid()) or (select private.is_staff()));
 
 -- An allocation that staff took back is stored as rejected, and keeps its voided invoice.
-create function private.application_standing(a public.applications) returns text
+create function private.application_standing(a public.applications, e public.popup_events) returns text
 language sql stable as $$
-  select case when a.status = 'rejected' and a.invoice_id is not null then 'cancelled' else a.status::text end
+  select case
+    when a.status = 'rejected' and (a.invoice_id is not null or a.called_off) then 'cancelled'
+    when a.status = 'pending' and e.end_date < private.today() then 'lapsed'
+    else a.status::text end
+$$;
+
+create function private.has_free_exit(a public.applications) returns boolean
+language sql stable as $$
+  select (a.status = 'accepted' and private.now() < a.free_exit_until) is true
 $$;
 
 create function private.application_json(a public.applications) returns jsonb
@@ -45,15 +62,15 @@ language plpgsql stable set search_path = '' as $$
 begin
   return (
     select jsonb_build_object(
-      'id', a.id, 'status', a.status, 'standing', private.application_standing(a),
+      'id', a.id, 'status', a.status, 'standing', private.application_standing(a, e),
       'brand_name', a.brand_name, 'category', a.category, 'description', a.description,
       'staff_reason', a.staff_reason, 'created_at', a.created_at,
-      'can_withdraw', a.status = 'pending',
+      'can_withdraw', a.status = 'pending' or private.has_free_exit(a),
+      'free_exit_until', case when private.has_free_exit(a) then a.free_exit_until end,
+      'has_news', cardinality(a.news) > a.news_read,
       'spot', a.pinned_spot || jsonb_build_object('id', a.spot_id, 'ttc_cents', coalesce(
         to_jsonb(i.total_ttc_cents), private.price((a.pinned_spot ->> 'price_cents')::int) -> 'ttc_cents')),
-      'event', jsonb_build_object(
-        'id', e.id, 'title', e.title, 'start_date', e.start_date, 'end_date', e.end_date,
-        'phase', private.event_phase(e)),
+      'event', private.event_heading(e),
       'invoice', private.invoice_summary(i))
     from public.popup_events e left join public.invoices i on i.id = a.invoice_id
     where e.id = a.event_id);

@@ -30,29 +30,65 @@ begin
     from unnest((select private.application_queue(p_filter, p_event_id, (p_after ->> 0)::bigint))) a);
 end $$;
 
+-- What to review after this one: the oldest that waits in the same event, else in any.
+create function private.next_to_review(a public.applications) returns uuid
+language plpgsql stable set search_path = '' as $$
+begin
+  return coalesce(
+    (select id from public.applications
+      where status = 'pending' and event_id = a.event_id and id <> a.id order by position limit 1),
+    (select id from public.applications where status = 'pending' and id <> a.id order by position limit 1));
+end $$;
+
 create function public.staff_application(p_application_id uuid) returns jsonb
-language plpgsql security definer set search_path = '' as $$
+language plpgsql stable security definer set search_path = '' as $$
 declare
   v_application public.applications;
 begin
   perform private.require_staff();
   select * into v_application from public.applications where id = p_application_id;
   if not found then perform private.refuse_not_found(); end if;
-  return private.application_json(v_application) || jsonb_build_object(
+  return private.application_page(v_application) || jsonb_build_object(
     'client', private.client_summary(v_application.user_id),
-    'documents', v_application.pinned_documents,
-    'spots', private.spots_json(v_application.event_id));
+    'categories', array(
+      select jsonb_build_object(
+        'category', category, 'accepted', count(*) filter (where status = 'accepted'),
+        'pending', count(*) filter (where status = 'pending'))
+      from public.applications
+      where event_id = v_application.event_id and status in ('pending', 'accepted') and id <> p_application_id
+      group by category order by category));
 end $$;
 
 create function private.announce_decision(a public.applications) returns jsonb
 language plpgsql set search_path = '' as $$
 declare
-  v_result jsonb := private.application_json(a);
+  v_result jsonb := private.decision_json(a);
 begin
-  perform private.mail_client(a.user_id, 'application_decided', jsonb_build_object(
-    'status', v_result -> 'standing', 'event_title', v_result #> '{event,title}',
-    'spot_label', v_result #> '{spot,label}', 'reason', a.staff_reason, 'invoice', v_result -> 'invoice'));
+  perform private.tell_exhibitor(
+    a, v_result ->> 'standing', 'application_decided',
+    jsonb_build_object('status', v_result -> 'standing', 'reason', a.staff_reason));
   return v_result;
+end $$;
+
+create function private.decision_json(a public.applications) returns jsonb
+language sql stable as $$
+  select private.application_json(a) || jsonb_build_object('next_id', private.next_to_review(a))
+$$;
+
+-- Allocates the spot of a pending application and invoices it.
+create function private.accept(a public.applications) returns public.applications
+language plpgsql set search_path = '' as $$
+declare
+  v_event public.popup_events := (select e from public.popup_events e where id = a.event_id);
+  v_invoice public.invoices;
+begin
+  perform private.require_going_ahead(v_event);
+  perform private.set_spot_status(a.spot_id, 'allocated');
+  perform private.grant_role(a.user_id, 'exhibitor');
+  v_invoice := private.issue_invoice(
+    a.user_id, 'stall', private.stall_lines(a, v_event), private.stall_due_date(v_event), v_event.start_date);
+  update public.applications set status = 'accepted', invoice_id = v_invoice.id where id = a.id returning * into a;
+  return a;
 end $$;
 
 -- Like the two decisions after it, it changes nothing when repeated.
@@ -60,31 +96,12 @@ create function public.accept_application(p_application_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   v_application public.applications;
-  v_event public.popup_events;
-  v_invoice public.invoices;
 begin
   perform private.require_staff();
   v_application := private.lock_application(p_application_id);
-  if v_application.status = 'accepted' then return private.application_json(v_application); end if;
+  if v_application.status = 'accepted' then return private.decision_json(v_application); end if;
   perform private.require_application_status(v_application, 'pending');
-
-  select * into v_event from public.popup_events where id = v_application.event_id;
-  perform private.set_spot_status(v_application.spot_id, 'allocated');
-  perform private.grant_role(v_application.user_id, 'exhibitor');
-  v_invoice := private.issue_invoice(
-    v_application.user_id, 'stall',
-    jsonb_build_array(jsonb_build_object(
-      'label', format('Emplacement %s, %s, %s', v_application.pinned_spot ->> 'label', v_event.title,
-        format(case when v_event.start_date = v_event.end_date then 'le %s' else 'du %s au %s' end,
-          to_char(v_event.start_date, 'DD/MM/YYYY'), to_char(v_event.end_date, 'DD/MM/YYYY'))),
-      'qty', 1, 'unitCents', v_application.pinned_spot -> 'price_cents')),
-    -- An event already under way must not make the invoice late on the day it is issued.
-    p_due_date => greatest(private.today(), least(private.today() + 7, v_event.start_date)),
-    p_service_date => v_event.start_date);
-
-  update public.applications set status = 'accepted', invoice_id = v_invoice.id
-  where id = p_application_id returning * into v_application;
-  return private.announce_decision(v_application);
+  return private.announce_decision(private.accept(v_application));
 end $$;
 
 create function public.reject_application(p_application_id uuid, p_reason text) returns jsonb
@@ -94,7 +111,7 @@ declare
 begin
   perform private.require_staff();
   v_application := private.lock_application(p_application_id);
-  if v_application.status = 'rejected' then return private.application_json(v_application); end if;
+  if v_application.status = 'rejected' then return private.decision_json(v_application); end if;
   perform private.require_application_status(v_application, 'pending');
   return private.announce_decision(
     private.end_application(p_application_id, 'rejected', private.required_text(p_reason, 'reason', 500)));
@@ -107,8 +124,8 @@ declare
 begin
   perform private.require_staff();
   v_application := private.lock_application(p_application_id);
-  if private.application_standing(v_application) = 'cancelled' then
-    return private.application_json(v_application);
+  if private.application_json(v_application) ->> 'standing' = 'cancelled' then
+    return private.decision_json(v_application);
   end if;
   perform private.require_application_status(v_application, 'accepted');
   v_application := private.end_application(

@@ -4,6 +4,14 @@ language sql stable set search_path = '' as $$
     select from public.applications where spot_id = p_spot_id and status in ('pending', 'accepted'))
 $$;
 
+create function private.has_applied(p_event_id uuid, p_user_id uuid) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return exists (
+    select from public.applications
+    where user_id = p_user_id and event_id = p_event_id and status in ('pending', 'accepted'));
+end $$;
+
 -- A lapsed hold is free whether or not the job has cleared it. A submitted spot never lapses.
 create function private.current_spot_status(s public.spots) returns public.spot_status
 language sql stable as $$
@@ -47,20 +55,25 @@ begin
     select jsonb_build_object(
       'total_spots', count(*),
       'free_spots', count(*) filter (where is_free),
+      'allocated_spots', count(*) filter (where s.status = 'allocated'),
+      'blocked_spots', count(*) filter (where s.status = 'blocked'),
       'lowest_price', private.price(min(price_cents) filter (where is_free)))
     from public.spots s, lateral (select private.current_spot_status(s) = 'available' as is_free) state
     where event_id = e.id);
 end $$;
 
--- What a client has in an event: a running hold, an active application or neither.
+-- What a client has in an event: a running hold, a place in line, an active application or nothing.
 create function private.stake_in_event(p_event_id uuid, p_user_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
   return jsonb_build_object(
     'hold', (
-      select jsonb_build_object('spot_id', id, 'label', label, 'held_until', held_until)
+      select jsonb_build_object(
+        'spot_id', id, 'label', label, 'held_until', held_until,
+        'is_offer', private.is_waiting(p_event_id, p_user_id))
       from public.spots
       where held_by = p_user_id and event_id = p_event_id and held_until > private.now()),
+    'waiting_place', private.waiting_place(p_event_id, p_user_id),
     'application', (
       select private.application_json(a) from public.applications a
       where user_id = p_user_id and event_id = p_event_id and status in ('pending', 'accepted')));
@@ -73,6 +86,7 @@ declare
   v_date date := p_after ->> 0;
   v_id uuid := p_after ->> 1;
 begin
+  perform private.serve_due_lists();
   return jsonb_build_object('now', private.now()) || (
     select private.page(
       jsonb_agg(private.event_summary(e) || private.stake_in_event(e.id, v_user)),
@@ -85,12 +99,12 @@ begin
 end $$;
 
 -- The app asks every 2 seconds, so `spots` is null when it already has this version of them.
-create function public.event_map(p_event_id uuid, p_known_version text default null) returns json
-language plpgsql stable security definer set search_path = '' as $$
+-- Stable, so that the version and the spots come from one snapshot.
+create function private.map_json(p_event_id uuid, p_user_id uuid, p_known_version text default null)
+returns json language plpgsql stable set search_path = '' as $$
 declare
-  v_user uuid := private.require_user();
   v_event jsonb := (select private.event_summary(e) from public.popup_events e where id = p_event_id);
-  v_stake jsonb := private.stake_in_event(p_event_id, v_user);
+  v_stake jsonb := private.stake_in_event(p_event_id, p_user_id);
   v_version text := private.spots_version(p_event_id);
 begin
   if v_event is null then perform private.refuse_not_found(); end if;
@@ -98,14 +112,25 @@ begin
     'now', private.now(),
     'event', v_event,
     'hold', v_stake -> 'hold',
+    'waiting_place', v_stake -> 'waiting_place',
     'application', v_stake -> 'application',
     'version', v_version,
     'spots', case when p_known_version is distinct from v_version then private.spots_json(p_event_id) end,
+    'landmarks', private.landmarks_json(p_event_id),
     'last_details', (
       select jsonb_build_object(
         'brand_name', brand_name, 'category', category, 'description', description,
         'document_ids', document_ids)
-      from public.applications where user_id = v_user order by position desc limit 1));
+      from public.applications where user_id = p_user_id order by position desc limit 1));
+end $$;
+
+create function public.event_map(p_event_id uuid, p_known_version text default null) returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  v_user uuid := private.require_user();
+begin
+  perform private.serve_due_lists(array[p_event_id]);
+  return private.map_json(p_event_id, v_user, p_known_version);
 end $$;
 
 grant execute on function public.open_events, public.event_map to authenticated;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { accept, applicationFor, apply, createEvent } from '../../support/popup.js';
+import { accept, applicationFor, apply, createEvent, postponement } from '../../support/popup.js';
 import { OWNER, OWNER_AND_STAFF, SERVER_ONLY, SIGNED_IN, STAFF } from './callers.js';
 
 const TERMS = { p_width_m: 3, p_depth_m: 2, p_price_cents: 4500 };
@@ -11,6 +11,13 @@ const onEvent = (args) => async () => ({ p_event_id: (await createEvent()).id, .
 const onApplication =
   (args) =>
   async ({ owner }) => ({ p_application_id: (await apply(owner)).id, ...args });
+const onAccepted =
+  (args) =>
+  async ({ owner, staff }) => ({
+    p_application_id: (await accept(staff, await apply(owner))).id,
+    ...args,
+  });
+const exported = { allow: STAFF, prepare: async () => ({ eventId: (await createEvent()).id }) };
 
 export default {
   'table popup_events': { allow: SIGNED_IN, prepare: async () => (await createEvent()).id },
@@ -34,13 +41,7 @@ export default {
   'rpc staff_application': { allow: STAFF, prepare: onApplication() },
   'rpc accept_application': { allow: STAFF, prepare: onApplication() },
   'rpc reject_application': { allow: STAFF, prepare: onApplication({ p_reason: 'Full' }) },
-  'rpc cancel_allocation': {
-    allow: STAFF,
-    prepare: async ({ owner, staff }) => ({
-      p_application_id: (await accept(staff, await apply(owner))).id,
-      p_reason: 'Works',
-    }),
-  },
+  'rpc cancel_allocation': { allow: STAFF, prepare: onAccepted({ p_reason: 'Works' }) },
   'rpc staff_events': { allow: STAFF },
   'rpc staff_event': { allow: STAFF, prepare: onEvent() },
   'rpc save_event': {
@@ -65,5 +66,51 @@ export default {
     allow: STAFF,
     prepare: onEvent({ p_row: 1, p_col: 1, p_label: 'A1', ...TERMS }),
   },
+  'rpc update_spots': { allow: STAFF, prepare: onEvent({ p_spot_ids: [] }) },
+  'rpc block_spots': { allow: STAFF, prepare: onEvent({ p_spot_ids: [] }) },
+  'rpc remove_spots': { allow: STAFF, prepare: onEvent({ p_spot_ids: [] }) },
+  'rpc set_landmark': { allow: STAFF, prepare: onEvent({ p_row: 0, p_col: 1, p_kind: 'stage' }) },
+  'rpc join_waiting_list': {
+    allow: SIGNED_IN,
+    prepare: async () => ({ p_event_id: (await createEvent({ rows: 0 })).id }),
+  },
+  'rpc leave_waiting_list': { allow: SIGNED_IN, prepare: onEvent() },
+  'rpc staff_waiting_list': { allow: STAFF, prepare: onEvent() },
+  'rpc release_client': {
+    allow: STAFF,
+    prepare: ({ owner }) => onEvent({ p_user_id: owner.id })(),
+  },
+  'rpc my_application': { allow: OWNER, prepare: onApplication() },
+  'rpc mark_application_read': { allow: OWNER, prepare: onApplication({ p_count: 1 }) },
+  'rpc reschedule_event': {
+    allow: STAFF,
+    prepare: async () => postponement(await createEvent()),
+  },
+  'rpc cancel_event': { allow: STAFF, prepare: onEvent({ p_reason: 'Cyclone' }) },
+  'rpc write_to_exhibitors': {
+    allow: STAFF,
+    prepare: onEvent({ p_body: 'Hello', p_request_id: randomUUID() }),
+  },
+  'rpc allocate_spot': {
+    allow: STAFF,
+    prepare: async ({ owner }) => ({
+      ...(await onSpot()),
+      p_user_id: owner.id,
+      p_brand_name: 'Zanana',
+      p_category: 'Jams',
+      p_request_id: randomUUID(),
+    }),
+  },
+  'rpc move_exhibitor': {
+    allow: STAFF,
+    prepare: async ({ owner }) => {
+      const { A1, A2 } = (await createEvent()).spots;
+      return { p_application_id: (await apply(owner, A1)).id, p_spot_id: A2.id };
+    },
+  },
+  'rpc event_roster': { allow: STAFF, prepare: onEvent() },
+  'rpc set_arrived': { allow: STAFF, prepare: onAccepted() },
+  'function markets roster-pdf': exported,
+  'function markets roster-csv': exported,
   'rpc remove_spot': { allow: STAFF, prepare: onSpot },
 };

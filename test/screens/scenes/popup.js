@@ -1,6 +1,6 @@
 import { MARKETS } from '../../../dev/demo/markets.js';
 import { one, sql } from '../../../dev/lib/database.js';
-import { button } from '../../support/browser.js';
+import { button, card, tab } from '../../support/browser.js';
 
 const eventId = async (market) =>
   (await one('select id from popup_events where title = $1', [MARKETS[market].title])).id;
@@ -17,16 +17,24 @@ const form = (market, label) => async () => {
   return `/events/${id}/apply/${spot.id}`;
 };
 
-const review = (market, label) => async () => {
+const application = (market, label) => async () => {
   const { id } = await one(
     `select id from applications where event_id = $1 and pinned_spot ->> 'label' = $2`,
     [await eventId(market), label],
   );
-  return `/staff/applications/${id}`;
+  return `/applications/${id}`;
 };
+const review = (market, label) => async () => `/staff${await application(market, label)()}`;
 
 const tapping = (key) => (page, t) => button(page, t(key)).first().click();
 const picking = (label) => (page) => page.getByRole('button', { name: ` ${label},` }).click();
+const opening = (key) => (page, t) => card(page, t(key)).first().click();
+const inTurn =
+  (...steps) =>
+  async (page, t) => {
+    for (const step of steps) await step(page, t);
+  };
+const layout = (page, t) => tab(page, t('popup.map.views.layout')).click();
 const mapDrawn = (page) => page.getByTestId('dense-grid').getByLabel(' A1,').waitFor();
 
 const holding = (then) => ({
@@ -38,7 +46,7 @@ const holding = (then) => ({
   },
   after: () =>
     sql(
-      `update spots set status = 'available', held_by = null, held_until = null where held_by is not null`,
+      `select private.set_spot_status(id, 'available') from spots where held_by is not null and label = 'B3'`,
     ),
 });
 
@@ -58,7 +66,11 @@ const clientScenes = [
   { name: 'map-400', as: 'newcomer', path: event('fair'), act: mapDrawn },
   { name: 'map-applied', path: event('fair'), act: mapDrawn },
   { name: 'map-over', as: 'newcomer', path: event('past'), act: mapDrawn },
-  { name: 'map-about', path: event('makers'), act: tapping('popup.event.about') },
+  {
+    name: 'map-about',
+    path: event('makers'),
+    act: (page) => card(page, MARKETS.makers.hours).click(),
+  },
   { name: 'map-list', path: event('makers'), act: tapping('popup.list.open') },
   { name: 'form', ...holding(tapping('popup.hold.apply')) },
   {
@@ -68,6 +80,18 @@ const clientScenes = [
     act: tapping('popup.form.submit'),
     states: true,
   },
+  { name: 'map-full', path: event('full'), act: mapDrawn },
+  { name: 'map-waiting', as: 'longName', path: event('full'), act: mapDrawn },
+  { name: 'map-offer', as: 'samuel', path: event('full'), act: mapDrawn },
+  { name: 'map-small', as: 'newcomer', path: event('night'), act: mapDrawn },
+  { name: 'form-required', as: 'elodie', path: form('fair', 'A1') },
+  { name: 'stall', path: application('postponed', 'A3'), states: true },
+  {
+    name: 'stall-withdraw',
+    path: application('postponed', 'A3'),
+    act: tapping('popup.withdraw.open'),
+  },
+  { name: 'stall-pending', path: application('fair', 'H9') },
   { name: 'form-taken', as: 'longName', path: form('fair', 'C5') },
   { name: 'applications', path: '/applications', states: true },
   { name: 'applications-long', as: 'longName', path: '/applications' },
@@ -93,7 +117,50 @@ const staffScenes = [
   { name: 'map-empty', path: staffEvent('unplanned', '/map') },
   { name: 'map-grid', path: staffEvent('unplanned', '/map'), act: tapping('popup.grid.open') },
   { name: 'map-copy', path: staffEvent('unplanned', '/map'), act: tapping('popup.copy.open') },
-  { name: 'map-spot', path: staffEvent('makers', '/map'), act: picking('A1') },
+  { name: 'event-full', path: staffEvent('full') },
+  { name: 'event-cancelled', path: staffEvent('cancelled') },
+  { name: 'event-note', path: staffEvent('full'), act: opening('popup.note.open') },
+  { name: 'event-postpone', path: staffEvent('full'), act: opening('popup.postpone.open') },
+  { name: 'event-call-off', path: staffEvent('makers'), act: opening('popup.cancelEvent.open') },
+  { name: 'waiting', path: staffEvent('full', '/waiting'), states: true },
+  { name: 'waiting-empty', path: staffEvent('makers', '/waiting') },
+  { name: 'roster', path: staffEvent('today', '/roster'), states: true },
+  { name: 'roster-long', path: staffEvent('makers', '/roster') },
+  { name: 'roster-empty', path: staffEvent('unplanned', '/roster') },
+  {
+    name: 'roster-export',
+    path: staffEvent('today', '/roster'),
+    act: tapping('popup.roster.export'),
+  },
+  { name: 'map-full', path: staffEvent('full', '/map'), act: mapDrawn },
+  { name: 'map-offer', path: staffEvent('full', '/map'), act: picking('A4') },
+  {
+    name: 'map-give',
+    path: staffEvent('makers', '/map'),
+    act: inTurn(picking('A1'), opening('popup.allocate.open')),
+  },
+  {
+    name: 'map-swap',
+    path: staffEvent('full', '/map'),
+    act: inTurn(picking('A1'), opening('popup.move.open'), picking('B2')),
+  },
+  {
+    name: 'map-layout',
+    path: staffEvent('makers', '/map'),
+    act: inTurn(layout, picking('B2'), picking('B3')),
+  },
+  {
+    name: 'map-spot',
+    path: staffEvent('makers', '/map'),
+    act: inTurn(layout, picking('A1'), tapping('common.edit')),
+  },
+  {
+    name: 'map-add',
+    path: staffEvent('night', '/map'),
+    act: inTurn(layout, (page, t) =>
+      button(page, t('popup.editor.addAt', { row: 0, col: 1 })).click(),
+    ),
+  },
   { name: 'map-taken', path: staffEvent('makers', '/map'), act: picking('A2') },
 ];
 

@@ -6,6 +6,7 @@ import Sheet from '../../../components/modals/Sheet';
 import Text from '../../../components/text/Text';
 import CoverCard from '../../shared/popup/CoverCard';
 import EventFacts from '../../shared/popup/EventFacts';
+import EventRules from '../../shared/popup/EventRules';
 import Occupancy from '../../shared/popup/Occupancy';
 
 const STEPS = { pick: 'storefront', apply: 'create', pay: 'receipt' };
@@ -19,6 +20,7 @@ const AboutEventSheet = ({ event, onClose }) => {
         {Boolean(event.description) && <Text selectable>{event.description}</Text>}
         <Occupancy event={event} />
       </CoverCard>
+      <EventRules event={event} />
       <Menu title={t('popup.event.steps.title')}>
         {Object.entries(STEPS).map(([step, icon]) => (
           <MenuRow

@@ -14,11 +14,13 @@ import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { submitApplication } from '../../../lib/popup';
 import { message, optionalText, requiredText } from '../../../utils/rules';
-import SpotSummary from '../../shared/popup/SpotSummary';
-import CategoryField from './CategoryField';
+import CategoryField from '../../shared/popup/CategoryField';
+import EventFacts from '../../shared/popup/EventFacts';
+import EventRules from '../../shared/popup/EventRules';
+import BillingOffer from './BillingOffer';
 import DocumentsField from './DocumentsField';
-import LapseNotice from './LapseNotice';
 import Obstacle, { findObstacle } from './Obstacle';
+import WantedSpot from './WantedSpot';
 
 const schema = object({
   brandName: requiredText(MAX_LENGTH.name),
@@ -37,7 +39,7 @@ const startingValues = (last) => ({
   documentIds: last?.document_ids ?? [],
 });
 
-const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
+const ApplicationForm = ({ map, spotId, hold }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { event, last_details: last } = map;
@@ -63,10 +65,11 @@ const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
             <Text variant="overline" color="accent" numberOfLines={2}>
               {event.title}
             </Text>
-            <SpotSummary spot={spot} look={obstacle === 'taken' ? spot.status : 'mine'} />
-            {!obstacle && <LapseNotice holdEndsAt={holdEndsAt} />}
+            <EventFacts event={event} />
+            <WantedSpot spot={spot} hold={hold} canApply={!obstacle && !submit.pending} />
           </Card>
         )}
+        <EventRules event={event} />
         {last && <IconText icon="sparkles-outline">{t('popup.form.prefilled')}</IconText>}
         <TextField
           form={form}
@@ -84,7 +87,8 @@ const ApplicationForm = ({ map, spotId, holdEndsAt }) => {
           multiline
           rows={5}
         />
-        <DocumentsField form={form} name="documentIds" />
+        <DocumentsField form={form} name="documentIds" event={event} />
+        <BillingOffer />
         <IconText icon="receipt-outline">{t('popup.form.nothingToPay')}</IconText>
       </FormBody>
       <BottomBar>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,14 +10,16 @@ import Field from '../../../components/inputs/Field';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import { space } from '../../../constants/theme';
 import { useDocuments } from '../../../lib/documents';
+import { wordFor } from '../../../utils/codes';
 import DocumentSheet from '../../shared/documents/DocumentSheet';
 import ExpiryPill from '../../shared/documents/ExpiryPill';
+import Checklist, { serves } from './Checklist';
 
 /** Holds the ids of the documents to attach. One added here is attached at once. */
-const DocumentsField = ({ form, name }) => {
+const DocumentsField = ({ form, name, event }) => {
   const { t } = useTranslation();
   const documents = useDocuments();
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState(null);
   const { field, fieldState } = useController({ control: form.control, name });
   const { getValues, setValue } = form;
   const items = documents.data?.items;
@@ -38,13 +40,35 @@ const DocumentsField = ({ form, name }) => {
     field.onChange(isAttached ? [...others, id] : others);
   };
 
+  // What the event requires starts ticked, where the client has it.
+  const attachRequired = useEffectEvent(() => {
+    for (const type of event.required_documents) {
+      const good = items.filter(serves(event, type));
+      if (good.length > 0 && !good.some(({ id }) => getValues(name).includes(id)))
+        attach(good[0], true);
+    }
+  });
+  const hasItems = Boolean(items);
+  useEffect(() => {
+    if (hasItems) attachRequired();
+  }, [hasItems]);
+  const isRequired = event.required_documents.length > 0;
+
   return (
     <Field
-      optional
-      label={t('popup.form.documents')}
+      optional={!isRequired}
+      label={t(isRequired ? 'popup.details.requiredDocuments' : 'popup.form.documents')}
       hint={t('popup.form.documentsHint')}
       error={fieldState.error?.message}
     >
+      {isRequired && items && (
+        <Checklist
+          event={event}
+          documents={items}
+          attached={items.filter(({ id }) => field.value.includes(id))}
+          onMend={(type, unticked) => (unticked ? attach(unticked, true) : setAdding({ type }))}
+        />
+      )}
       {!items && <QueryPlaceholder query={documents} cards={1} />}
       {items?.length > 0 && (
         <Card style={styles.list}>
@@ -52,7 +76,7 @@ const DocumentsField = ({ form, name }) => {
             <CheckRow
               key={item.id}
               label={item.name}
-              detail={t(`documents.types.${item.type}`)}
+              detail={wordFor('documents.types', item.type)}
               checked={field.value.includes(item.id)}
               onChange={(checked) => attach(item, checked)}
             >
@@ -66,13 +90,13 @@ const DocumentsField = ({ form, name }) => {
         variant="secondary"
         icon="add"
         label={t('documents.add')}
-        onPress={() => setAdding(true)}
+        onPress={() => setAdding({})}
       />
       {adding && (
         <DocumentSheet
-          item={{}}
+          item={adding}
           onSaved={(saved) => attach(saved, true)}
-          onClose={() => setAdding(false)}
+          onClose={() => setAdding(null)}
         />
       )}
     </Field>

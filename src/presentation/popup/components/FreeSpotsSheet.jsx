@@ -31,7 +31,7 @@ const FreeSpotsSheet = ({ map, canPick, onPick, onClose }) => {
           icon: 'storefront-outline',
           tone: 'accent',
           title: t('popup.event.freeSpots', { count: 0 }),
-          text: t('popup.bar.full'),
+          text: t('popup.waiting.invite'),
         }}
       />
     </Sheet>

@@ -11,7 +11,7 @@ import { formatCountdown } from '../../../utils/format';
 
 const WARNING_SECONDS = 120;
 
-/** What is left of a hold. `endsAt` is on the phone's clock. */
+/** What is left of a hold, and nothing once it has ended. `endsAt` is on the phone's clock. */
 const HoldClock = ({ endsAt }) => {
   const { t } = useTranslation();
   const seconds = useCountdown(endsAt);
@@ -19,6 +19,7 @@ const HoldClock = ({ endsAt }) => {
   const { color, tint } = isEnding ? tones.danger : tones.accent;
   const time = formatCountdown(seconds);
   useAnnouncement(isEnding && seconds > 0 && t('popup.hold.ending'));
+  if (seconds === 0) return null;
 
   return (
     <Row

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +11,9 @@ import { formatSpot, formatSpotPrices } from '../../shared/popup/wording';
 import HoldClock from './HoldClock';
 
 /** The spot that the client holds, or has just tapped. */
-const HoldPanel = ({ map, spot, holding }) => {
+const HoldPanel = ({ map, spot, holding, onApply }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { event, hold } = map.data;
+  const { hold } = map.data;
   const isHeld = hold?.spot_id === spot.id;
   useAnnouncement(isHeld && t('popup.stake.held', { label: spot.label }));
 
@@ -40,14 +38,7 @@ const HoldPanel = ({ map, spot, holding }) => {
           disabled={!isHeld || holding.offline}
           onPress={() => holding.run(null)}
         />
-        <Button
-          fill
-          label={t('popup.hold.apply')}
-          busy={!isHeld}
-          onPress={() =>
-            navigation.navigate('ApplicationForm', { eventId: event.id, spotId: spot.id })
-          }
-        />
+        <Button fill label={t('popup.hold.apply')} busy={!isHeld} onPress={onApply} />
       </Row>
     </>
   );

@@ -4,57 +4,69 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { scenery } from '../../../constants/theme';
 import Bunting from './Bunting';
 import Drawing from './Drawing';
+import Stalls from './Stalls';
 import { MAX_ZOOM } from './camera';
-import { AISLE, repeat } from './plan';
+import { repeat } from './plan';
 
-// About 13 MB on a phone with three pixels to the point, however large the market.
-const MAX_PAINTED_AREA = 600 * 600;
-const VERGE = { x: 6, y: 12 };
-const KERB = 5;
-const SLAB = { width: 40, height: 23 };
-const PALM = 21;
-
-// Courses of slabs, each half a slab along from the last: the cross joints are dashed lines.
-const jointsOf = ({ x, y, width, height }) => ({
-  courses: repeat(
-    Math.floor(height / SLAB.height),
-    (index) => `M${x} ${y + (index + 1) * SLAB.height}h${width}`,
-  ).join(''),
-  ends: repeat(
-    Math.floor((2 * width) / SLAB.width),
-    (index) =>
-      `M${x + ((index + 1) * SLAB.width) / 2} ${y + (index % 2) * SLAB.height}V${y + height}`,
-  ).join(''),
-});
+// On a phone with three pixels to the point: about 29 MB however large the market, and no side
+// longer than an old graphics chip's largest texture.
+const MAX_PAINTED = { area: 900 * 900, side: 1150 };
+const PALM = 20;
+const VERGE = 3;
 
 const FRONDS = repeat(6, (index) => {
   const at = (turn, length) => {
     const angle = ((index + turn) * Math.PI) / 3;
     return [Math.cos(angle), Math.sin(angle)].map((part) => (part * length).toFixed(1)).join(' ');
   };
-  return `M0 0Q${at(-0.55, 14)} ${at(0, PALM - 1)}Q${at(0.55, 14)} 0 0`;
+  return `M0 0Q${at(-0.55, 13)} ${at(0, PALM - 2)}Q${at(0.55, 13)} 0 0`;
 }).join('');
 
-/** The paved square under the stalls, with its aisles, bunting and a palm at each corner. */
-const Ground = ({ width, height, aisles }) => {
-  const square = { ...VERGE, width: width - 2 * VERGE.x, height: height - 2 * VERGE.y, rx: KERB };
-  const { courses, ends } = jointsOf(square);
+const centreLine = ({ x, y, width, height }) =>
+  width > height
+    ? `M${x + PALM} ${y + height / 2}h${width - 2 * PALM}`
+    : `M${x + width / 2} ${y + PALM}v${height - 2 * PALM}`;
+
+/** All that stays still, in one drawing: the aisles, every stall under its price's awning, the bunting. */
+const Ground = ({ plan: { width, height, aisles, cells }, levels }) => {
   const corners = [PALM, width - PALM].flatMap((x) => [`${x} ${PALM}`, `${x} ${height - PALM}`]);
-  const resolution = Math.min(MAX_ZOOM, Math.sqrt(MAX_PAINTED_AREA / (width * height)));
+  const resolution = Math.min(
+    MAX_ZOOM,
+    Math.sqrt(MAX_PAINTED.area / (width * height)),
+    MAX_PAINTED.side / Math.max(width, height),
+  );
 
   return (
     <Drawing width={width} height={height} resolution={resolution}>
-      <Rect {...square} fill={scenery.paving} />
-      <Path d={courses} stroke={scenery.joint} />
-      <Path d={ends} stroke={scenery.joint} strokeDasharray={[SLAB.height, SLAB.height]} />
-      <Rect {...square} fill="none" stroke={scenery.kerb} strokeWidth={KERB} />
-      {Boolean(aisles) && (
-        <G strokeLinecap="round">
-          <Path d={aisles} stroke={scenery.aisle} strokeWidth={AISLE - 4} />
-          <Path d={aisles} stroke={scenery.kerb} strokeWidth={2} strokeDasharray="6 10" />
-        </G>
+      {aisles.map((aisle) => (
+        <Rect
+          key={`${aisle.x} ${aisle.y}`}
+          x={aisle.x + VERGE}
+          y={aisle.y + VERGE}
+          width={aisle.width - 2 * VERGE}
+          height={aisle.height - 2 * VERGE}
+          rx={12}
+          fill={scenery.aisle}
+        />
+      ))}
+      {aisles.length > 0 && (
+        <Path
+          d={aisles.map(centreLine).join('')}
+          stroke={scenery.kerb}
+          strokeWidth={2}
+          strokeDasharray="6 10"
+          strokeLinecap="round"
+        />
       )}
-      <Bunting from={PALM} to={width - PALM} y={PALM - 3} />
+      {levels.map(({ from, to, color, pattern }) => (
+        <Stalls
+          key={color}
+          cells={cells.filter(({ place }) => place.price_cents >= from && place.price_cents <= to)}
+          color={color}
+          pattern={pattern}
+        />
+      ))}
+      <Bunting from={PALM} to={width - PALM} y={PALM - 8} />
       {corners.map((corner) => (
         <G key={corner} transform={`translate(${corner})`}>
           <Path d={FRONDS} fill={scenery.leafDark} transform="rotate(30)" />

@@ -1,28 +1,46 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 
 import Row from '../../../components/layout/Row';
+import Icon from '../../../components/text/Icon';
 import Text from '../../../components/text/Text';
-import { size } from '../../../constants/theme';
-import StallIcon from './StallIcon';
+import { space } from '../../../constants/theme';
+import { wordFor } from '../../../utils/codes';
+import { formatShortPrice } from '../popup/wording';
+import Awning from './Awning';
+import { lookNamed } from './looks';
 
-const Legend = ({ chosenLook }) => {
+/** The price of each awning, then the sign of each state in `looks`. */
+const Legend = ({ levels, looks }) => {
   const { t } = useTranslation();
   return (
-    <Row wrap fill gap="xxs" role="list" aria-label={t('popup.map.legend')}>
-      {['available', 'held', 'allocated', chosenLook].filter(Boolean).map((look) => (
-        <Row key={look} gap="xs" role="listitem" style={styles.entry}>
-          <StallIcon look={look} height={size.icon.lg} />
-          <Text variant="caption" color="secondary">
-            {t(`popup.looks.${look}`)}
-          </Text>
+    <Row wrap fill role="list" aria-label={t('popup.map.legend')} style={styles.legend}>
+      {levels.map(({ from, to, color, pattern }) => (
+        <Row key={color} gap="xs" role="listitem">
+          <Svg aria-hidden width={30} height={14} viewBox="3 2 74 26" preserveAspectRatio="none">
+            <Awning color={color} pattern={pattern} />
+          </Svg>
+          <Text variant="pill">{[...new Set([from, to])].map(formatShortPrice).join('–')}</Text>
         </Row>
       ))}
+      {looks.map((name) => {
+        const { icon, tone } = lookNamed(name);
+        return (
+          icon && (
+            <Row key={name} gap="xxs" role="listitem">
+              <Icon name={icon} size="xs" color={tone.color} />
+              <Text variant="caption" color="secondary">
+                {wordFor('popup.looks', name)}
+              </Text>
+            </Row>
+          )
+        );
+      })}
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ entry: { minWidth: '46%' } });
+const styles = StyleSheet.create({ legend: { rowGap: space.xxs, columnGap: space.sm } });
 
-export default memo(Legend);
+export default Legend;

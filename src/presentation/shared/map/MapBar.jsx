@@ -4,24 +4,23 @@ import { StyleSheet } from 'react-native';
 import IconButton from '../../../components/buttons/IconButton';
 import Row from '../../../components/layout/Row';
 import { space } from '../../../constants/theme';
-import Legend from './Legend';
 
 /** The legend and the zoom buttons, under the map so that they never cover a stall. */
-const MapBar = ({ chosenLook, camera }) => {
+const MapBar = ({ camera, children }) => {
   const { t } = useTranslation();
   return (
     <Row gap="sm" style={styles.bar}>
-      <Legend chosenLook={chosenLook} />
+      {children}
       <IconButton
         icon="remove"
         label={t('popup.map.zoomOut')}
-        disabled={!camera.sight?.canZoomOut}
+        disabled={!camera.range?.canZoomOut}
         onPress={camera.zoomOut}
       />
       <IconButton
         icon="add"
         label={t('popup.map.zoomIn')}
-        disabled={!camera.sight?.canZoomIn}
+        disabled={!camera.range?.canZoomIn}
         onPress={camera.zoomIn}
       />
     </Row>

@@ -1,19 +1,16 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
-import { scenery } from '../../../constants/theme';
 import Ground from './Ground';
-import MapBar from './MapBar';
+import Legend from './Legend';
+import Sign from './Sign';
 import Spot from './Spot';
-import Surroundings from './Surroundings';
-import { opening, resolutionOf, showingAll } from './camera';
-import { frameHandlers } from './frameHandlers';
-import { layOut } from './plan';
-import { useCamera } from './useCamera';
+import Viewport from './Viewport';
+import { ZOOM_TO_READ } from './camera';
+import { spotWording } from './lettering';
+import { joinSigns, layOut } from './plan';
+import { priceLevels } from './priceLevels';
 
 // A new function on each render would redraw every spot.
 const useStableCallback = (callback) => {
@@ -25,66 +22,68 @@ const useStableCallback = (callback) => {
 };
 
 /**
- * The market, for clients and staff alike. The spot `chosenId` is painted as `chosenLook`.
- * With `onPick`, the spots that pass `canPick` can be tapped and the map follows the chosen one;
- * without, it is only to be looked at and opens whole.
+ * The market, for clients and staff alike. The map follows the spot `chosenId` and paints it as
+ * `chosenLook`. With `onPick`, the spots that pass `canPick` can be tapped, and with `onPickMark`
+ * the landmarks. `brandOf(spot)` gives a name to write on a stall.
  */
-const StallMap = ({ spots, chosenId, chosenLook, canPick = () => true, onPick }) => {
+const StallMap = ({
+  spots,
+  landmarks,
+  chosenId,
+  chosenLook,
+  selectedIds = [],
+  brandOf,
+  canPick = () => true,
+  onPick,
+  onPickMark,
+}) => {
   const { t } = useTranslation();
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const { width, height, cells, aisles } = useMemo(() => layOut(spots), [spots]);
-  const stage = useMemo(() => ({ frame, plan: { width, height } }), [frame, width, height]);
-  const { x, y } = (onPick && cells.find(({ spot }) => spot.id === chosenId)) ?? {};
-  const followed = useMemo(() => (x === undefined ? null : { x, y }), [x, y]);
-  const camera = useCamera(stage, onPick ? opening : showingAll, followed);
+  const viewport = useRef(null);
+  const plan = useMemo(() => layOut(spots, landmarks), [spots, landmarks]);
+  const levels = useMemo(() => priceLevels(spots), [spots]);
+  const wording = useMemo(() => spotWording(t), [t]);
 
-  const pick = useStableCallback((spot) => {
-    if (camera.wasJustDragged()) return;
+  const pick = useStableCallback((place) => {
+    if (viewport.current.wasJustDragged()) return;
     selectionAsync();
-    onPick(spot);
+    (place.kind ? onPickMark : onPick)(place);
   });
-
-  // In a browser, a screen that another one covers measures nothing.
-  const measure = ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && setFrame({ width: layout.width, height: layout.height });
+  const lookOf = ({ id, status }) => {
+    if (id === chosenId) return chosenLook;
+    return selectedIds.includes(id) ? 'selected' : status;
+  };
+  const reading = brandOf ? 'brands' : 'prices';
 
   return (
-    <>
-      <GestureDetector gesture={camera.gesture}>
-        <View
-          testID="dense-grid"
-          role="group"
-          aria-label={t('popup.map.title')}
-          collapsable={false}
-          onLayout={measure}
-          style={styles.frame}
-          {...frameHandlers(camera.moveBy)}
-        >
-          {camera.sight && <Surroundings depth={showingAll(stage).y} />}
-          <Animated.View style={[styles.plan, { width, height }, camera.placement]}>
-            {camera.sight && <Ground width={width} height={height} aisles={aisles} />}
-            {camera.sight &&
-              cells.map((cell) => (
-                <Spot
-                  key={cell.spot.id}
-                  {...cell}
-                  look={cell.spot.id === chosenId ? chosenLook : cell.spot.status}
-                  resolution={resolutionOf(cell, camera.sight)}
-                  disabled={!canPick(cell.spot)}
-                  onPick={onPick && pick}
-                />
-              ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <MapBar chosenLook={chosenLook} camera={camera} />
-    </>
+    <Viewport
+      ref={viewport}
+      plan={plan}
+      readableZoom={ZOOM_TO_READ[onPick ? reading : 'places']}
+      followed={plan.cells.find(({ place }) => place.id === chosenId)}
+      first={plan.cells.find(({ place }) => canPick(place))}
+      legend={
+        <Legend levels={levels} looks={[...new Set(['held', 'allocated', ...spots.map(lookOf)])]} />
+      }
+    >
+      <Ground plan={plan} levels={levels} />
+      {plan.cells.map(({ place, x, y }) => (
+        <Spot
+          key={place.id}
+          spot={place}
+          x={x}
+          y={y}
+          look={lookOf(place)}
+          brand={brandOf?.(place)}
+          wording={wording}
+          disabled={!canPick(place)}
+          onPick={onPick && pick}
+        />
+      ))}
+      {(onPickMark ? plan.signs : joinSigns(plan.signs)).map((sign) => (
+        <Sign key={`${sign.place.row}:${sign.place.col}`} {...sign} onPick={onPickMark && pick} />
+      ))}
+    </Viewport>
   );
 };
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: scenery.lawn },
-  plan: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
-});
 
 export default StallMap;

@@ -1,14 +1,13 @@
 // A camera is { x, y, zoom }: where the plan's top left corner sits in the frame, and its scale.
-// A stage is { frame, plan }, each with a width and a height.
+// A stage is { frame, plan, readable }: two sizes, and the least zoom at which the plan serves.
 import { CELL } from './plan';
 
 export const MAX_ZOOM = 1.6;
-/** At or below this, a stall is drawn small and without its small print. */
-export const SKETCH_RESOLUTION = 0.5;
+/** At `prices` a stall is also just wide enough for a thumb. */
+export const ZOOM_TO_READ = { places: 0.3, prices: 0.55, brands: 0.8 };
 
 const MAX_OPENING_ZOOM = 1.2;
-const READABLE_ZOOM = 0.65;
-const SIGHT_STEP = CELL.height;
+const ROOM_TO_SPARE = 1.3;
 const ZOOM_TOLERANCE = 0.001;
 
 const within = (value, min, max) => {
@@ -46,43 +45,31 @@ export const zoomedBy = (camera, factor, point, stage) => {
   return keptInFrame({ x: scaled('x'), y: scaled('y'), zoom }, stage);
 };
 
-export const showingAll = (stage) => keptInFrame({ x: 0, y: 0, zoom: 0 }, stage);
-
-/** Fills the frame's width if stalls can then be read; a wider market opens whole. */
+/** The whole market if it can then be read. A larger one fills the frame, and is panned. */
 export const opening = (stage) => {
-  const zoom = Math.min(stage.frame.width / stage.plan.width, MAX_OPENING_ZOOM);
-  return zoom > SKETCH_RESOLUTION ? keptInFrame({ x: 0, y: 0, zoom }, stage) : showingAll(stage);
+  const { frame, plan, readable } = stage;
+  const filling = Math.max(frame.width / plan.width, frame.height / plan.height);
+  const zoom =
+    allowedZoom(0, stage) >= readable ? 0 : within(filling, readable, readable * ROOM_TO_SPARE);
+  return keptInFrame({ x: 0, y: 0, zoom }, stage);
 };
 
-/** Moves no more than it takes to bring a cell into view, or closes in on one too small to read. */
+/** Moves no more than it takes to bring a cell well into view, or closes in on one too small to read. */
 export const showingCell = (camera, cell, stage) => {
-  const isReadable = camera.zoom >= READABLE_ZOOM;
+  const isReadable = camera.zoom >= stage.readable - ZOOM_TOLERANCE;
   const zoom = isReadable ? camera.zoom : 1;
   const place = (axis, side) => {
-    const atStart = -cell[axis] * zoom;
-    const atEnd = atStart + stage.frame[side] - CELL[side] * zoom;
+    const atStart = -(cell[axis] - CELL[side] / 2) * zoom;
+    const atEnd = atStart + stage.frame[side] - 2 * CELL[side] * zoom;
     return isReadable ? within(camera[axis], atStart, atEnd) : (atStart + atEnd) / 2;
   };
   return keptInFrame({ x: place('x', 'width'), y: place('y', 'height'), zoom }, stage);
 };
 
-/** What the camera sees, in steps coarse enough that it seldom changes during a gesture. */
-export const sightOf = ({ x, y, zoom }, stage) => {
+export const rangeOf = ({ zoom }, stage) => {
   'worklet';
-  const step = (points) => Math.floor(points / zoom / SIGHT_STEP) * SIGHT_STEP;
   return {
-    resolution: [SKETCH_RESOLUTION, 1].find((level) => zoom <= level) ?? MAX_ZOOM,
-    left: step(-x) - SIGHT_STEP,
-    top: step(-y) - SIGHT_STEP,
-    right: step(stage.frame.width - x) + SIGHT_STEP,
-    bottom: step(stage.frame.height - y) + SIGHT_STEP,
     canZoomIn: zoom < MAX_ZOOM - ZOOM_TOLERANCE,
     canZoomOut: zoom > allowedZoom(0, stage) + ZOOM_TOLERANCE,
   };
 };
-
-/** Only cells in sight are drawn large, so memory follows the frame's size and not the market's. */
-export const resolutionOf = ({ x, y }, sight) =>
-  x >= sight.left && x <= sight.right && y >= sight.top && y <= sight.bottom
-    ? sight.resolution
-    : SKETCH_RESOLUTION;

@@ -1,50 +1,66 @@
-import { colors, tones } from '../../../constants/theme';
+import { colors, scenery, tones } from '../../../constants/theme';
 
-// Drawn around the origin, to fit a badge of radius 9.
-const GLYPHS = {
-  clock: 'M0-5.2a5.2 5.2 0 1 0 .01 0zM0-2.6V0l2 1.4',
-  lock: 'M-3.6-.8h7.2v5h-7.2zM-2.2-.8v-1.7a2.2 2.2 0 0 1 4.4 0v1.7',
-  tick: 'M-4 .3l2.7 2.7l5.3-5.8',
-};
+// The paving at three quarters strength.
+const veil = { backgroundColor: `${scenery.paving}C4` };
 
 const chosen = {
-  awning: colors.accent,
-  stripe: colors.sun,
-  wall: colors.accent,
+  isChosen: true,
+  isPriced: true,
+  icon: 'checkmark-circle',
+  tone: tones.accent,
   ink: colors.inverse,
-  counter: { color: colors.text, tint: colors.sun },
-  badge: { color: colors.accent, glyph: GLYPHS.tick },
-  hasHalo: true,
+  priceInk: colors.text,
+  paint: { color: colors.accent, trim: colors.sun, wall: colors.accent, counter: colors.sun },
 };
 
-/** How each state of a stall is painted. All but a free one carry a badge, so none rests on colour. */
-export const LOOKS = {
-  available: {
-    awning: colors.success,
-    stripe: colors.card,
-    wall: colors.card,
-    ink: colors.text,
-    counter: tones.success,
-    outline: { stroke: colors.success, strokeOpacity: 0.45 },
+const available = {
+  isPriced: true,
+  ink: colors.text,
+  priceInk: colors.inverse,
+  paint: { color: colors.success },
+};
+
+const shut = {
+  tone: tones.neutral,
+  ink: colors.secondary,
+  paint: { color: colors.outline, trim: colors.line, wall: colors.lineStrong },
+};
+
+// On the map a stall that is not free fades under a `cover` and shows an `icon`, so no state rests
+// on colour. `paint` is for a stall drawn by itself.
+const LOOKS = {
+  available,
+  selected: {
+    ...available,
+    hasTick: true,
+    cover: { borderWidth: 3, borderColor: colors.accent },
   },
   held: {
-    awning: colors.sun,
-    stripe: colors.card,
-    wall: tones.warning.tint,
+    icon: 'time',
+    tone: tones.warning,
     ink: colors.warning,
-    counter: tones.warning,
-    badge: { color: colors.warning, glyph: GLYPHS.clock },
-    outline: { stroke: colors.warning, strokeDasharray: '3 3' },
+    plate: tones.warning,
+    paint: { color: colors.sun, wall: tones.warning.tint },
+    cover: veil,
   },
   allocated: {
-    awning: colors.outline,
-    stripe: colors.line,
-    wall: colors.lineStrong,
-    ink: colors.secondary,
-    counter: { color: colors.secondary, tint: colors.lineStrong },
-    badge: { color: colors.secondary, glyph: GLYPHS.lock },
-    hasShutter: true,
+    ...shut,
+    icon: 'lock-closed',
+    plate: { color: colors.text, tint: colors.card },
+    cover: veil,
+  },
+  blocked: {
+    ...shut,
+    icon: 'ban',
+    cover: {
+      borderWidth: 2,
+      borderStyle: 'dashed',
+      borderColor: scenery.kerb,
+      backgroundColor: scenery.paving,
+    },
   },
   mine: chosen,
   requested: chosen,
 };
+
+export const lookNamed = (name) => LOOKS[name] ?? LOOKS.blocked;

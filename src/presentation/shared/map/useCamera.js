@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -7,40 +7,43 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { keptInFrame, movedBy, showingCell, sightOf, zoomedBy } from './camera';
+import { keptInFrame, movedBy, opening, rangeOf, showingCell, zoomedBy } from './camera';
 import { GLIDE, useMapGesture } from './useMapGesture';
 
 const ZOOM_STEP = 1.6;
 
 /**
- * Moves the map on the UI thread. React hears only of a change of `sight`, which is null until the
- * frame is measured. The camera starts from `openOn(stage)` and keeps the `followed` cell in view.
+ * Moves the map on the UI thread. React hears only when a zoom button must change, through `range`,
+ * which is null until the frame is measured. The camera keeps the `followed` cell in view, and
+ * without one it opens on the cell `first`.
  */
-export const useCamera = (stage, openOn, followed) => {
+export const useCamera = (stage, followed, first) => {
   const camera = useSharedValue(null);
-  const openedAtWidth = useRef(0);
-  const [latestSight, setSight] = useState(null);
-  const sight = useDeferredValue(latestSight);
-  const { gesture, wasJustDragged } = useMapGesture(camera, stage, sight);
+  const openedFor = useRef(null);
+  const [start] = useState(followed ?? first);
+  const [range, setRange] = useState(null);
+  const { gesture, wasJustDragged } = useMapGesture(camera, stage, range);
+  const { x: cellX, y: cellY } = followed ?? {};
 
   useEffect(() => {
     if (stage.frame.width === 0) return;
-    const settle = (from) =>
-      followed ? showingCell(from, followed, stage) : keptInFrame(from, stage);
-    const current = openedAtWidth.current === stage.frame.width && camera.get();
-    camera.set(current ? withTiming(settle(current), GLIDE) : settle(openOn(stage)));
-    openedAtWidth.current = stage.frame.width;
-  }, [camera, followed, openOn, stage]);
+    const view = `${stage.frame.width} ${stage.readable}`;
+    const current = openedFor.current === view && camera.get();
+    const cell = cellX === undefined ? !current && start : { x: cellX, y: cellY };
+    const settle = (from) => (cell ? showingCell(from, cell, stage) : keptInFrame(from, stage));
+    camera.set(current ? withTiming(settle(current), GLIDE) : settle(opening(stage)));
+    openedFor.current = view;
+  }, [camera, cellX, cellY, stage, start]);
 
   useAnimatedReaction(
-    () => camera.get() && sightOf(camera.get(), stage),
+    () => camera.get() && rangeOf(camera.get(), stage),
     (next, last) => {
-      if (JSON.stringify(next) !== JSON.stringify(last)) scheduleOnRN(setSight, next);
+      if (JSON.stringify(next) !== JSON.stringify(last)) scheduleOnRN(setRange, next);
     },
   );
 
   const placement = useAnimatedStyle(() => {
-    const { x, y, zoom } = camera.get() ?? { x: 0, y: 0, zoom: 1 };
+    const { x, y, zoom } = camera.get() ?? { x: 0, y: 0, zoom: 0 };
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
 
@@ -50,12 +53,13 @@ export const useCamera = (stage, openOn, followed) => {
   };
 
   return {
-    sight,
+    position: camera,
+    range,
     placement,
     gesture,
     wasJustDragged,
     zoomIn: () => zoomBy(ZOOM_STEP),
     zoomOut: () => zoomBy(1 / ZOOM_STEP),
-    moveBy: (byX, byY) => sight && camera.set(movedBy(camera.get(), byX, byY, stage)),
+    moveBy: (byX, byY) => range && camera.set(movedBy(camera.get(), byX, byY, stage)),
   };
 };

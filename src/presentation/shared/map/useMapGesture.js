@@ -30,13 +30,13 @@ const panOf = (camera, stage, draggedAt) =>
       camera.set(withTiming(rest, GLIDE));
     });
 
-export const useMapGesture = (camera, stage, sight) => {
+export const useMapGesture = (camera, stage, range) => {
   const draggedAt = useSharedValue(0);
   return {
     gesture: Gesture.Simultaneous(
-      pinchOf(camera, stage).enabled(Boolean(sight)),
+      pinchOf(camera, stage).enabled(Boolean(range)),
       // A plan shown whole has nowhere to go, so a page around it keeps its scrolling.
-      panOf(camera, stage, draggedAt).enabled(Boolean(sight?.canZoomOut)),
+      panOf(camera, stage, draggedAt).enabled(Boolean(range?.canZoomOut)),
     ),
     // A browser ends a mouse drag with a click on whatever was dragged.
     wasJustDragged: () => Date.now() - draggedAt.get() < DRAG_ECHO_MS,

@@ -1,18 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import StatusPill from '../../../components/pills/StatusPill';
+import { wordFor } from '../../../utils/codes';
 
-export const STANDING_TONES = {
-  pending: 'warning',
-  accepted: 'success',
-  rejected: 'danger',
-  cancelled: 'danger',
-  withdrawn: 'neutral',
-};
+const TONES = { pending: 'warning', accepted: 'success', rejected: 'danger', cancelled: 'danger' };
 
-const ApplicationPill = ({ application: { standing } }) => {
-  const { t } = useTranslation();
-  return <StatusPill tone={STANDING_TONES[standing]} label={t(`popup.standings.${standing}`)} />;
-};
+export const standingTone = (standing) => TONES[standing] ?? 'neutral';
+
+const ApplicationPill = ({ application: { standing } }) => (
+  <StatusPill tone={standingTone(standing)} label={wordFor('popup.standings', standing)} />
+);
 
 export default ApplicationPill;

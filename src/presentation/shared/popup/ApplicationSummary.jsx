@@ -5,7 +5,7 @@ import Notice from '../../../components/feedback/Notice';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
-import ApplicationPill, { STANDING_TONES } from './ApplicationPill';
+import ApplicationPill, { standingTone } from './ApplicationPill';
 import SpotSummary from './SpotSummary';
 
 const STALL_LOOKS = { pending: 'held', accepted: 'mine' };
@@ -15,7 +15,7 @@ const ApplicationSummary = ({ application, title, lines, children, ...props }) =
   const { t } = useTranslation();
   const { standing, staff_reason: reason } = application;
   return (
-    <Card stripe={STANDING_TONES[standing]} {...props}>
+    <Card stripe={standingTone(standing)} {...props}>
       <Row wrap gap="sm" justify="space-between">
         <ApplicationPill application={application} />
         <Text variant="caption" color="hint">
@@ -25,13 +25,14 @@ const ApplicationSummary = ({ application, title, lines, children, ...props }) =
       <Stack gap="xxs">
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="secondary">
-          {lines.join('\n')}
+          {lines.filter(Boolean).join('\n')}
         </Text>
       </Stack>
       <SpotSummary spot={application.spot} look={STALL_LOOKS[standing] ?? 'allocated'} />
       {Boolean(reason) && (
         <Notice tone="danger" icon="chatbox-ellipses" title={t('common.reason')} text={reason} />
       )}
+      {standing === 'lapsed' && <Notice tone="neutral" text={t('popup.applications.lapsed')} />}
       {children}
     </Card>
   );

@@ -63,7 +63,7 @@ const EventCover = ({ eventId }) => {
             <Path d={heap(53)} fill={pick(WARES, turn + 1)} />
             <Rect x={7} y={48} width={66} height={21} rx={2} fill={scenery.wood} />
             <Path d="M7 55h66M7 62h66" stroke={scenery.shade} />
-            <Awning color={pick(AWNINGS, turn)} stripe={colors.card} />
+            <Awning color={pick(AWNINGS, turn)} />
           </G>
         ))}
       </Svg>

@@ -11,6 +11,7 @@ const EventFacts = ({ event }) => {
       <IconText icon="calendar-outline" variant="label" color="text">
         {formatEventDates(event)}
       </IconText>
+      {Boolean(event.hours) && <IconText icon="time-outline">{event.hours}</IconText>}
       <IconText icon="hourglass-outline">
         {t('popup.event.deadline', { at: event.apply_deadline })}
       </IconText>

@@ -3,13 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
-import { colors, radius, size } from '../../../constants/theme';
+import { colors, radius, space } from '../../../constants/theme';
 import { formatFreeSpots, formatPrices } from './wording';
 
-/** How many spots are still free, and the lowest price among them. */
+/** A gauge that fills as stalls sell, with how many are still free and the lowest price among them. */
 const Occupancy = ({ event }) => {
   const { t } = useTranslation();
   const { free_spots: free, total_spots: total, lowest_price: price } = event;
+  const { allocated_spots: allocated, blocked_spots: blocked } = event;
+  const parts = [
+    [colors.accent, allocated],
+    [colors.sun, total - free - allocated - blocked],
+    [colors.outline, blocked],
+  ];
   return (
     <Stack gap="xs">
       <Text variant="label" color={free > 0 ? 'success' : 'secondary'}>
@@ -17,7 +23,12 @@ const Occupancy = ({ event }) => {
       </Text>
       {total > 0 && (
         <View style={styles.track}>
-          <View style={[styles.free, { width: `${(100 * free) / total}%` }]} />
+          {parts.map(([color, count]) => (
+            <View
+              key={color}
+              style={{ width: `${(100 * count) / total}%`, backgroundColor: color }}
+            />
+          ))}
         </View>
       )}
       {price && (
@@ -30,8 +41,13 @@ const Occupancy = ({ event }) => {
 };
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radius.round, backgroundColor: colors.lineStrong },
-  free: { height: size.dot, borderRadius: radius.round, backgroundColor: colors.success },
+  track: {
+    flexDirection: 'row',
+    height: space.sm,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+    backgroundColor: colors.lineStrong,
+  },
 });
 
 export default Occupancy;

@@ -1,4 +1,5 @@
 import i18n from '../../../i18n';
+import { wordFor } from '../../../utils/codes';
 import { capitalize, formatDate, formatMoney } from '../../../utils/format';
 import { inReunion } from '../../../utils/time';
 
@@ -28,3 +29,18 @@ export const formatFreeSpots = (event) =>
   event.total_spots === 0
     ? i18n.t('popup.map.empty.title')
     : i18n.t('popup.event.freeSpots', { count: event.free_spots, total: event.total_spots });
+
+export const formatDocumentTypes = (types) =>
+  types.map((type) => wordFor('documents.types', type)).join(', ');
+
+/** Why a required document will not do: there is none, or it ends before the event does. */
+export const formatDocumentFault = ({ name, expires_on: day }) =>
+  name ? i18n.t('popup.required.expires', { name, day }) : i18n.t('popup.required.missing');
+
+const MAX_LABELS = 12;
+
+export const formatLabels = (spots) =>
+  spots
+    .slice(0, MAX_LABELS)
+    .map(({ label }) => label)
+    .join(', ') + (spots.length > MAX_LABELS ? '…' : '');

@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
+import Row from '../../../components/layout/Row';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import { useStaffApplications } from '../../../lib/staffPopup';
+import InvoicePill from '../../shared/invoices/InvoicePill';
 import ApplicationSummary from '../../shared/popup/ApplicationSummary';
+import { formatEventDates } from '../../shared/popup/wording';
 
 const FILTERS = ['pending', 'accepted', 'ended'];
 
@@ -38,11 +41,18 @@ const StaffApplicationsScreen = ({ route, navigation }) => {
             lines={[
               `${application.category} · ${application.client_name}`,
               application.event.title,
+              formatEventDates(application.event),
             ]}
             onPress={() =>
               navigation.navigate('StaffApplication', { applicationId: application.id })
             }
-          />
+          >
+            {application.invoice && (
+              <Row>
+                <InvoicePill invoice={application.invoice} />
+              </Row>
+            )}
+          </ApplicationSummary>
         )}
         empty={{
           icon: 'ticket-outline',

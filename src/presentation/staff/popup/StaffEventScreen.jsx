@@ -2,27 +2,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/buttons/IconButton';
-import Menu from '../../../components/cards/Menu';
-import MenuRow from '../../../components/cards/MenuRow';
+import Columns from '../../../components/layout/Columns';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
-import CountBadge from '../../../components/pills/CountBadge';
-import Text from '../../../components/text/Text';
-import { deleteEvent, useStaffEvent } from '../../../lib/staffPopup';
-import ActionDialog from '../../shared/popup/ActionDialog';
+import { useStaffEvent } from '../../../lib/staffPopup';
 import CoverCard from '../../shared/popup/CoverCard';
+import EventNotes from '../../shared/popup/EventNotes';
+import EventActions from './components/EventActions';
+import EventMenu from './components/EventMenu';
 import EventOverview from './components/EventOverview';
 import EventSheet from './components/EventSheet';
 import PublishBar from './components/PublishBar';
+import RefundsBar from './components/RefundsBar';
 
 const StaffEventScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { eventId } = route.params;
   const query = useStaffEvent(eventId, { live: false });
-  const [modal, setModal] = useState(null);
-  const closeModal = () => setModal(null);
-  const openMap = () => navigation.navigate('StaffMap', { eventId });
+  const [isEditing, setEditing] = useState(false);
   const event = query.data?.event;
 
   return (
@@ -33,57 +31,39 @@ const StaffEventScreen = ({ route, navigation }) => {
           <IconButton
             icon="create-outline"
             label={t('popup.manage.edit')}
-            onPress={() => setModal('edit')}
+            onPress={() => setEditing(true)}
           />
         )
       }
     >
       <QueryView query={query}>
-        {({ pending_applications: pending, can_delete: canDelete }) => (
+        {(page) => (
           <>
-            <ScrollBody query={query}>
-              <CoverCard event={event}>
-                <EventOverview event={event} />
-                {Boolean(event.description) && (
-                  <Text color="secondary" numberOfLines={3}>
-                    {event.description}
-                  </Text>
-                )}
-              </CoverCard>
-              <Menu>
-                <MenuRow icon="map" tone="accent" label={t('popup.map.title')} onPress={openMap} />
-                <MenuRow
-                  icon="ticket"
-                  tone="warning"
-                  label={t('popup.queue.title')}
-                  trailing={<CountBadge count={pending} />}
-                  onPress={() =>
-                    navigation.navigate('StaffApplications', { eventId, title: event.title })
-                  }
-                />
-                {canDelete && (
-                  <MenuRow
-                    icon="trash"
-                    tone="danger"
-                    label={t('popup.deleteEvent.open')}
-                    onPress={() => setModal('delete')}
-                  />
-                )}
-              </Menu>
+            <ScrollBody usesWidth query={query}>
+              <Columns>
+                <CoverCard event={event}>
+                  <EventOverview event={event} />
+                </CoverCard>
+                <>
+                  <EventMenu page={page} />
+                  <EventActions page={page} />
+                  <EventNotes title={t('popup.notes.sent')} notes={page.notes} />
+                </>
+              </Columns>
             </ScrollBody>
-            <PublishBar event={event} onDrawMap={openMap} />
+            <PublishBar
+              event={event}
+              onDrawMap={() => navigation.navigate('StaffMap', { eventId })}
+            />
+            {page.refunds_owed && <RefundsBar refunds={page.refunds_owed} />}
           </>
         )}
       </QueryView>
-      {modal === 'edit' && <EventSheet event={event} onClose={closeModal} />}
-      {modal === 'delete' && (
-        <ActionDialog
-          icon="trash-outline"
-          words="popup.deleteEvent"
-          values={{ event: event.title }}
-          perform={() => deleteEvent(eventId)}
-          onDone={() => navigation.popTo('StaffEvents')}
-          onClose={closeModal}
+      {isEditing && (
+        <EventSheet
+          event={event}
+          hasFixedDates={!query.data.can_delete}
+          onClose={() => setEditing(false)}
         />
       )}
     </Screen>

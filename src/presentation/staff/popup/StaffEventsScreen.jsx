@@ -7,7 +7,7 @@ import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import { useStaffEvents } from '../../../lib/staffPopup';
-import EventOverview, { PHASE_TONES } from './components/EventOverview';
+import EventOverview, { phaseTone } from './components/EventOverview';
 import EventSheet from './components/EventSheet';
 
 const PERIODS = ['upcoming', 'past'];
@@ -36,8 +36,12 @@ const StaffEventsScreen = ({ navigation }) => {
         key={period}
         query={events}
         renderItem={(event) => (
-          <Card stripe={PHASE_TONES[event.phase]} onPress={() => open(event)}>
-            <EventOverview event={event} pending={event.pending_applications} />
+          <Card stripe={phaseTone(event)} onPress={() => open(event)}>
+            <EventOverview
+              event={event}
+              pending={event.pending_applications}
+              waiting={event.waiting}
+            />
           </Card>
         )}
         empty={{

@@ -1,80 +1,42 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/buttons/Button';
-import EmptyState from '../../../components/feedback/EmptyState';
-import BottomBar from '../../../components/layout/BottomBar';
-import Row from '../../../components/layout/Row';
+import SegmentedTabs from '../../../components/inputs/SegmentedTabs';
 import Screen from '../../../components/layout/Screen';
-import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
-import Text from '../../../components/text/Text';
 import { useStaffEvent } from '../../../lib/staffPopup';
-import StallMap from '../../shared/map/StallMap';
-import CopyMapSheet from './components/CopyMapSheet';
-import GridSheet from './components/GridSheet';
-import SpotSheet from './components/SpotSheet';
-import TakenSpotSheet from './components/TakenSpotSheet';
-import { suggestSpot, withVacantPlaces } from './components/vacantPlaces';
+import MapEditor from './editor/MapEditor';
+import PlacingMap from './placing/PlacingMap';
+
+const VIEWS = ['exhibitors', 'layout'];
 
 const StaffMapScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useStaffEvent(route.params.eventId, { live: true });
-  const { event, spots, applications_by_spot: applications } = query.data ?? {};
-  const places = useMemo(() => spots && withVacantPlaces(spots), [spots]);
-  const [{ sheet, spot }, setOpened] = useState({});
-  const close = () => setOpened({});
-
-  const pick = (place) => {
-    if (place.status === 'vacant') setOpened({ sheet: 'spot', spot: suggestSpot(spots, place) });
-    else setOpened({ sheet: place.status === 'available' ? 'spot' : 'taken', spot: place });
-  };
-  const generate = { label: t('popup.grid.open'), onPress: () => setOpened({ sheet: 'grid' }) };
-  const copy = {
-    variant: 'secondary',
-    label: t('popup.copy.open'),
-    onPress: () => setOpened({ sheet: 'copy' }),
-  };
+  const [chosen, setChosen] = useState(null);
+  const event = query.data?.event;
+  const hasSpots = event?.total_spots > 0;
+  if (event && !chosen) setChosen(hasSpots && event.phase !== 'draft' ? 'exhibitors' : 'layout');
 
   return (
-    <Screen title={t('popup.map.title')} subtitle={event?.title}>
+    <Screen
+      title={t('popup.map.title')}
+      subtitle={event?.title}
+      toolbar={
+        hasSpots && (
+          <SegmentedTabs
+            options={VIEWS.map((value) => ({ value, label: t(`popup.map.views.${value}`) }))}
+            value={chosen}
+            onChange={setChosen}
+          />
+        )
+      }
+    >
       <QueryView query={query}>
-        {() =>
-          spots.length === 0 ? (
-            <ScrollBody>
-              <EmptyState
-                icon="grid-outline"
-                tone="accent"
-                title={t('popup.map.empty.title')}
-                text={t('popup.editor.emptyText')}
-                action={generate}
-                alternative={copy}
-              />
-            </ScrollBody>
-          ) : (
-            <>
-              <StallMap spots={places} onPick={pick} />
-              <BottomBar>
-                <Text variant="caption" color="secondary" align="center">
-                  {t('popup.editor.hint')}
-                </Text>
-                {event.free_spots === event.total_spots && (
-                  <Row wrap gap="sm">
-                    <Button small fill variant="secondary" {...generate} />
-                    <Button small fill {...copy} />
-                  </Row>
-                )}
-              </BottomBar>
-            </>
-          )
+        {(map) =>
+          hasSpots && chosen === 'exhibitors' ? <PlacingMap map={map} /> : <MapEditor map={map} />
         }
       </QueryView>
-      {sheet === 'grid' && <GridSheet event={event} onClose={close} />}
-      {sheet === 'copy' && <CopyMapSheet event={event} onClose={close} />}
-      {sheet === 'spot' && <SpotSheet eventId={event.id} spot={spot} onClose={close} />}
-      {sheet === 'taken' && (
-        <TakenSpotSheet spot={spot} application={applications[spot.id]} onClose={close} />
-      )}
     </Screen>
   );
 };

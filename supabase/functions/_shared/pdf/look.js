@@ -23,6 +23,7 @@ export const STYLES = {
   muted: { size: 9.5, color: COLORS.secondary },
   label: { size: 8, bold: true, color: COLORS.primary },
   small: { size: 8, color: COLORS.secondary },
+  tiny: { size: 6.5, color: COLORS.text },
   total: { size: 12, bold: true, color: COLORS.inverse },
 };
 

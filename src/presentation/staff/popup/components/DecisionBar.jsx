@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +13,15 @@ const WITH_REASON = { reject: rejectApplication, cancel: cancelAllocation };
 
 const DecisionBar = ({ application }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [decision, setDecision] = useState(null);
   const close = () => setDecision(null);
-  const { id, status, spot } = application;
+  const { id, status, standing, spot } = application;
   const values = { brand: application.brand_name, label: spot.label, total: spot.ttc_cents };
   const opening = (name) => ({ label: t(`popup.${name}.open`), onPress: () => setDecision(name) });
+  const goToNext = ({ next_id: applicationId }) => {
+    if (applicationId) navigation.replace('StaffApplication', { applicationId });
+  };
 
   return (
     <>
@@ -24,7 +29,7 @@ const DecisionBar = ({ application }) => {
         <BottomBar>
           <Row gap="sm">
             <Button fill variant="danger" {...opening('reject')} />
-            <Button fill icon="checkmark" {...opening('accept')} />
+            {standing === 'pending' && <Button fill icon="checkmark" {...opening('accept')} />}
           </Row>
         </BottomBar>
       )}
@@ -40,6 +45,7 @@ const DecisionBar = ({ application }) => {
           words="popup.accept"
           values={values}
           perform={() => acceptApplication(id)}
+          onDone={goToNext}
           onClose={close}
         />
       )}
@@ -52,6 +58,7 @@ const DecisionBar = ({ application }) => {
           draftKey={`${decision}-application:${id}`}
           perform={(reason) => WITH_REASON[decision](id, reason)}
           done={t(`popup.${decision}.done`)}
+          onDone={decision === 'reject' ? goToNext : undefined}
           onClose={close}
         />
       )}

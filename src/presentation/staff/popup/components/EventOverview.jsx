@@ -3,30 +3,36 @@ import { useTranslation } from 'react-i18next';
 import Row from '../../../../components/layout/Row';
 import StatusPill from '../../../../components/pills/StatusPill';
 import Text from '../../../../components/text/Text';
+import { wordFor } from '../../../../utils/codes';
 import EventFacts from '../../../shared/popup/EventFacts';
 import Occupancy from '../../../shared/popup/Occupancy';
 
-export const PHASE_TONES = {
+const PHASE_TONES = {
   open: 'success',
   deadline_passed: 'primary',
-  closed: 'neutral',
-  over: 'neutral',
+  draft: 'accent',
+  cancelled: 'danger',
 };
 
+export const phaseTone = ({ phase }) => PHASE_TONES[phase] ?? 'neutral';
+
 /** The content of an event's card for staff. `pending` counts the applications to review. */
-const EventOverview = ({ event, pending }) => {
+const EventOverview = ({ event, pending, waiting }) => {
   const { t } = useTranslation();
   return (
     <>
       <Row wrap gap="sm">
-        <StatusPill tone={PHASE_TONES[event.phase]} label={t(`popup.phases.${event.phase}`)} />
+        <StatusPill tone={phaseTone(event)} label={wordFor('popup.phases', event.phase)} />
         {pending > 0 && (
           <StatusPill tone="warning" label={t('popup.manage.toReview', { count: pending })} />
+        )}
+        {waiting > 0 && (
+          <StatusPill tone="primary" label={t('popup.manage.waiting', { count: waiting })} />
         )}
       </Row>
       <Text variant="section">{event.title}</Text>
       <EventFacts event={event} />
-      <Occupancy event={event} />
+      {event.phase !== 'cancelled' && <Occupancy event={event} />}
     </>
   );
 };

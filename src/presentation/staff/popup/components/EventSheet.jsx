@@ -1,61 +1,48 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { array, object } from 'yup';
 
-import DateField from '../../../../components/inputs/DateField';
+import Notice from '../../../../components/feedback/Notice';
 import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useEditForm } from '../../../../lib/core/useEditForm';
 import { EVENT_LIMITS, saveEvent } from '../../../../lib/staffPopup';
-import { message, optionalText, REQUIRED, requiredText } from '../../../../utils/rules';
-import { inReunion, toDay } from '../../../../utils/time';
-
-const chosen = () => string().required(REQUIRED);
-const inOrder = (first, last) => !first || !last || first <= last;
+import { optionalText, requiredText } from '../../../../utils/rules';
+import { formatDocumentTypes, formatEventDates } from '../../../shared/popup/wording';
+import DateFields, { DATE_RULES, datesOf } from './DateFields';
+import RequiredDocumentsField from './RequiredDocumentsField';
 
 const schema = object({
   title: requiredText(MAX_LENGTH.name),
-  description: optionalText(EVENT_LIMITS.description),
-  startDate: chosen(),
-  endDate: chosen().test('order', message('popup.details.endsTooSoon'), (day, { parent }) =>
-    inOrder(parent.startDate, day),
-  ),
-  deadlineDay: chosen().test('order', message('popup.details.deadlineTooLate'), (day, { parent }) =>
-    inOrder(day, parent.endDate),
-  ),
-  deadlineTime: chosen(),
+  ...DATE_RULES,
+  hours: optionalText(MAX_LENGTH.name),
+  description: optionalText(EVENT_LIMITS.text),
+  rules: optionalText(EVENT_LIMITS.text),
+  requiredDocuments: array(),
 });
 
-const BLANK = {
-  title: '',
-  description: '',
-  startDate: null,
-  endDate: null,
-  deadlineDay: null,
-  deadlineTime: '18:00',
-};
-
 const valuesOf = (event) => ({
-  title: event.title,
-  description: event.description,
-  startDate: event.start_date,
-  endDate: event.end_date,
-  deadlineDay: toDay(event.apply_deadline),
-  deadlineTime: inReunion(event.apply_deadline).format('HH:mm'),
+  title: event?.title ?? '',
+  ...datesOf(event),
+  hours: event?.hours ?? '',
+  description: event?.description ?? '',
+  rules: event?.rules ?? '',
+  requiredDocuments: event?.required_documents ?? [],
 });
 
 /** Edits `event`, or adds one without it. */
-const EventSheet = ({ event, ...props }) => {
+const EventSheet = ({ event, hasFixedDates, ...props }) => {
   const { t } = useTranslation();
-  const form = useEditForm(
-    schema,
-    event,
-    (stored) => (stored ? valuesOf(stored) : BLANK),
-    `event:${event?.id ?? 'new'}`,
-  );
-  const startDate = useWatch({ control: form.control, name: 'startDate' });
+  const form = useEditForm(schema, event, valuesOf, `event:${event?.id ?? 'new'}`, {
+    describe: { requiredDocuments: formatDocumentTypes },
+  });
   const field = (name) => ({ form, name, label: t(`popup.details.${name}`) });
+  const longText = (name) => ({
+    ...field(name),
+    hint: t(`popup.details.${name}Hint`),
+    counter: EVENT_LIMITS.text,
+    multiline: true,
+  });
 
   return (
     <FormSheet
@@ -66,17 +53,18 @@ const EventSheet = ({ event, ...props }) => {
       {...props}
     >
       <TextField {...field('title')} />
-      <DateField {...field('startDate')} />
-      <DateField {...field('endDate')} min={startDate} />
-      <DateField {...field('deadlineDay')} />
-      <DateField {...field('deadlineTime')} mode="time" hint={t('popup.details.timeHint')} />
-      <TextField
-        {...field('description')}
-        hint={t('popup.details.descriptionHint')}
-        counter={EVENT_LIMITS.description}
-        multiline
-        rows={6}
-      />
+      {hasFixedDates && (
+        <Notice
+          icon="calendar"
+          title={formatEventDates(event)}
+          text={t('popup.details.fixedDates')}
+        />
+      )}
+      <DateFields form={form} hasFixedDates={hasFixedDates} />
+      <TextField {...field('hours')} hint={t('popup.details.hoursHint')} optional />
+      <TextField {...longText('description')} />
+      <TextField {...longText('rules')} />
+      <RequiredDocumentsField {...field('requiredDocuments')} />
     </FormSheet>
   );
 };

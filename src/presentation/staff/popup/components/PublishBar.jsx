@@ -42,7 +42,7 @@ const PublishBar = ({ event, onDrawMap }) => {
   const { warning, ...button } = nextStep();
 
   return (
-    event.phase !== 'over' && (
+    !['over', 'cancelled'].includes(event.phase) && (
       <BottomBar>
         {Boolean(warning) && <Notice tone="warning" text={warning} />}
         <Button {...button} />

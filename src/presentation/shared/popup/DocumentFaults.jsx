@@ -1,0 +1,17 @@
+import Notice from '../../../components/feedback/Notice';
+import { wordFor } from '../../../utils/codes';
+import { formatDocumentFault } from './wording';
+
+/** Required documents that a live application lacks: staff placed it, or the dates have moved since. */
+const DocumentFaults = ({ application: { standing, document_faults: faults } }) =>
+  ['pending', 'accepted'].includes(standing) &&
+  faults.map((fault) => (
+    <Notice
+      key={fault.type}
+      tone="warning"
+      title={wordFor('documents.types', fault.type)}
+      text={formatDocumentFault(fault)}
+    />
+  ));
+
+export default DocumentFaults;

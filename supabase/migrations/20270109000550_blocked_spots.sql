@@ -1,0 +1,1 @@
+alter type public.spot_status add value 'blocked';
