@@ -2,7 +2,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { invoke, invokeOnce, rpcOnce } from './core/calls';
 import { usePagedRpc } from './core/queries';
-import { shareFile } from './files/shareFile';
 
 const WHILE_SEARCHING = { placeholderData: keepPreviousData, meta: { transient: true } };
 
@@ -34,9 +33,3 @@ export const useLateClients = () => usePagedRpc('late_clients');
 /** Without a client, reminds all who have not been reminded today. */
 export const remindClients = (clientId, write) =>
   rpcOnce(write, 'remind_clients', { p_user_id: clientId });
-
-/** `month` is `YYYY-MM`. */
-export const shareJournal = async (month) => {
-  const { csv } = await invoke('invoices', { action: 'export', month });
-  await shareFile({ name: `journal-${month}.csv`, mime: 'text/csv', content: csv });
-};

@@ -1,4 +1,5 @@
 import account from './account';
+import accounting from './accounting';
 import auth from './auth';
 import centre from './centre';
 import documents from './documents';
@@ -23,6 +24,7 @@ const routes = [
   documents,
   domiciliation,
   centre,
+  accounting,
 ].flat();
 
 export const isStaffPath = (path) => /^\/?staff\b/.test(path);

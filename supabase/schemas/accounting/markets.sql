@@ -37,6 +37,6 @@ begin
       order by start_date desc, id desc limit 60
     ) e, lateral (
       select count(*) as spots, count(*) filter (where status = 'allocated') as sold
-      from public.spots where event_id = e.id and status in ('available', 'held', 'allocated')) fill
+      from public.spots where event_id = e.id and status <> 'blocked') fill
     where fill.spots > 0 order by e.start_date desc, e.id desc));
 end $$;

@@ -2,8 +2,18 @@ import { LOGINS } from '../../../dev/demo/logins.js';
 import { dayFromToday, insert, one, sql } from '../../../dev/lib/database.js';
 import { button, field } from '../../support/browser.js';
 import { chooseClient } from '../../support/clients.js';
+import accounting from './accounting.js';
 
-const SETTINGS = ['identity', 'contact', 'links', 'bank', 'billing', 'domiciliation'];
+const SETTINGS = [
+  'identity',
+  'contact',
+  'links',
+  'bank',
+  'billing',
+  'domiciliation',
+  'mentions',
+  'accounts',
+];
 const CYCLONE = 'Alerte cyclonique orange';
 
 const tapping = (key, values) => (page, t) =>
@@ -61,6 +71,7 @@ const openBooking = (page, t) =>
   button(page, `${t('staffRooms.agenda.book')} La Varangue, ${t('common.slots.AM')}`).click();
 
 export default [
+  ...accounting,
   { name: 'agenda', path: agendaIn(1), states: true },
   { name: 'agenda-today', path: '/staff/agenda' },
   { name: 'agenda-closed', path: agendaIn(1), ...cycloneTomorrow },

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -8,6 +9,7 @@ import { MAX_LENGTH } from '../../../constants/limits';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { useViewer } from '../../../lib/home';
 import { optionalText, REQUIRED } from '../../../utils/rules';
+import ExportedMonthNotice from '../accounting/ExportedMonthNotice';
 import { methodName } from './methods';
 
 const BY_HAND = ['transfer', 'cheque', 'cash'];
@@ -29,6 +31,7 @@ export const useSettlementForm = (id, rules = {}, values) =>
 /** How and when a `payment` or a `refund` was made. */
 const SettlementFields = ({ form, kind, earliest, offersCard }) => {
   const { t } = useTranslation();
+  const day = useWatch({ control: form.control, name: 'day' });
   const methods = offersCard ? [...BY_HAND, 'card'] : BY_HAND;
 
   return (
@@ -47,6 +50,7 @@ const SettlementFields = ({ form, kind, earliest, offersCard }) => {
         min={earliest}
         max={useViewer().data?.today}
       />
+      <ExportedMonthNotice day={day} />
       <TextField
         form={form}
         name="reference"

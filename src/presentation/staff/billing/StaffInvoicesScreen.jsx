@@ -10,7 +10,6 @@ import { useStaffInvoices } from '../../../lib/staffInvoices';
 import InvoiceCard from '../../shared/invoices/InvoiceCard';
 import OwedCard from '../../shared/invoices/OwedCard';
 import BillingShortcuts from './components/BillingShortcuts';
-import ExportSheet from './components/ExportSheet';
 
 const FILTERS = ['all', 'unpaid', 'overdue'];
 
@@ -18,7 +17,6 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { userId, filter = 'all' } = route.params ?? {};
   const [search, setSearch] = useState('');
-  const [exporting, setExporting] = useState(false);
   const invoices = useStaffInvoices({ filter, userId, search });
   const { owed, client } = invoices.data ?? {};
 
@@ -35,7 +33,7 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
   };
   const header =
     emptiness === 'all' && !userId ? (
-      <BillingShortcuts onExport={() => setExporting(true)} />
+      <BillingShortcuts />
     ) : (
       owed?.count > 0 && (
         <OwedCard
@@ -74,7 +72,6 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
           action: !search && add,
         }}
       />
-      {exporting && <ExportSheet onClose={() => setExporting(false)} />}
     </Screen>
   );
 };

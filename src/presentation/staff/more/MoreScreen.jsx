@@ -28,8 +28,14 @@ const COLUMNS = [
       { route: 'StaffEvents', icon: 'storefront-outline', tone: 'accent' },
       { route: 'StaffApplications', icon: 'file-tray-full-outline', tone: 'accent' },
     ],
-    billing: [{ route: 'StaffRefunds', icon: 'arrow-undo-outline', tone: 'warning' }],
-    centre: [{ route: 'StaffSettings', icon: 'settings-outline', tone: 'neutral' }],
+    billing: [
+      { route: 'StaffRefunds', icon: 'arrow-undo-outline', tone: 'warning' },
+      { route: 'StaffExport', icon: 'download-outline', tone: 'warning' },
+    ],
+    centre: [
+      { route: 'StaffFigures', icon: 'bar-chart-outline' },
+      { route: 'StaffSettings', icon: 'settings-outline', tone: 'neutral' },
+    ],
   },
 ];
 

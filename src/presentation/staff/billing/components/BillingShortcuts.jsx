@@ -9,7 +9,7 @@ import { shortCount } from '../../../../components/pills/CountBadge';
 import { useViewer } from '../../../../lib/home';
 
 /** The ways from Billing to its queues, with how much waits in each. */
-const BillingShortcuts = ({ onExport }) => {
+const BillingShortcuts = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { overdue = 0, refunds = 0 } = useViewer().data?.staff_counts ?? {};
@@ -34,8 +34,8 @@ const BillingShortcuts = ({ onExport }) => {
         <MenuRow
           icon="download"
           tone="success"
-          label={t('invoices.export.title')}
-          onPress={onExport}
+          label={t('accounting.export.title')}
+          onPress={() => navigation.navigate('StaffExport')}
         />
       </Menu>
     </>
