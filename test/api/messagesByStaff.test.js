@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { setUpCentre } from '../../dev/demo/centre.js';
-import { insert } from '../../dev/lib/database.js';
-import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { createPerson, createRecord, createStaff } from '../../dev/lib/people.js';
 import { samplePdf } from '../../dev/lib/samples.js';
 import {
   openThread,
@@ -24,9 +23,6 @@ beforeEach(async () => {
 });
 
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
-
-const createRecord = (fields) =>
-  insert('profiles', { full_name: 'Firmin Lebon', language: 'en', ...fields });
 
 test('staff write first, once, and the client finds it unread and by e-mail', async () => {
   const args = {

@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { space } from '../../constants/theme';
@@ -16,11 +16,10 @@ export const useReveal = (isWanted) => {
 };
 
 /** The ScrollView of `useReveal`. Of several views wanted at once, it shows the first. */
-const RevealingScroll = ({ ref, children, ...props }) => {
+const RevealingScroll = ({ children, ...props }) => {
   const scroll = useRef(null);
   const sight = useRef({ top: 0, height: 0 });
   const frame = useRef(null);
-  useImperativeHandle(ref, () => scroll.current);
 
   const reveal = useCallback((view) => {
     frame.current ??= requestAnimationFrame(() => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { mayBeDone } from '../../lib/core/errors';
 import ActionButton from '../buttons/ActionButton';
 import Button from '../buttons/Button';
 import OfflineBanner from '../feedback/OfflineBanner';
@@ -31,7 +32,6 @@ const ConfirmDialog = ({
     ...options,
   });
   // Once the write has left, backing out can no longer stop it.
-  const mayBeDone = ['checking', 'unknown'].includes(action.error?.outcome);
   const close = () => {
     if (!action.busy) onClose();
   };
@@ -52,7 +52,9 @@ const ConfirmDialog = ({
           />
           <Button
             variant="neutral"
-            label={mayBeDone ? t('common.close') : (cancelLabel ?? t('common.notNow'))}
+            label={
+              mayBeDone(action.error) ? t('common.close') : (cancelLabel ?? t('common.notNow'))
+            }
             disabled={action.busy}
             onPress={close}
           />

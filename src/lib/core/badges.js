@@ -1,7 +1,7 @@
 import { isSame } from './changes';
 
 const BADGES = {
-  home: (home) => [home.unpaid_invoices, home.unread_messages],
+  home: (home) => [home.unpaid_invoices, home.unread_messages, home.staff_counts],
   staff_home: (home) => [home.counts],
 };
 

@@ -20,6 +20,8 @@ export const errorMessage = (error) =>
 export const withOutcome = ({ code = 'server', details }, outcome) =>
   Object.assign(new AppError(code, details), { outcome });
 
+export const mayBeDone = (error) => ['checking', 'unknown'].includes(error?.outcome);
+
 /** A second line: what became of a write, or more about the refusals that have one. */
 export const errorDetail = ({ code, details, outcome }) =>
   outcome

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { changesFrom, isEmpty, isSame } from './changes';
+import { changesFrom, isSame } from './changes';
 import { readDraft, saveDraft, useHasDraft } from './drafts';
 import { isPending, stateOf, useWriteState } from './writeStore';
 import { onWriteDone } from './writes';
@@ -30,9 +30,10 @@ export const useSchemaForm = (schema, initialValues, key, { given, continues, wa
   const keepDraft = () => {
     kept.current = copyOf(form.getValues());
     const changes = getChanges();
-    if (isEmpty(changes)) setRestored(false);
-    if (key)
-      saveDraft(key, isEmpty(changes) ? null : { changes, was: basis.current.was, continues });
+    // What is given never comes back, so it makes no draft by itself.
+    const isWorthKeeping = Object.keys(changes).some((name) => !(name in (given || {})));
+    if (!isWorthKeeping) setRestored(false);
+    if (key) saveDraft(key, isWorthKeeping && { changes, was: basis.current.was, continues });
   };
 
   /** Shows `changes` over the values of another basis. */

@@ -107,7 +107,8 @@ export const settleWrite = (write, cache) =>
 // A form never has two requests that could both be performed.
 const outlastEarlier = async (state, input, cache) => {
   const { write } = state;
-  write.isOutdated = Boolean(write.perform) && !isSame(input, write.input);
+  // After a restart, only a draft can show that this is the same write again.
+  write.isOutdated = write.perform ? !isSame(input, write.input) : !write.sent;
   const waiting = { ...state, status: 'sending' };
   setState(write.key, waiting);
   await settleWrite(write, cache);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,6 @@ import { BLANK_LINE, DISCOUNT_LINE, invoiceSchema } from './invoiceRules';
 const InvoiceForm = ({ client = null, firstLine, centre, today }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const body = useRef(null);
   const [checked, setChecked] = useState(null);
   const form = useSchemaForm(
     invoiceSchema(today),
@@ -36,20 +35,14 @@ const InvoiceForm = ({ client = null, firstLine, centre, today }) => {
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
-  // A wrong line takes the focus; the client and the dates cannot, so they are scrolled to.
-  const showErrors = (errors) => {
-    if (errors.lines) return;
-    if (errors.client) body.current.scrollTo({ y: 0 });
-    else body.current.scrollToEnd();
-  };
-  const review = () => form.handleSubmit(setChecked, showErrors)();
-
   return (
     <Screen
       title={t('invoices.new.title')}
-      footer={<TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={review} />}
+      footer={
+        <TotalsBar form={form} rate={centre.vat_rate_bp} onSubmit={form.handleSubmit(setChecked)} />
+      }
     >
-      <FormBody form={form} ref={body}>
+      <FormBody form={form}>
         <ClientField form={form} name="client" />
         {fields.map(({ id }, index) => (
           <LineCard

@@ -14,7 +14,11 @@ const schema = object({ note: optionalText(MAX_LENGTH.name) });
 
 const BlockSheet = ({ eventId, spots, ...sheet }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { note: '' });
+  const form = useSchemaForm(
+    schema,
+    { note: '' },
+    `block-spots:${spots.map(({ id }) => id).sort()}`,
+  );
   return (
     <FormSheet
       title={t('popup.block.title', { count: spots.length })}

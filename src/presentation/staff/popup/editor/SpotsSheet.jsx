@@ -3,17 +3,20 @@ import { object } from 'yup';
 
 import Notice from '../../../../components/feedback/Notice';
 import FormSheet from '../../../../components/modals/FormSheet';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { useEditForm } from '../../../../lib/core/useEditForm';
 import { updateSpots } from '../../../../lib/staffMap';
 import { formatLabels } from '../../../shared/popup/wording';
 import TermsFields, { OPTIONAL_TERMS } from './TermsFields';
 
 const schema = object(OPTIONAL_TERMS);
 
-/** Prices or sizes several spots. It keeps no draft, which could be taken for another selection's. */
+const BLANK = { width: '', depth: '', price: '' };
+
+/** Prices or sizes several spots. Only the fields that are filled in are sent. */
 const SpotsSheet = ({ eventId, spots, ...sheet }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { width: '', depth: '', price: '' });
+  const ids = spots.map(({ id }) => id).sort();
+  const form = useEditForm(schema, ids, () => BLANK, `spots:${ids}`);
   return (
     <FormSheet
       title={t('popup.copy.spots', { count: spots.length })}
