@@ -5989,6 +5989,8 @@ begin
   return jsonb_build_object(
     'now', private.now(),
     'today', private.today(),
+    -- An older app shows its update screen. Raise it when a reply loses a field or changes one.
+    'minimum_app_version', '2.0.0',
     'profile', public.my_profile(),
     'centre', (
       select to_jsonb(c) || jsonb_build_object('has_seller_identity', private.has_seller_identity())
@@ -5996,6 +5998,7 @@ begin
     'unpaid_invoices', (
       select count(*) from public.invoices where user_id = v_user and status in ('unpaid', 'processing')),
     'unread_messages', private.unread_messages(v_user),
+    'staff_counts', case when private.is_staff() then private.staff_counts() end,
     'alerts', private.alerts(v_user),
     'next_booking', (
       select private.booking_json(b) from public.bookings b

@@ -6,7 +6,7 @@ import { keepListsWithBadges } from './badges';
 import { isRefusal } from './errors';
 import { cacheKeyOf, currentUserId } from './session';
 
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 // A character takes at most 3 bytes, which keeps the cache under Android's 2 MB for one value.
 const MAX_STORED_CHARACTERS = 600_000;
 
