@@ -1,6 +1,7 @@
 import { dayFromToday, restoreClock, shiftClock, sql } from '../lib/database.js';
 import { createPerson } from '../lib/people.js';
 import bookings from './bookings.js';
+import callers from './callers.js';
 import { setUpCentre } from './centre.js';
 import closures from './closures.js';
 import documents from './documents.js';
@@ -22,6 +23,7 @@ const STORIES = [
   domiciliation,
   messages,
   invoices,
+  callers,
 ];
 
 /** Replays the centre's last months through the real API, so the demo obeys every rule. */

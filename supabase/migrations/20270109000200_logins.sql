@@ -7,6 +7,12 @@ alter table public.profiles
 
 update public.profiles set login_id = id where login_id is null;
 
+-- An e-mail to the centre goes with the account that it is about. Those already queued hold only a name.
+alter table private.outbox add column about_id uuid references public.profiles on delete cascade;
+update private.outbox o set about_id = named.id
+from (select full_name, min(id::text)::uuid as id from public.profiles group by 1 having count(*) = 1) named
+where o.user_id is null and named.full_name = coalesce(o.data ->> 'client_name', o.data ->> 'author_name');
+
 -- Nobody knows how many people have signed up at an address that is still unverified.
 create table private.doubtful_passwords (login_id uuid primary key references auth.users on delete cascade);
 insert into private.doubtful_passwords select id from auth.users where email_confirmed_at is null;

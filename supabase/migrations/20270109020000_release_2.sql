@@ -228,8 +228,6 @@ CREATE TABLE "public"."extras" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "n
 
 ALTER TABLE "public"."extras" ENABLE ROW LEVEL SECURITY;
 
-ALTER TABLE "private"."outbox" ADD COLUMN "about_id" uuid;
-
 ALTER TABLE "private"."outbox" ADD COLUMN "turn" integer NOT NULL DEFAULT 0;
 
 ALTER TABLE "private"."payment_attempts" ADD COLUMN "reported_at" timestamp with time zone;
@@ -840,8 +838,8 @@ AS $function$
 declare
   v_text text := case p_field
     when 'full_name' then private.required_text(p_value, p_field, 120)
-    when 'email' then lower(private.optional_text(p_value, p_field, 254))
-    when 'phone' then private.optional_text(p_value, p_field, 16)
+    when 'email' then lower(private.optional_text(private.without_invisibles(p_value), p_field, 254))
+    when 'phone' then private.optional_text(private.without_invisibles(p_value), p_field, 16)
     when 'company_name' then private.optional_text(p_value, p_field, 120)
     when 'billing_address' then private.optional_text(p_value, p_field, 300)
     when 'siren' then nullif(regexp_replace(private.plain_letters(p_value), '[\s.]', '', 'g'), '')
@@ -2555,10 +2553,13 @@ CREATE OR REPLACE FUNCTION private.matching_clients(p_patterns text[], p_after j
 AS $function$
 begin
   return array(
-    select p from public.profiles p
-    where private.is_client(p) and private.matches(search_text, p_patterns)
-      and (p_after is null or (search_text, id) > (p_after ->> 0, (p_after ->> 1)::uuid))
-    order by search_text, id limit private.page_limit());
+    select client from (
+      -- Names late in the alphabet mean a long walk, so it reads the index alone.
+      select search_text, id from public.profiles p
+      where private.is_client(p) and private.matches(search_text, p_patterns)
+        and (p_after is null or (search_text, id) > (p_after ->> 0, (p_after ->> 1)::uuid))
+      order by search_text, id limit private.page_limit()
+    ) page join public.profiles client using (id) order by page.search_text, id);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.matching_domiciliations(p_patterns text[], p_queue text, p_after jsonb)
@@ -2641,7 +2642,7 @@ AS $function$
 declare
   v_email text := lower(new.email);
   v_is_verified boolean := new.email_confirmed_at is not null;
-  v_name text := nullif(btrim(new.raw_user_meta_data ->> 'full_name'), '');
+  v_name text := private.optional_text(left(new.raw_user_meta_data ->> 'full_name', 120), 'full_name', 120);
 begin
   -- Only the verification of a sign-up claims: not a change of address, nor a login already used.
   if v_is_verified and old.email_confirmed_at is null and old.last_sign_in_at is null
@@ -2653,7 +2654,7 @@ begin
   if not found then
     insert into public.profiles (id, login_id, email, email_verified, full_name, language)
     values (
-      new.id, new.id, v_email, v_is_verified, left(coalesce(v_name, split_part(new.email, '@', 1)), 120),
+      new.id, new.id, v_email, v_is_verified, coalesce(v_name, left(split_part(new.email, '@', 1), 120)),
       case when new.raw_user_meta_data ->> 'language' = 'en' then 'en' else 'fr' end);
   end if;
   return new;
@@ -3111,12 +3112,6 @@ AS $function$
   select jsonb_build_object(
     'label', s.label, 'width_m', s.width_m, 'depth_m', s.depth_m, 'price_cents', s.price_cents)
 $function$;
-
-CREATE OR REPLACE FUNCTION private.plain_letters(p_text text)
- RETURNS text
- LANGUAGE sql
- IMMUTABLE
-RETURN regexp_replace(private.fold(NORMALIZE(p_text, NFKC)), '[\u00AD\u0300-\u036F\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFE00-\uFE0F\uFEFF]'::text, ''::text, 'g'::text);
 
 CREATE OR REPLACE FUNCTION private.plan_import(p_rows jsonb)
  RETURNS TABLE(place integer, client public.profiles, contract public.domiciliation_files, fault jsonb, matched_by text, adds_client boolean, adds_contract boolean)
@@ -4214,12 +4209,6 @@ begin
     where word <> '');
 end $function$;
 
-CREATE OR REPLACE FUNCTION private.searchable(VARIADIC p_fields text[])
- RETURNS text
- LANGUAGE sql
- IMMUTABLE
-RETURN replace(regexp_replace(regexp_replace(private.plain_letters(array_to_string(p_fields, chr(1))), '[!-/:-@\[-`{-~°·•]'::text, ''::text, 'g'::text), '\s*([0-9]+)\s*'::text, '\1'::text, 'g'::text), chr(1), ' '::text);
-
 CREATE OR REPLACE FUNCTION private.seat_exhibitor(a public.applications, s public.spots, e public.popup_events, p_keep_price boolean)
  RETURNS void
  LANGUAGE plpgsql
@@ -4860,6 +4849,18 @@ CREATE OR REPLACE FUNCTION private.without_invisibles(p_text text)
  LANGUAGE sql
  IMMUTABLE
 RETURN regexp_replace(p_text, '[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8\U0001BCA0-\U0001BCA3\U0001D173-\U0001D17A\U000E0000-\U000E0FFF]'::text, ''::text, 'g'::text);
+
+CREATE OR REPLACE FUNCTION private.plain_letters(p_text text)
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+RETURN regexp_replace(private.fold(NORMALIZE(private.without_invisibles(p_text), NFKC)), '[\u0300-\u036F]'::text, ''::text, 'g'::text);
+
+CREATE OR REPLACE FUNCTION private.searchable(VARIADIC p_fields text[])
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+RETURN replace(regexp_replace(regexp_replace(private.plain_letters(array_to_string(p_fields, chr(1))), '[!-/:-@\[-`{-~°·•]'::text, ''::text, 'g'::text), '\s*([0-9]+)\s*'::text, '\1'::text, 'g'::text), chr(1), ' '::text);
 
 CREATE OR REPLACE FUNCTION public.abandoned_payment_attempts()
  RETURNS jsonb
@@ -8630,8 +8631,6 @@ ALTER TABLE "private"."former_stall_invoices" ADD CONSTRAINT "former_stall_invoi
 ALTER TABLE "private"."invitations" ADD CONSTRAINT "invitations_user_id_fkey" FOREIGN KEY (user_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."landmarks" ADD CONSTRAINT "landmarks_event_id_fkey" FOREIGN KEY (event_id) REFERENCES public.popup_events(id) ON DELETE CASCADE;
-
-ALTER TABLE "private"."outbox" ADD CONSTRAINT "outbox_about_id_fkey" FOREIGN KEY (about_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "private"."rate_windows" ADD CONSTRAINT "rate_windows_pkey" PRIMARY KEY (user_id, action, ends_at);
 

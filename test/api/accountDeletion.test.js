@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { dayFromToday, one, setClock, sql } from '../../dev/lib/database.js';
 import { createFile } from '../../dev/lib/domiciliation.js';
-import { payInvoice } from '../../dev/lib/payments.js';
+import { payInvoice, recordPayment } from '../../dev/lib/payments.js';
 import {
   createAccount,
   createPerson,
@@ -94,6 +94,40 @@ test.each(['unpaid', 'processing'])('an invoice that is %s blocks deletion', asy
     code: 'deletion_unpaid_invoices',
     details: { count: 1, total_cents: 6510 },
   });
+});
+
+test('a part-paid invoice blocks deletion for its balance, and an overpaid one for the excess', async () => {
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const invoice = await issueInvoice(client);
+  await recordPayment(staff, [invoice], 4000);
+  await expectBlocked(client, { code: 'deletion_unpaid_invoices', details: { total_cents: 2510 } });
+  await recordPayment(staff, [invoice], 3000);
+  await expectBlocked(client, { code: 'deletion_refund_owed', details: { total_cents: 490 } });
+});
+
+test('what a deleted account frees goes to those who wait, and its own waits end', async () => {
+  await setUpCentre();
+  const [client, next, staff] = [await createPerson(), await createPerson(), await createStaff()];
+  const waitBehind = async (holder, waiter) => {
+    const { room, date, slot } = await bookRoom(holder);
+    await waiter.rpc('watch_slot', { p_room_id: room.id, p_date: date, p_slot: slot });
+    const event = await createEvent({ rows: 1, cols: 1 });
+    await apply(holder, event.spots.A1);
+    await waiter.rpc('join_waiting_list', { p_event_id: event.id });
+  };
+  await waitBehind(client, next);
+  await waitBehind(next, client);
+  await payEverything(staff);
+  await remove(client);
+  await runJobs();
+
+  expect(await countRows('spots where held_by = $1', [next.id])).toBe(1);
+  expect(await sql(`select user_id from private.outbox where kind = 'slot_freed'`)).toEqual([
+    { user_id: next.id },
+  ]);
+  for (const table of ['slot_watches', 'waiting_list']) {
+    expect(await countRows(`private.${table} where user_id <> $1`, [next.id])).toBe(0);
+  }
 });
 
 test('a refund blocks deletion until it is made', async () => {

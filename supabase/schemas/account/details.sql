@@ -5,8 +5,8 @@ language plpgsql set search_path = '' as $$
 declare
   v_text text := case p_field
     when 'full_name' then private.required_text(p_value, p_field, 120)
-    when 'email' then lower(private.optional_text(p_value, p_field, 254))
-    when 'phone' then private.optional_text(p_value, p_field, 16)
+    when 'email' then lower(private.optional_text(private.without_invisibles(p_value), p_field, 254))
+    when 'phone' then private.optional_text(private.without_invisibles(p_value), p_field, 16)
     when 'company_name' then private.optional_text(p_value, p_field, 120)
     when 'billing_address' then private.optional_text(p_value, p_field, 300)
     when 'siren' then nullif(regexp_replace(private.plain_letters(p_value), '[\s.]', '', 'g'), '')

@@ -17,7 +17,7 @@ language plpgsql security definer set search_path = '' as $$
 declare
   v_email text := lower(new.email);
   v_is_verified boolean := new.email_confirmed_at is not null;
-  v_name text := nullif(btrim(new.raw_user_meta_data ->> 'full_name'), '');
+  v_name text := private.optional_text(left(new.raw_user_meta_data ->> 'full_name', 120), 'full_name', 120);
 begin
   -- Only the verification of a sign-up claims: not a change of address, nor a login already used.
   if v_is_verified and old.email_confirmed_at is null and old.last_sign_in_at is null
@@ -29,7 +29,7 @@ begin
   if not found then
     insert into public.profiles (id, login_id, email, email_verified, full_name, language)
     values (
-      new.id, new.id, v_email, v_is_verified, left(coalesce(v_name, split_part(new.email, '@', 1)), 120),
+      new.id, new.id, v_email, v_is_verified, coalesce(v_name, left(split_part(new.email, '@', 1), 120)),
       case when new.raw_user_meta_data ->> 'language' = 'en' then 'en' else 'fr' end);
   end if;
   return new;

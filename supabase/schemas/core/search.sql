@@ -12,8 +12,7 @@ $$;
 -- Folded, with ordinary spaces and without invisible marks.
 create function private.plain_letters(p_text text) returns text
 language sql immutable
-return regexp_replace(private.fold(normalize(p_text, nfkc)),
-  '[\u00AD\u0300-\u036F\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFE00-\uFE0F\uFEFF]', '', 'g');
+return regexp_replace(private.fold(normalize(private.without_invisibles(p_text), nfkc)), '[\u0300-\u036F]', '', 'g');
 
 -- Punctuation goes, and so do the spaces around digits, since numbers are typed in any groups.
 create function private.searchable(variadic p_fields text[]) returns text

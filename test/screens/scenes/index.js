@@ -6,6 +6,7 @@ import home from './home.js';
 import invoices from './invoices.js';
 import messages from './messages.js';
 import popup from './popup.js';
+import records from './records.js';
 import rooms from './rooms.js';
 
 /**
@@ -24,4 +25,5 @@ export default [
   domiciliation,
   messages,
   centre,
+  records,
 ].flat();

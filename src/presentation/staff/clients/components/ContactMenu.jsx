@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,13 @@ import { Linking } from 'react-native';
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import { showSuccess } from '../../../../components/feedback/toast';
+import { currentUserId } from '../../../../lib/core/session';
 import { formatPhone } from '../../../../utils/identifiers';
 import ClientSheet from '../../../shared/clients/ClientSheet';
 
 const ContactMenu = ({ client }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isEditing, setEditing] = useState(false);
   const { phone, email } = client;
   // A front-desk tablet may have no app to call or write with.
@@ -38,6 +41,14 @@ const ContactMenu = ({ client }) => {
             label={t('staffClients.client.write')}
             detail={email}
             onPress={() => reach(`mailto:${email.replace(/^[^@]+/, encodeURIComponent)}`, email)}
+          />
+        )}
+        {Boolean(email) && client.id !== currentUserId() && (
+          <MenuRow
+            icon="chatbubbles"
+            tone="accent"
+            label={t('staffClients.client.converse')}
+            onPress={() => navigation.navigate('StaffNewThread', { userId: client.id })}
           />
         )}
         <MenuRow
