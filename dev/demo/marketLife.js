@@ -1,4 +1,4 @@
-import { dayFromToday, insert } from '../lib/database.js';
+import { dayFromToday } from '../lib/database.js';
 import { payInvoice } from '../lib/payments.js';
 import { createMarket } from './createMarket.js';
 import { BRANDS, MARKETS } from './markets.js';
@@ -34,7 +34,7 @@ export default ({ people }) => {
     for (const { details, ...trader } of TRADERS) {
       traders.push({
         ...trader,
-        id: (await insert('profiles', details)).id,
+        id: (await staff.rpcOnce('add_client', { p_details: details })).id,
       });
     }
     const [brand, category] = BRANDS.client;
@@ -76,7 +76,7 @@ export default ({ people }) => {
     await staff.rpcOnce('write_to_exhibitors', {
       ...on('postponed'),
       p_body:
-        'Le déchargement se fait par la rue de Nice, de 6 h 30 à 7 h 45. Le café est offert !',
+        'Le déchargement se fait par la rue de Nice, de 6 h 30 à 7 h 45. Le café est offert.',
     });
     await staff.rpc('cancel_allocation', {
       p_application_id: markets.full.stalls[3].id,

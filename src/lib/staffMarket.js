@@ -2,7 +2,7 @@ import { REFRESH_EVERY } from '../constants/limits';
 import { invoke, rpc, rpcOnce } from './core/calls';
 import { useRpc } from './core/queries';
 import { patchRow } from './core/replies';
-import { shareFile } from './files/shareFile';
+import { shareExport } from './files/shareExport';
 import { dateArguments } from './staffPopup';
 
 const LIVE = { refetchInterval: REFRESH_EVERY.calendar };
@@ -30,11 +30,8 @@ export const setArrived = async (id, arrived, write) => {
   patchRow(write.cache, ['event_roster'], change);
 };
 
-export const shareRoster = async (event, format) => {
-  const { pdf, csv } = await invoke('markets', { action: `roster-${format}`, eventId: event.id });
-  await shareFile({
-    name: `exposants-${event.start_date}.${format}`,
-    mime: pdf ? 'application/pdf' : 'text/csv',
-    content: csv ?? Uint8Array.from(atob(pdf), (byte) => byte.charCodeAt(0)),
-  });
-};
+export const shareRoster = async (event, format) =>
+  shareExport(
+    `exposants-${event.start_date}`,
+    await invoke('markets', { action: `roster-${format}`, eventId: event.id }),
+  );

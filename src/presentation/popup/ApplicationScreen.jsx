@@ -10,6 +10,7 @@ import Text from '../../components/text/Text';
 import { useMyApplication } from '../../lib/popup';
 import PinnedDocuments from '../shared/documents/PinnedDocuments';
 import InvoiceRow from '../shared/invoices/InvoiceRow';
+import PayInvoices from '../shared/invoices/PayInvoices';
 import ApplicationSummary from '../shared/popup/ApplicationSummary';
 import DocumentFaults from '../shared/popup/DocumentFaults';
 import EventNotes from '../shared/popup/EventNotes';
@@ -37,6 +38,7 @@ const ApplicationScreen = ({ route }) => {
             >
               <FreeExitNotice application={application} />
               {invoice && <InvoiceRow invoice={invoice} />}
+              {invoice && <PayInvoices small invoices={[invoice]} />}
             </ApplicationSummary>
             <EventNotes title={t('popup.notes.fromCentre')} notes={application.notes} />
             {hasSpot && <PlaceOnMap application={application} look="mine" />}

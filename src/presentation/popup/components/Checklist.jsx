@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../components/cards/Menu';
 import MenuRow from '../../../components/cards/MenuRow';
-import { wordFor } from '../../../utils/codes';
+import { typeName } from '../../shared/documents/documentLooks';
 import { formatDocumentFault } from '../../shared/popup/wording';
 
 /** Whether a document is of `type` and valid through the event's last day. */
@@ -27,7 +27,7 @@ const Checklist = ({ event, documents, attached, onMend }) => {
   return (
     <Menu>
       {event.required_documents.map((type) => (
-        <MenuRow key={type} label={wordFor('documents.types', type)} {...rowFor(type)} />
+        <MenuRow key={type} label={typeName(type)} {...rowFor(type)} />
       ))}
     </Menu>
   );

@@ -10,9 +10,9 @@ import Field from '../../../components/inputs/Field';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import { space } from '../../../constants/theme';
 import { useDocuments } from '../../../lib/documents';
-import { wordFor } from '../../../utils/codes';
 import DocumentSheet from '../../shared/documents/DocumentSheet';
 import ExpiryPill from '../../shared/documents/ExpiryPill';
+import { typeName } from '../../shared/documents/documentLooks';
 import Checklist, { serves } from './Checklist';
 
 /** Holds the ids of the documents to attach. One added here is attached at once. */
@@ -76,7 +76,7 @@ const DocumentsField = ({ form, name, event }) => {
             <CheckRow
               key={item.id}
               label={item.name}
-              detail={wordFor('documents.types', item.type)}
+              detail={typeName(item.type)}
               checked={field.value.includes(item.id)}
               onChange={(checked) => attach(item, checked)}
             >

@@ -2,7 +2,7 @@ const KINDS = {
   room: { look: { icon: 'easel', tone: 'primary' }, route: 'Booking', param: 'bookingId' },
   stall: {
     look: { icon: 'storefront', tone: 'accent' },
-    route: 'Applications',
+    route: 'Application',
     staffRoute: 'StaffApplication',
     param: 'applicationId',
   },

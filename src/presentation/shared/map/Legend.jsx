@@ -15,15 +15,16 @@ import { lookNamed } from './looks';
 const Legend = ({ levels, looks }) => {
   const { t } = useTranslation();
   return (
-    <Row wrap fill role="list" aria-label={t('popup.map.legend')} style={styles.legend}>
+    <Stack fill gap="xxs" role="list" aria-label={t('popup.map.legend')}><Row wrap style={styles.line}>
       {levels.map(({ from, to, color, pattern }) => (
         <Row key={color} gap="xs" role="listitem">
-          <Svg aria-hidden width={30} height={14} viewBox="3 2 74 26" preserveAspectRatio="none">
+          <Svg aria-hidden width={26} height={14} viewBox="3 2 74 26" preserveAspectRatio="none">
             <Awning color={color} pattern={pattern} />
           </Svg>
           <Text variant="pill">{[...new Set([from, to])].map(formatShortPrice).join('–')}</Text>
         </Row>
       ))}
+</Row><Row wrap style={styles.line}>
       {looks.map((name) => {
         const { icon, tone } = lookNamed(name);
         return (
@@ -37,10 +38,10 @@ const Legend = ({ levels, looks }) => {
           )
         );
       })}
-    </Row>
+    </Row></Stack>
   );
 };
 
-const styles = StyleSheet.create({ legend: { rowGap: space.xxs, columnGap: space.sm } });
+const styles = StyleSheet.create({ line: { rowGap: space.xxs, columnGap: space.sm } });
 
 export default Legend;

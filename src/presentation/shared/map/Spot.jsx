@@ -14,6 +14,11 @@ import { CELL } from './plan';
 
 const HALO = { x: 1, y: 1, width: CELL.width - 2, height: CELL.height - 2, rx: 10 };
 
+// Lettering grows with the map's zoom, not with the phone's text size.
+const Line = ({ style, color, ...props }) => (
+  <Text allowFontScaling={false} style={[style, { color }]} {...props} />
+);
+
 /**
  * The lettering and the state of one stall, over its drawing on the ground. It is also what a
  * finger, a keyboard or a screen reader reaches, and a change to it repaints nothing else.
@@ -21,8 +26,6 @@ const HALO = { x: 1, y: 1, width: CELL.width - 2, height: CELL.height - 2, rx: 1
 const Spot = ({ spot, look, brand, wording, ...place }) => {
   const { isChosen, isPriced, hasTick, icon, ink, priceInk, paint, cover, plate } = lookNamed(look);
   const { name, facts, size, price } = wording(spot, look);
-  const hasPlate = Boolean(brand && plate);
-  const label = <Text style={[styles.label, fitted(spot.label, 20)]}>{spot.label}</Text>;
 
   return (
     <Place
@@ -37,34 +40,37 @@ const Spot = ({ spot, look, brand, wording, ...place }) => {
           <Stalls {...paint} />
         </Drawing>
       )}
-      {cover && !hasPlate && <View style={[styles.cover, cover]} />}
-      {hasPlate ? (
+      {brand && plate ? (
         <View style={[styles.plate, { backgroundColor: plate.tint }]}>
-          <Text allowFontScaling={false} style={[styles.plateLabel, { color: ink }]}>
-            {spot.label} {look === 'held' && <Icon name={icon} size="xs" color={ink} />}
-          </Text>
-          <Text
-            allowFontScaling={false}
-            numberOfLines={3}
-            style={[styles.brand, { color: plate.color }]}
-          >
+          <Line style={styles.plateLabel} color={ink}>
+            {spot.label} <Icon name={icon} size="xs" color={ink} />
+          </Line>
+          <Line style={styles.brand} color={plate.color} numberOfLines={3}>
             {brand}
-          </Text>
+          </Line>
         </View>
       ) : (
-        <Text allowFontScaling={false} style={[styles.lettering, { color: ink }]}>
-          {label}
-          {isPriced && (
+        <>
+          {cover && <View style={[styles.cover, cover]} />}
+          <Line style={[styles.label, fitted(spot.label, 20)]} color={ink}>
+            {spot.label}
+          </Line>
+          {isPriced ? (
             <>
-              <Text style={fitted(size, 13, 0.52)}>{`\n${size}\n`}</Text>
-              <Text style={[styles.label, fitted(price, 18, 0.6), { color: priceInk }]}>
+              <Line style={[styles.size, fitted(size, 13, 0.52)]} color={ink}>
+                {size}
+              </Line>
+              <Line style={[styles.price, fitted(price, 17, 0.6)]} color={priceInk}>
                 {price}
-              </Text>
+              </Line>
             </>
+          ) : (
+            <View style={styles.state}>
+              <Icon name={icon} color={ink} />
+            </View>
           )}
-        </Text>
+        </>
       )}
-      {!isPriced && !hasPlate && <Icon name={icon} color={ink} />}
       {hasTick && (
         <View style={styles.tick}>
           <Icon name="checkmark" color="inverse" />
@@ -76,12 +82,14 @@ const Spot = ({ spot, look, brand, wording, ...place }) => {
 
 // The figures follow the drawing in shapes.js.
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: 0, borderRadius: radius.sm },
-  lettering: { marginTop: 27, marginBottom: 4, lineHeight: 20, textAlign: 'center' },
-  label: { fontWeight: '800' },
+  cover: { position: 'absolute', inset: 2, borderRadius: radius.sm },
+  label: { marginTop: 28, lineHeight: 22, fontWeight: '800' },
+  size: { lineHeight: 16 },
+  price: { lineHeight: 22, fontWeight: '800' },
+  state: { position: 'absolute', top: 66 },
   plate: {
-    width: 64,
-    height: 60,
+    width: 65,
+    height: 61,
     marginTop: 28,
     alignItems: 'center',
     borderBottomLeftRadius: radius.sm,

@@ -47,7 +47,7 @@ const Viewport = ({
           style={styles.frame}
           {...frameHandlers(camera.moveBy)}
         >
-          <Animated.View style={[styles.plan, { width, height }, camera.placement]}>
+          <Animated.View testID="plan" style={[styles.plan, { width, height }, camera.placement]}>
             {children}
           </Animated.View>
           <Thumb position={camera.position} stage={stage} axis="x" />

@@ -1,7 +1,8 @@
 import { colors, scenery, tones } from '../../../constants/theme';
 
-// The paving at three quarters strength.
-const veil = { backgroundColor: `${scenery.paving}C4` };
+// Lets a fifth of the stall show through.
+const veil = (color) => ({ backgroundColor: `${color}CC` });
+const dashed = (color) => ({ borderWidth: 2, borderStyle: 'dashed', borderColor: color });
 
 const chosen = {
   isChosen: true,
@@ -41,23 +42,18 @@ const LOOKS = {
     ink: colors.warning,
     plate: tones.warning,
     paint: { color: colors.sun, wall: tones.warning.tint },
-    cover: veil,
+    cover: { ...veil(tones.warning.tint), ...dashed(scenery.wood) },
   },
   allocated: {
     ...shut,
     icon: 'lock-closed',
     plate: { color: colors.text, tint: colors.card },
-    cover: veil,
+    cover: veil(scenery.paving),
   },
   blocked: {
     ...shut,
     icon: 'ban',
-    cover: {
-      borderWidth: 2,
-      borderStyle: 'dashed',
-      borderColor: scenery.kerb,
-      backgroundColor: scenery.paving,
-    },
+    cover: { ...dashed(scenery.kerb), backgroundColor: scenery.paving },
   },
   mine: chosen,
   requested: chosen,

@@ -1,5 +1,5 @@
 /** The room that one stall takes, in the plan's units. At zoom 1 a unit is a point. */
-export const CELL = { width: 80, height: 92 };
+export const CELL = { width: 80, height: 96 };
 const MARGIN = { x: 14, y: 38 };
 const AISLE = 30;
 // A row or column that has a landmark but no stall.

@@ -1,5 +1,5 @@
 import Notice from '../../../components/feedback/Notice';
-import { wordFor } from '../../../utils/codes';
+import { typeName } from '../documents/documentLooks';
 import { formatDocumentFault } from './wording';
 
 /** Required documents that a live application lacks: staff placed it, or the dates have moved since. */
@@ -9,7 +9,7 @@ const DocumentFaults = ({ application: { standing, document_faults: faults } }) 
     <Notice
       key={fault.type}
       tone="warning"
-      title={wordFor('documents.types', fault.type)}
+      title={typeName(fault.type)}
       text={formatDocumentFault(fault)}
     />
   ));

@@ -1,7 +1,7 @@
 import i18n from '../../../i18n';
-import { wordFor } from '../../../utils/codes';
 import { capitalize, formatDate, formatMoney } from '../../../utils/format';
 import { inReunion } from '../../../utils/time';
+import { typeName } from '../documents/documentLooks';
 
 const isOneMonth = (start, end) => inReunion(start).isSame(inReunion(end), 'month');
 
@@ -31,7 +31,7 @@ export const formatFreeSpots = (event) =>
     : i18n.t('popup.event.freeSpots', { count: event.free_spots, total: event.total_spots });
 
 export const formatDocumentTypes = (types) =>
-  types.map((type) => wordFor('documents.types', type)).join(', ');
+  types.map(typeName).join(', ');
 
 /** Why a required document will not do: there is none, or it ends before the event does. */
 export const formatDocumentFault = ({ name, expires_on: day }) =>

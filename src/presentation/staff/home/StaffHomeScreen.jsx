@@ -7,6 +7,7 @@ import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
 import { useStaffHome } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
+import MarketsMenu from './components/MarketsMenu';
 import QueueCounters from './components/QueueCounters';
 import SetupGuide from './components/SetupGuide';
 import Shortcuts from './components/Shortcuts';
@@ -31,7 +32,7 @@ const StaffHomeScreen = ({ navigation }) => {
       }
     >
       <QueryView query={staffHome}>
-        {({ setup, counts, next_bookings: nextBookings, due_lists: dueLists }) => (
+        {({ setup, counts, markets, next_bookings: nextBookings, due_lists: dueLists }) => (
           <ScrollBody usesWidth query={staffHome}>
             <SetupGuide setup={setup} />
             <Columns>
@@ -40,7 +41,8 @@ const StaffHomeScreen = ({ navigation }) => {
                 <Shortcuts />
                 <ToDoMenu counts={counts} dueLists={dueLists} />
               </>
-              <TodayMenu counts={counts} bookings={nextBookings} />
+              <><MarketsMenu markets={markets} />
+<TodayMenu counts={counts} bookings={nextBookings} /></>
             </Columns>
           </ScrollBody>
         )}
