@@ -75,8 +75,7 @@ export default ({ people }) => {
     });
     await staff.rpcOnce('write_to_exhibitors', {
       ...on('postponed'),
-      p_body:
-        'Le déchargement se fait par la rue de Nice, de 6 h 30 à 7 h 45. Le café est offert.',
+      p_body: 'Le déchargement se fait par la rue de Nice, de 6 h 30 à 7 h 45. Le café est offert.',
     });
     await staff.rpc('cancel_allocation', {
       p_application_id: markets.full.stalls[3].id,

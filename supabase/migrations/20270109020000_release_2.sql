@@ -8145,6 +8145,7 @@ begin
         select count(*) from public.bookings where date = private.today() and status = 'confirmed')),
     'e_invoice_gaps', (select private.e_invoice_gaps(private.seller_snapshot(c)) from public.centre c),
     'due_lists', private.due_lists(),
+    'markets', private.markets_between(private.today(), private.today()),
     'next_bookings', to_jsonb(array(
       select private.booking_json(b) || jsonb_build_object('client', private.client_summary(b.user_id))
       from public.bookings b

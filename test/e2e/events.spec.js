@@ -41,7 +41,7 @@ test('staff create an event, draw its map, open and close it, each through fault
   await confirmThroughFaults(page, 'update_spots', 'Save', { Depth: '3' });
   expect(await countRows(`spots where depth_m = 3 and label like 'A_'`)).toBe(2);
   await button(page, 'Add in row 2, column 2').click();
-  await button(page, 'Stage').click();
+  await card(page, 'Stage').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(button(page.getByRole('group', { name: 'Stall map' }), 'Stage')).toBeVisible();
 

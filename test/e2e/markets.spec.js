@@ -21,7 +21,9 @@ test.beforeEach(async () => {
 
 const mailsOf = (kind) => countRows('private.outbox where kind = $1', [kind]);
 
-test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refunded in 8', async ({ page }) => {
+test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refunded in 8', async ({
+  page,
+}) => {
   for (const { invoice_id: id } of await fillMarket(await createEvent({ rows: 5, cols: 10 }))) {
     await payInvoice(staff, { id });
   }
@@ -32,7 +34,9 @@ test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refund
   await card(page, 'Makers’ market').click();
 
   await card(page, 'Postpone the market').click();
-  await expect(page.getByRole('dialog')).toContainText(/Exhibitors50.*carried over€2,441.50Marque A1/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Exhibitors50.*carried over€2,441.50Marque A1/,
+  );
   await confirmThroughFaults(page, 'reschedule_event', 'Postpone and tell everyone', {
     'First day': '2040-05-05',
     'Last day': '2040-05-06',
@@ -44,15 +48,22 @@ test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refund
   await confirmThroughFaults(page, 'cancel_event', 'Cancel and tell everyone', { Reason: 'Flood' });
   await button(page, 'Refund all · €2,441.50').click();
   await button(page, 'Mark all as refunded').click();
-  await expect.poll(() => countRows('refunds where refunded_at is not null and amount_cents = 4883')).toBe(50);
+  await expect
+    .poll(() => countRows('refunds where refunded_at is not null and amount_cents = 4883'))
+    .toBe(50);
 
   await card(page, 'Write to the exhibitors').click();
-  await confirmThroughFaults(page, 'write_to_exhibitors', 'Send to all', { Note: 'See you in June' });
-  for (const kind of ['event_postponed', 'event_cancelled', 'event_note']) expect(await mailsOf(kind)).toBe(50);
+  await confirmThroughFaults(page, 'write_to_exhibitors', 'Send to all', {
+    Note: 'See you in June',
+  });
+  for (const kind of ['event_postponed', 'event_cancelled', 'event_note'])
+    expect(await mailsOf(kind)).toBe(50);
   expect([await countRows('credit_notes'), await countRows('refunds')]).toEqual([100, 50]);
 });
 
-test('on the map, staff give a spot, swap two exhibitors, release a hold and block', async ({ page }) => {
+test('on the map, staff give a spot, swap two exhibitors, release a hold and block', async ({
+  page,
+}) => {
   const { id, spots } = await createEvent();
   await createRecord({ full_name: 'Marie Grondin' });
   await createExhibitor(staff, spots.B3, { p_category: 'artisanat' });
@@ -85,9 +96,13 @@ test('on the map, staff give a spot, swap two exhibitors, release a hold and blo
   await expect(text(page, 'Already in this category: 1 accepted, 0 pending.')).toBeVisible();
 });
 
-test('on market day the roster is searched, ticked, exported and read whole offline', async ({ page }) => {
+test('on market day the roster is searched, ticked, exported and read whole offline', async ({
+  page,
+}) => {
   await fillMarket(await createEvent({ rows: 5, cols: 10 }));
-  await sql(`update applications set brand_name = 'L''Atelier Ti-Kâz' where brand_name = 'Marque E9'`);
+  await sql(
+    `update applications set brand_name = 'L''Atelier Ti-Kâz' where brand_name = 'Marque E9'`,
+  );
   await setClock('2040-04-04T07:00:00+04:00');
   await openApp(page, staff, '/staff');
   await card(page, 'Makers’ market').click();

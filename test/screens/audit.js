@@ -61,7 +61,10 @@ export const layoutFaults = (page) =>
 export const enlargeText = (page, scale) =>
   page.evaluate((factor) => {
     const sized = [...document.querySelectorAll('[dir=auto]')]
-      .filter((element) => !element.closest('[aria-hidden=true], [role=tab][aria-label], [data-testid=plan]'))
+      .filter(
+        (element) =>
+          !element.closest('[aria-hidden=true], [role=tab][aria-label], [data-testid=plan]'),
+      )
       .map((element) => [element, getComputedStyle(element)])
       .map(([element, { fontSize, lineHeight }]) => ({ element, fontSize, lineHeight }));
     for (const { element, fontSize, lineHeight } of sized) {

@@ -30,8 +30,7 @@ export const formatFreeSpots = (event) =>
     ? i18n.t('popup.map.empty.title')
     : i18n.t('popup.event.freeSpots', { count: event.free_spots, total: event.total_spots });
 
-export const formatDocumentTypes = (types) =>
-  types.map(typeName).join(', ');
+export const formatDocumentTypes = (types) => types.map(typeName).join(', ');
 
 /** Why a required document will not do: there is none, or it ends before the event does. */
 export const formatDocumentFault = ({ name, expires_on: day }) =>

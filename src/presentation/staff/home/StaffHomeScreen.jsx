@@ -41,8 +41,10 @@ const StaffHomeScreen = ({ navigation }) => {
                 <Shortcuts />
                 <ToDoMenu counts={counts} dueLists={dueLists} />
               </>
-              <><MarketsMenu markets={markets} />
-<TodayMenu counts={counts} bookings={nextBookings} /></>
+              <>
+                <MarketsMenu markets={markets} />
+                <TodayMenu counts={counts} bookings={nextBookings} />
+              </>
             </Columns>
           </ScrollBody>
         )}
