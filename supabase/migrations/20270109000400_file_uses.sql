@@ -15,9 +15,9 @@ create table private.file_uses (
   key text not null,
   table_name text not null,
   row_id text not null,
-  is_shared boolean not null,
-  primary key (key, table_name, row_id)
+  is_shared boolean not null
 );
+create index on private.file_uses (key);
 create index on private.file_uses (row_id);
 
 alter table private.stored_files enable row level security;
