@@ -9,7 +9,7 @@ const ROOMS = {
     description:
       'Un bureau calme côté jardin, pour un entretien ou une journée de travail au frais.',
     capacity: 3,
-    equipment: ['Wi-Fi', 'Climatisation', 'Écran'],
+    equipment: ['wifi', 'air_conditioning', 'screen'],
     price_half_day_cents: 2500,
     price_day_cents: 4500,
   },
@@ -17,7 +17,7 @@ const ROOMS = {
     name: 'Salle Mafate',
     description: 'Une grande table en tamarin face aux remparts, équipée pour la visioconférence.',
     capacity: 8,
-    equipment: ['Wi-Fi', 'Climatisation', 'Visioconférence', 'Écran'],
+    equipment: ['wifi', 'air_conditioning', 'video_calls', 'screen'],
     price_half_day_cents: 6000,
     price_day_cents: 10500,
   },
@@ -25,7 +25,7 @@ const ROOMS = {
     name: 'Atelier Lagon',
     description: 'Tables hautes, mur à idées et vue sur l’océan : la salle des ateliers d’équipe.',
     capacity: 12,
-    equipment: ['Wi-Fi', 'Climatisation', 'Tableau blanc', 'Café'],
+    equipment: ['wifi', 'air_conditioning', 'whiteboard', 'coffee'],
     price_half_day_cents: 7500,
     price_day_cents: 13500,
   },
@@ -34,7 +34,7 @@ const ROOMS = {
     description:
       'La terrasse couverte de la maison, pour un petit-déjeuner d’affaires ou un lancement.',
     capacity: 20,
-    equipment: ['Wi-Fi', 'Brasseurs d’air', 'Café', 'Accès PMR'],
+    equipment: ['wifi', 'Brasseurs d’air', 'coffee', 'step_free'],
     price_half_day_cents: 9500,
     price_day_cents: 17000,
   },
@@ -42,11 +42,18 @@ const ROOMS = {
     name: 'Auditorium Fournaise',
     description: 'Quarante places, une scène et un grand écran pour vos conférences et formations.',
     capacity: 40,
-    equipment: ['Wi-Fi', 'Climatisation', 'Vidéoprojecteur', 'Sonorisation', 'Accès PMR'],
+    equipment: ['wifi', 'air_conditioning', 'projector', 'sound_system', 'step_free'],
     price_half_day_cents: 18000,
     price_day_cents: 32000,
   },
 };
+
+// Name, price, whether that is per person, and the rooms that offer it.
+const EXTRAS = [
+  ['Pause café', 450, true, Object.keys(ROOMS)],
+  ['Déjeuner créole', 1800, true, ['mafate', 'lagon', 'varangue', 'fournaise']],
+  ['Vidéoprojecteur', 1500, false, ['mafate', 'lagon', 'varangue']],
+];
 
 export const createRooms = async (staff) => {
   const rooms = {};
@@ -57,6 +64,14 @@ export const createRooms = async (staff) => {
       .upload(photo, samplePicture(key), { contentType: 'image/jpeg' });
     if (error) throw error;
     rooms[key] = await insert('rooms', { ...room, photo_url: photo });
+  }
+  for (const [name, cents, isPerPerson, keys] of EXTRAS) {
+    await insert('extras', {
+      name,
+      price_cents: cents,
+      per_person: isPerPerson,
+      room_ids: keys.map((key) => rooms[key].id).sort(),
+    });
   }
   return rooms;
 };

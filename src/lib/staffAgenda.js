@@ -1,14 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { REFRESH_EVERY } from '../constants/limits';
+import { orderArgs } from './bookings';
 import { rpcOnce } from './core/calls';
 import { useRpc } from './core/queries';
 
-/** A day's board. While another day loads, `week` stays but the last board never stands in for it. */
-export const useAgenda = (date) => {
+/** A day's board, or its week's. While another loads, `week` stays but no board stands in for it. */
+export const useAgenda = (date, wholeWeek) => {
   const query = useRpc(
     'staff_agenda',
-    { p_date: date },
+    { p_date: date, p_whole_week: wholeWeek },
     {
       enabled: Boolean(date),
       placeholderData: keepPreviousData,
@@ -22,11 +23,10 @@ export const useAgenda = (date) => {
   };
 };
 
-export const bookForClient = ({ client, room, date, slot, price }, write) =>
+export const bookForClient = ({ client, dates: [date, ...moreDates], ...order }, write) =>
   rpcOnce(write, 'book_for_client', {
+    ...orderArgs(order),
     p_user_id: client.id,
-    p_room_id: room.id,
     p_date: date,
-    p_slot: slot,
-    p_price_cents: price.ht_cents,
+    p_more_dates: moreDates,
   });

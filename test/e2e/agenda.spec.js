@@ -1,10 +1,10 @@
 import { sql } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
-import { button, field, openApp, recordCalls, text } from '../support/browser.js';
+import { button, card, field, openApp, recordCalls, text } from '../support/browser.js';
 import { startOnMonday } from '../support/centre.js';
 import { chooseClient } from '../support/clients.js';
 import { bookRoom, createRoom } from '../support/fixtures.js';
-import { submitThroughFaults } from './support/faults.js';
+import { confirmThroughFaults, submitThroughFaults } from './support/faults.js';
 import { expect, test } from './support/test.js';
 
 const THURSDAY = '2040-03-08';
@@ -70,4 +70,41 @@ test('a price changed during the call is shown before it is charged', async ({ p
 
   await expect(button(page, 'Camille Hoarau Unpaid')).toBeVisible();
   expect(await sql('select total_ttc_cents from invoices')).toEqual([{ total_ttc_cents: 8680 }]);
+});
+
+test('a wide agenda is a week of all rooms in one request, and books a caller’s series', async ({
+  page,
+}) => {
+  const { staff, client, room } = await setUp();
+  await bookRoom(client, { room, date: '2040-03-11' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const calls = recordCalls(page);
+  await openApp(page, staff, '/staff/agenda');
+  await expect(button(page, 'Camille Hoarau Unpaid')).toBeVisible();
+  expect(calls.filter((name) => name === 'staff_agenda')).toHaveLength(1);
+
+  const cell = button(page, 'Book Room A, Thu 8 Mar · Afternoon');
+  await cell.click();
+  await chooseClient(page, 'Camille');
+  await button(page, 'Close').click();
+  // The next caller starts afresh.
+  await cell.click();
+  await chooseClient(page, 'Camille');
+  await button(page, 'Repeat weekly').click();
+  await button(page, 'Book 4 dates for €260.40').click();
+  await expect(button(page, 'Camille Hoarau Unpaid')).toHaveCount(2);
+  expect(await sql('select count(series_id) from bookings')).toEqual([{ count: 4 }]);
+});
+
+test('staff block this afternoon for someone at the desk, and invoice it', async ({ page }) => {
+  await openApp(page, (await setUp()).staff, '/staff/agenda');
+  await button(page, 'Block Room A, Afternoon').click();
+  await confirmThroughFaults(page, 'add_closure', 'Block', { Note: 'Mr Payet' });
+
+  await button(page, 'Mr Payet').click();
+  await card(page, 'New invoice').click();
+  await expect(page.getByRole('textbox').first()).toHaveValue(
+    'Location Room A, le 05/03/2040, après-midi',
+  );
+  await expect(text(page, '€65.10')).toBeVisible();
 });

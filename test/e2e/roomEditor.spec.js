@@ -2,9 +2,9 @@ import { setUpCentre } from '../../dev/demo/centre.js';
 import { sql } from '../../dev/lib/database.js';
 import { createStaff } from '../../dev/lib/people.js';
 import { samplePicture } from '../../dev/lib/samples.js';
-import { button, chooseFile, field, openApp, text } from '../support/browser.js';
+import { button, card, chooseFile, field, openApp, text } from '../support/browser.js';
 import { countRows, createRoom } from '../support/fixtures.js';
-import { submitThroughFaults } from './support/faults.js';
+import { confirmThroughFaults, submitThroughFaults } from './support/faults.js';
 import { fillIn, LEGAL_IDENTITY, NEW_ROOM } from './support/forms.js';
 import { expect, test } from './support/test.js';
 
@@ -33,7 +33,7 @@ for (const [step, request] of [
     const card = page.getByRole('button', { name: 'Salle Cilaos' });
     await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1200);
     expect(await sql('select equipment, price_half_day_cents from rooms')).toEqual([
-      { equipment: ['Wi-Fi', 'Piano'], price_half_day_cents: 3500 },
+      { equipment: ['wifi', 'Piano'], price_half_day_cents: 3500 },
     ]);
     expect(await countRows('storage.objects')).toBe(1);
   });
@@ -73,4 +73,47 @@ test('publishing a first room asks for the legal identity and keeps the form', a
   expect(await sql('select name, active from rooms')).toEqual([
     { name: 'Salle Cilaos', active: true },
   ]);
+});
+
+test('the editor warns of slips, keeps a colleague’s change and deletes a room never booked', async ({
+  page,
+}) => {
+  await setUpCentre();
+  await createRoom();
+  await createRoom({ name: 'Room B' });
+  await openApp(page, await createStaff(), '/staff/rooms');
+  await card(page, 'Room B').click();
+  await fillIn(page, { Capacity: '12', 'Other equipment': 'videoprojecteur' });
+  await sql('update rooms set price_day_cents = 12000');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Room B')).toContainText('€120.00');
+  expect(await sql('select equipment from rooms where capacity = 12')).toEqual([
+    { equipment: ['projector'] },
+  ]);
+
+  await card(page, 'Room B').click();
+  await fillIn(page, { 'Room name': 'room a ', 'Full-day price': '10' });
+  await expect(page.getByText('Another room already has this name')).toBeVisible();
+  await expect(page.getByText('The full day costs less than a half-day')).toBeVisible();
+  await fillIn(page, { 'Full-day price': '' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is required.')).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'Delete this room').click();
+  await confirmThroughFaults(page, 'delete_room', 'Delete');
+  await expect(card(page, /^Room [AB]/)).toHaveText([/Room A/]);
+});
+
+test('an extra is added once through faults', async ({ page }) => {
+  const room = await createRoom();
+  await createRoom({ name: 'Room B' });
+  await openApp(page, await createStaff(), '/staff/rooms');
+  await card(page, 'Extras').click();
+  await button(page, 'Add an extra').last().click();
+  await page.getByRole('radio', { name: 'Per person' }).click();
+  await page.getByRole('checkbox', { name: 'Room B' }).click();
+  await confirmThroughFaults(page, 'save_extra', 'Save', { Name: 'Coffee break', Price: '4,50' });
+
+  await expect(card(page, '€4.50 excl. VAT per person')).toBeVisible();
+  expect(await sql('select room_ids from extras')).toEqual([{ room_ids: [room.id] }]);
 });

@@ -152,14 +152,15 @@ test('a price changed meanwhile is shown before it is charged', async ({ page })
   await expect(card(page, 'F-2040-00001')).toContainText('€75.95');
 });
 
-test('“Tuesday morning, 8 people” takes one request and opens a room on that slot', async ({
+test('“Tuesday morning, 8 people, a projector” takes one request and opens a room on that slot', async ({
   page,
 }) => {
   await startOnMonday();
   const client = await createPerson();
-  await createRoom({ name: 'Room S', capacity: 4 });
-  await createRoom({ name: 'Room L', capacity: 12 });
-  await bookRoom(client, { date: TUESDAY });
+  await createRoom({ name: 'Room S', capacity: 4, equipment: ['projector'] });
+  await createRoom({ name: 'Room L', capacity: 12, equipment: ['projector'] });
+  await createRoom({ name: 'Room M', capacity: 10 });
+  await bookRoom(client, { room: await createRoom({ equipment: ['projector'] }), date: TUESDAY });
   await openApp(page, client, '/rooms');
   await card(page, 'Find a free room').click();
 
@@ -167,6 +168,7 @@ test('“Tuesday morning, 8 people” takes one request and opens a room on that
   await radio(page, 'Tuesday 13 March').click();
   await radio(page, 'Morning').click();
   await field(page, 'People').fill('8');
+  await page.getByRole('checkbox', { name: 'Projector' }).click();
   await button(page, 'Show rooms').click();
   await expect(text(page, '1 room matches')).toBeVisible();
   expect(calls).toEqual(['list_rooms']);

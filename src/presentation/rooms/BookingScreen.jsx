@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import Menu from '../../components/cards/Menu';
-import PriceRows from '../../components/cards/PriceRows';
 import Divider from '../../components/layout/Divider';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import QueryView from '../../components/lists/QueryView';
 import ReasonSheet from '../../components/modals/ReasonSheet';
-import { cancelBooking, useBooking } from '../../lib/bookings';
+import { cancelBookings, useBooking } from '../../lib/bookings';
 import ClientRow from '../shared/clients/ClientRow';
 import InvoiceRow from '../shared/invoices/InvoiceRow';
+import PayInvoices from '../shared/invoices/PayInvoices';
+import PriceLines from '../shared/rooms/PriceLines';
+import BookingLinks from './components/BookingLinks';
 import BookingNotice from './components/BookingNotice';
 import BookingTicket from './components/BookingTicket';
 import CancelBookingDialog from './components/CancelBookingDialog';
@@ -39,8 +41,12 @@ const BookingScreen = ({ route }) => {
             <Card>
               <InvoiceRow invoice={booking.invoice} />
               <Divider />
-              <PriceRows price={booking.price} />
+              <PriceLines price={booking.price} extras={booking.extras} people={booking.people} />
+              {booking.is_own && (
+                <PayInvoices small variant="secondary" invoices={[booking.invoice]} />
+              )}
             </Card>
+            <BookingLinks booking={booking} />
             {(booking.can_cancel || booking.can_cancel_as_staff) && (
               <Button
                 variant="danger"
@@ -56,10 +62,10 @@ const BookingScreen = ({ route }) => {
         <ReasonSheet
           title={t('rooms.cancel.question')}
           subtitle={t('rooms.booking.name', { room: cancelling.room.name, date: cancelling.date })}
-          consequence={cancelConsequence(cancelling)}
+          consequence={cancelConsequence([cancelling])}
           confirmLabel={t('rooms.cancel.confirm')}
           draftKey={`cancel-booking:${cancelling.id}`}
-          perform={(reason, write) => cancelBooking(cancelling.id, reason, write)}
+          perform={(reason, write) => cancelBookings([cancelling], reason, write)}
           done={t('rooms.cancel.done')}
           onClose={close}
         />

@@ -9,14 +9,14 @@ import NeedBar from './components/NeedBar';
 import NeedSheet from './components/NeedSheet';
 import RoomCard from './components/RoomCard';
 
-const NO_NEED = { date: null, slot: null, people: null };
+const NO_NEED = { date: null, slot: null, people: null, equipment: [] };
 
 const RoomsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [need, setNeed] = useState(NO_NEED);
   const [editing, setEditing] = useState(false);
   const rooms = useRooms(need);
-  const isFiltered = Object.values(need).some(Boolean);
+  const isFiltered = Object.values(need).flat().some(Boolean);
   const edit = () => setEditing(true);
 
   const open = (room) =>
@@ -71,7 +71,7 @@ const RoomsScreen = ({ navigation }) => {
       {editing && (
         <NeedSheet
           need={need}
-          bookable={rooms.data.bookable}
+          offer={rooms.data}
           onSearch={setNeed}
           onClose={() => setEditing(false)}
         />

@@ -80,7 +80,7 @@ begin
   v.date := p_date;
   perform private.require_gain_bookable(v_old, v);
   perform private.require_price_seen(v, p_price_cents, p_vat_rate_bp);
-  if v = v_old then return private.remember(p_request_id, private.booking_json(v)); end if;
+  if v = v_old then return private.remember(p_request_id, public.booking_detail(v.id)); end if;
 
   if (v.room_id, v.date, v.slot) <> (v_old.room_id, v_old.date, v_old.slot) then
     v.cancel_ended_at := case when not private.can_cancel(v_old) then private.cancel_until(v_old) end;
@@ -104,7 +104,7 @@ begin
     perform private.mail_bookings('booking_changed', array[v],
       jsonb_build_object('before', private.booking_json(v_old), 'by_staff', v.user_id <> private.uid()));
   end if;
-  return private.remember(p_request_id, private.booking_json(v));
+  return private.remember(p_request_id, public.booking_detail(v.id));
 end $$;
 
 -- The calendar of p_room_id, or of the booking's own room, as if the booking were not in it.

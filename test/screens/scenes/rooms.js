@@ -1,13 +1,14 @@
 import { LOGINS } from '../../../dev/demo/logins.js';
 import { dayFromToday, insert, one, sql } from '../../../dev/lib/database.js';
-import { button, field } from '../../support/browser.js';
+import { button, field, radio } from '../../support/browser.js';
 import { createRoom } from '../../support/fixtures.js';
+import staffRooms from './staffRooms.js';
 
 const LONG_NAME = 'Grande salle de conférence des Hauts de Saint-Denis et du Brûlé';
 
 const roomPath = (name, days, slot) => async () => {
   const { id } = await one('select id from rooms where name = $1', [name]);
-  return `/rooms/${id}${days ? `?date=${await dayFromToday(days)}&slot=${slot}` : ''}`;
+  return `/rooms/${id}${days ? `?date=${await dayFromToday(days)}${slot ? `&slot=${slot}` : ''}` : ''}`;
 };
 const mafate = (days, slot) => roomPath('Salle Mafate', days, slot);
 
@@ -20,6 +21,15 @@ const bookingPath = (condition) => async () => {
   return `/bookings/${id}`;
 };
 const cancellable = bookingPath(`status = 'confirmed' and date > private.today() + 3`);
+
+const changing = (booking) => async () => `${await booking()}/change`;
+const seriesPath = async () => {
+  const { id } = await one(
+    'select series_id as id from bookings join profiles p on p.id = user_id where email = $1 and series_id is not null order by date desc',
+    [LOGINS.client.email],
+  );
+  return `/series/${id}`;
+};
 
 const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const tapping = (key) => (page, t) => tap(page, t(key));
@@ -79,6 +89,57 @@ export default [
     act: (page) => tap(page, /^D[eé]tail/),
   },
   { name: 'rooms-weekly', path: mafate(8, 'PM'), act: tapping('rooms.weekly.title') },
+  {
+    name: 'rooms-extras',
+    path: mafate(11, 'PM'),
+    act: async (page, t) => {
+      await button(page, t('rooms.extras.open_zero')).click();
+      await page.getByRole('checkbox', { name: 'Pause café' }).click();
+      await field(page, t('rooms.need.people')).fill('8');
+    },
+  },
+  { name: 'rooms-watch', path: mafate(13) },
+  { name: 'rooms-watch-half', path: mafate(18) },
+  { name: 'rooms-room-own', path: mafate(1) },
+  {
+    name: 'rooms-room-hidden',
+    path: mafate(),
+    before: setRoomsActive(false),
+    after: setRoomsActive(true),
+  },
+  { name: 'rooms-change', path: changing(cancellable), states: true },
+  {
+    name: 'rooms-change-dearer',
+    path: changing(cancellable),
+    act: (page, t) => radio(page, t('common.slots.DAY')).click(),
+  },
+  {
+    name: 'rooms-change-room',
+    path: changing(cancellable),
+    act: async (page, t) => {
+      await radio(page, 'Auditorium Fournaise').click();
+      await button(page, t('rooms.room.confirm')).waitFor();
+    },
+  },
+  { name: 'rooms-change-late', path: changing(bookingPath('date = private.today() + 1')) },
+  { name: 'rooms-series', path: seriesPath, states: true },
+  {
+    name: 'rooms-series-cancel',
+    path: seriesPath,
+    act: async (page, t) => {
+      await tap(page, t('rooms.series.cancel'));
+      await page.getByRole('radio').nth(1).click();
+    },
+  },
+  {
+    name: 'rooms-bookings-unfolded',
+    path: '/bookings',
+    act: async (page) => {
+      await page.getByText('Salle Mafate').last().hover();
+      await page.mouse.wheel(0, 3000);
+      await page.getByRole('button', { expanded: false }).click();
+    },
+  },
   { name: 'rooms-bookings', path: '/bookings', states: true },
   { name: 'rooms-bookings-past', path: '/bookings?period=past' },
   { name: 'rooms-bookings-empty', as: 'newcomer', path: '/bookings' },
@@ -93,4 +154,5 @@ export default [
     path: cancellable,
     act: tapping('rooms.cancel.open'),
   },
+  ...staffRooms,
 ].map((scene) => ({ as: 'client', ...scene }));

@@ -9,8 +9,9 @@ import { formatCountdown } from '../../../utils/format';
 import domiciliation from '../../shared/domiciliation/alertLooks';
 import invoices from '../../shared/invoices/alertLooks';
 import popup from '../../shared/popup/alertLooks';
+import rooms from '../../shared/rooms/alertLooks';
 
-const KINDS = { ...popup, ...invoices, ...domiciliation };
+const KINDS = { ...rooms, ...popup, ...invoices, ...domiciliation };
 
 const TimeLeft = ({ deadline }) => {
   const { t } = useTranslation();

@@ -11,7 +11,8 @@ const BookingNotice = ({ booking }) => {
   const { room, date, cancel_until: until, cancel_reason: reason } = booking;
 
   if (booking.status === 'cancelled') {
-    const credit = t('rooms.booking.credited', { number: booking.credit_note_number });
+    const number = booking.credit_note_number;
+    const credit = t(number ? 'rooms.booking.credited' : 'rooms.booking.notCredited', { number });
     return (
       <Notice
         tone="neutral"

@@ -1,19 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import StatusPill from '../../../components/pills/StatusPill';
+import { wordFor } from '../../../utils/codes';
 
 const TONES = { confirmed: 'success', over: 'neutral', cancelled: 'danger' };
 
 export const standingOf = ({ status, is_over: isOver }) =>
   status === 'confirmed' && isOver ? 'over' : status;
 
-export const bookingTone = (booking) => TONES[standingOf(booking)];
+export const bookingTone = (booking) => TONES[standingOf(booking)] ?? 'neutral';
 
-const BookingPill = ({ booking }) => {
-  const { t } = useTranslation();
-  return (
-    <StatusPill tone={bookingTone(booking)} label={t(`rooms.standing.${standingOf(booking)}`)} />
-  );
-};
+const BookingPill = ({ booking }) => (
+  <StatusPill tone={bookingTone(booking)} label={wordFor('rooms.standing', standingOf(booking))} />
+);
 
 export default BookingPill;

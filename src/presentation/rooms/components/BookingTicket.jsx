@@ -2,32 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
-import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import IconText from '../../../components/text/IconText';
 import Text from '../../../components/text/Text';
-import { SLOT_HOURS } from '../../../constants/terms';
-import { addToCalendar } from '../../../lib/bookingsCalendar';
-import { useAction } from '../../../lib/core/useAction';
 import { useViewer } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
+import { describeExtras, slotWithHours } from '../../shared/rooms/slotWords';
 import BookingPill, { standingOf } from './BookingPill';
+import CalendarButton from './CalendarButton';
 import CoverCard from './CoverCard';
 
 const BookingTicket = ({ booking }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const centre = useViewer().data?.centre;
-  const share = useAction(() => addToCalendar([booking.event]), {
-    refresh: false,
-    done: (isAdded) => isAdded && t('rooms.booking.addedToCalendar'),
-  });
-  const { room, date, slot, again_on: againOn } = booking;
-  const isAhead = booking.is_own && standingOf(booking) === 'confirmed';
-
-  const bookAgain = () =>
-    navigation.navigate('Room', { roomId: room.id, slot, ...(againOn && { date: againOn }) });
+  const { id, room, date, slot, note } = booking;
+  const extras = describeExtras(booking);
+  const change = booking.can_change && (
+    <Button
+      small
+      fill
+      icon="swap-horizontal"
+      label={t('rooms.change.open')}
+      onPress={() => navigation.navigate('BookingChange', { bookingId: id })}
+    />
+  );
 
   return (
     <CoverCard room={room}>
@@ -42,31 +42,31 @@ const BookingTicket = ({ booking }) => {
           {capitalize(formatDate(date, 'longDate'))}
         </IconText>
         <IconText icon="time-outline" variant="body">
-          {`${t(`common.slots.${slot}`)} · ${SLOT_HOURS[slot]}`}
+          {slotWithHours(slot)}
         </IconText>
+        {Boolean(extras) && (
+          <IconText
+            icon={booking.extras.length > 0 ? 'cafe-outline' : 'people-outline'}
+            variant="body"
+          >
+            {extras}
+          </IconText>
+        )}
+        {Boolean(note) && (
+          <IconText icon="create-outline" variant="body" selectable>
+            {note}
+          </IconText>
+        )}
         {booking.is_own && Boolean(centre?.address) && (
           <IconText icon="location-outline" variant="body" selectable>
             {centre.address}
           </IconText>
         )}
       </Stack>
-      <ErrorNotice error={share.error} />
-      {(isAhead || booking.can_book_again) && (
-        <Row wrap gap="sm">
-          {isAhead && (
-            <Button
-              small
-              fill
-              variant="secondary"
-              label={t('rooms.booking.addToCalendar')}
-              busy={share.busy}
-              onPress={share.run}
-            />
-          )}
-          {booking.can_book_again && (
-            <Button small fill label={t('rooms.booking.again')} onPress={bookAgain} />
-          )}
-        </Row>
+      {booking.is_own && standingOf(booking) === 'confirmed' ? (
+        <CalendarButton bookings={[booking]}>{change}</CalendarButton>
+      ) : (
+        change
       )}
     </CoverCard>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../../components/modals/ConfirmDialog';
-import { cancelBooking } from '../../../lib/bookings';
+import { cancelBookings } from '../../../lib/bookings';
 import SlotSummary from './SlotSummary';
 import { cancelConsequence } from './cancelConsequence';
 
@@ -11,14 +11,14 @@ const CancelBookingDialog = ({ booking, onClose }) => {
     <ConfirmDialog
       icon="calendar-clear-outline"
       title={t('rooms.cancel.question')}
-      text={cancelConsequence(booking)}
+      text={cancelConsequence([booking])}
       confirmLabel={t('rooms.cancel.confirm')}
       cancelLabel={t('rooms.cancel.keep')}
-      perform={(write) => cancelBooking(booking.id, undefined, write)}
+      perform={(write) => cancelBookings([booking], undefined, write)}
       done={t('rooms.cancel.done')}
       onClose={onClose}
     >
-      <SlotSummary room={booking.room} date={booking.date} slot={booking.slot} />
+      <SlotSummary room={booking.room} dates={[booking.date]} slot={booking.slot} />
     </ConfirmDialog>
   );
 };

@@ -8,19 +8,20 @@ import IconBadge from '../../../components/pills/IconBadge';
 import Text from '../../../components/text/Text';
 import { space } from '../../../constants/theme';
 import { capitalize, formatDate } from '../../../utils/format';
+import { equipmentLook } from '../../shared/rooms/equipment';
+import { dotted, slotName } from '../../shared/rooms/slotWords';
 
 /** Invites a search, then sums it up. */
-const NeedBar = ({ need: { date, slot, people }, disabled, onEdit, onClear }) => {
+const NeedBar = ({ need: { date, slot, people, equipment }, disabled, onEdit, onClear }) => {
   const { t } = useTranslation();
   const [title, detail] = onClear
     ? [
         date ? capitalize(formatDate(date, 'longDay')) : t('rooms.need.anyDate'),
-        [
-          slot ? t(`common.slots.${slot}`) : t('rooms.need.anySlot'),
+        dotted(
+          slot ? slotName(slot) : t('rooms.need.anySlot'),
           people && t('rooms.need.peopleCount', { count: people }),
-        ]
-          .filter(Boolean)
-          .join(' · '),
+          ...equipment.map((item) => equipmentLook(item).label),
+        ),
       ]
     : [t('rooms.need.title'), t('rooms.need.hint')];
 

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import Button from '../../../components/buttons/Button';
-import IconButton from '../../../components/buttons/IconButton';
 import ChoiceField from '../../../components/inputs/ChoiceField';
-import TextField from '../../../components/inputs/TextField';
-import Row from '../../../components/layout/Row';
 import Sheet from '../../../components/modals/Sheet';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { SLOTS } from '../../../lib/rooms';
 import { integerRule } from '../../../utils/rules';
-import CalendarField from './calendar/CalendarField';
+import ChipsField from '../../shared/rooms/ChipsField';
+import PeopleField from '../../shared/rooms/PeopleField';
+import { equipmentLook } from '../../shared/rooms/equipment';
+import CalendarField from './CalendarField';
 
 const MAX_PEOPLE = 1000;
 
@@ -20,15 +20,11 @@ const schema = object({
   people: integerRule(1, MAX_PEOPLE),
 });
 
-/** "Tuesday morning, 8 people". Each part is optional. */
-const NeedSheet = ({ need, bookable, onSearch, onClose }) => {
+/** "Tuesday morning, 8 people, a projector". Each part is optional. */
+const NeedSheet = ({ need, offer: { bookable, equipment }, onSearch, onClose }) => {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { ...need, people: String(need.people ?? '') });
 
-  const addPeople = (step) => {
-    const people = Math.min((parseInt(form.getValues('people'), 10) || 0) + step, MAX_PEOPLE);
-    form.setValue('people', people > 0 ? String(people) : '', { shouldValidate: true });
-  };
   const search = form.handleSubmit((values) => {
     onSearch(values);
     onClose();
@@ -50,30 +46,16 @@ const NeedSheet = ({ need, bookable, onSearch, onClose }) => {
           ...SLOTS.map((value) => ({ value, label: t(`common.slots.${value}`) })),
         ]}
       />
-      <TextField
-        form={form}
-        name="people"
-        kind="digits"
-        icon="people-outline"
-        label={t('rooms.need.people')}
-        optional
-        trailing={
-          <Row gap="xs">
-            <IconButton
-              variant="secondary"
-              icon="remove"
-              label={t('rooms.need.fewer')}
-              onPress={() => addPeople(-1)}
-            />
-            <IconButton
-              variant="secondary"
-              icon="add"
-              label={t('rooms.need.more')}
-              onPress={() => addPeople(1)}
-            />
-          </Row>
-        }
-      />
+      <PeopleField form={form} name="people" max={MAX_PEOPLE} optional />
+      {equipment.length > 0 && (
+        <ChipsField
+          form={form}
+          name="equipment"
+          label={t('rooms.need.equipment')}
+          optional
+          options={equipment.map((value) => ({ value, ...equipmentLook(value) }))}
+        />
+      )}
     </Sheet>
   );
 };

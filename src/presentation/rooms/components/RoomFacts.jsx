@@ -5,6 +5,7 @@ import Row from '../../../components/layout/Row';
 import Tag from '../../../components/pills/Tag';
 import Text from '../../../components/text/Text';
 import { formatMoney } from '../../../utils/format';
+import { equipmentLook } from '../../shared/rooms/equipment';
 
 const PRICES = ['half_day_price', 'day_price'];
 
@@ -15,8 +16,8 @@ const RoomFacts = ({ room }) => {
     <>
       {room.equipment.length > 0 && (
         <Row wrap gap="xs">
-          {room.equipment.map((name) => (
-            <Tag key={name} label={name} />
+          {room.equipment.map((item) => (
+            <Tag key={item} {...equipmentLook(item)} />
           ))}
         </Row>
       )}

@@ -4,29 +4,35 @@ import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
-import { SLOT_HOURS } from '../../../constants/terms';
 import { radius, size } from '../../../constants/theme';
 import { useViewer } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
 import { inReunion } from '../../../utils/time';
 import RoomPhoto from '../../shared/rooms/RoomPhoto';
+import { dotted, slotWithHours } from '../../shared/rooms/slotWords';
 
 /** When and where, beside the room's photo. Children go under the text. */
-const SlotSummary = ({ room, date, slot, trailing, children }) => {
+const SlotSummary = ({ room, dates, slot, trailing, children }) => {
   const { t } = useTranslation();
-  const isThisYear = inReunion(date).isSame(inReunion(useViewer().data?.today), 'year');
+  const [from] = dates;
+  const isThisYear = inReunion(from).isSame(inReunion(useViewer().data?.today), 'year');
   return (
     <Row>
       <RoomPhoto room={room} style={styles.photo} />
       <Stack gap="xxs" fill align="flex-start">
         <Text variant="cardTitle">
-          {capitalize(formatDate(date, isThisYear ? 'longDay' : 'longDate'))}
+          {dates.length > 1
+            ? dotted(
+                t('rooms.dates.count', { count: dates.length }),
+                t('rooms.calendar.range', { from, until: dates.at(-1) }),
+              )
+            : capitalize(formatDate(from, isThisYear ? 'longDay' : 'longDate'))}
         </Text>
         <Text variant="label" color="secondary" numberOfLines={2}>
           {room.name}
         </Text>
         <Text variant="caption" color="hint">
-          {`${t(`common.slots.${slot}`)} · ${SLOT_HOURS[slot]}`}
+          {slot ? slotWithHours(slot) : t('rooms.series.varied')}
         </Text>
         {children}
       </Stack>

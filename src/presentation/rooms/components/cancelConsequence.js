@@ -1,10 +1,11 @@
 import i18n from '../../../i18n';
 
-/** What cancelling will do to a booking's invoice. */
-export const cancelConsequence = ({ invoice }) =>
-  i18n.t(
-    invoice.status === 'paid' && invoice.total_ttc_cents > 0
-      ? 'rooms.cancel.refunded'
-      : 'rooms.cancel.voided',
-    { number: invoice.number, amount: invoice.total_ttc_cents },
-  );
+/** What cancelling will do to the bookings' invoices. */
+export const cancelConsequence = (bookings) => {
+  const amount = bookings.reduce((sum, { invoice }) => sum + invoice.paid_cents, 0);
+  return i18n.t(amount > 0 ? 'rooms.cancel.refunded' : 'rooms.cancel.voided', {
+    count: bookings.length,
+    number: bookings[0].invoice.number,
+    amount,
+  });
+};

@@ -5,26 +5,34 @@ import IconButton from '../../../components/buttons/IconButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
+import { useIsWide } from '../../../components/layout/useIsWide';
 import QueryView from '../../../components/lists/QueryView';
 import { useViewer } from '../../../lib/home';
 import { useAgenda } from '../../../lib/staffAgenda';
+import BlockSheet from './components/BlockSheet';
+import BlockedSheet from './components/BlockedSheet';
 import BookForClientSheet from './components/BookForClientSheet';
 import DayBoard from './components/DayBoard';
 import GoToDateSheet from './components/GoToDateSheet';
-import WeekStrip from './components/WeekStrip';
+import ToPrepare from './components/ToPrepare';
+import WeekBoard from './components/WeekBoard';
+import WeekStrip, { mondayOf } from './components/WeekStrip';
+
+const SHEETS = { book: BookForClientSheet, block: BlockSheet, blocked: BlockedSheet };
 
 const AgendaScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const viewer = useViewer();
   const today = viewer.data?.today;
   const date = route.params?.date ?? today;
-  const agenda = useAgenda(date);
-  const [chosen, setChosen] = useState(null);
+  const isWide = useIsWide();
+  const agenda = useAgenda(date && isWide ? mondayOf(date) : date, isWide);
+  const [tapped, setTapped] = useState(null);
   const [jumping, setJumping] = useState(false);
 
   const show = (day) => navigation.setParams({ date: day });
-  // Looked up afresh, so that the sheet follows a change of price or a slot just taken.
-  const chosenRoom = agenda.data?.rooms.find(({ id }) => id === chosen?.room.id) ?? chosen?.room;
+  const Board = isWide ? WeekBoard : DayBoard;
+  const TappedSheet = SHEETS[tapped?.sheet];
 
   return (
     <Screen
@@ -52,10 +60,11 @@ const AgendaScreen = ({ navigation, route }) => {
       }
     >
       <QueryView query={date ? agenda : viewer}>
-        {(day) => (
-          <ScrollBody query={agenda} tabIndex={0}>
-            {day.rooms.length > 0 ? (
-              <DayBoard day={day} onBook={setChosen} />
+        {(board) => (
+          <ScrollBody query={agenda} tabIndex={0} usesWidth>
+            <ToPrepare board={board} today={today} />
+            {board.rooms.length > 0 ? (
+              <Board board={board} onTap={setTapped} />
             ) : (
               <EmptyState
                 icon="calendar-outline"
@@ -71,12 +80,11 @@ const AgendaScreen = ({ navigation, route }) => {
           </ScrollBody>
         )}
       </QueryView>
-      {chosen && (
-        <BookForClientSheet
-          room={chosenRoom}
-          date={chosen.date}
-          slot={chosen.slot}
-          onClose={() => setChosen(null)}
+      {tapped && (
+        <TappedSheet
+          {...tapped}
+          onBlock={() => setTapped({ ...tapped, sheet: 'block' })}
+          onClose={() => setTapped(null)}
         />
       )}
       {jumping && <GoToDateSheet date={date} onChange={show} onClose={() => setJumping(false)} />}

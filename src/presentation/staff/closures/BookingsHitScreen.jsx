@@ -1,58 +1,51 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/buttons/Button';
 import Notice from '../../../components/feedback/Notice';
-import BottomBar from '../../../components/layout/BottomBar';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
-import ReasonSheet from '../../../components/modals/ReasonSheet';
-import { useOnline } from '../../../lib/core/connection';
-import { cancelBookingsHit, useBookingsHit } from '../../../lib/staffClosures';
-import { toggled } from '../../../utils/toggled';
+import { useBookingsHit } from '../../../lib/staffClosures';
 import BookingHitCard from './components/BookingHitCard';
+import DecisionBar from './components/DecisionBar';
+import { weekdayName } from './components/closureWords';
 
-/** The bookings that stand on closed days, all ticked for cancelling until staff spare some. */
+/** The bookings that stand on closed days. Those ticked are cancelled, and the others honoured. */
 const BookingsHitScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const closureId = route.params?.closureId;
-  const hits = useBookingsHit(closureId);
-  const online = useOnline();
-  const [spared, setSpared] = useState([]);
-  // Fixed when the sheet opens: a refresh behind it must not add a booking that nobody saw.
-  const [cancelling, setCancelling] = useState(null);
+  const weekdays = route.params?.weekdays?.split(',').map(Number);
+  const hits = useBookingsHit(closureId, weekdays);
+  const [ticks, setTicks] = useState({});
 
   const { items = [], total, reason } = hits.data ?? {};
-  const ticked = items.map(({ id }) => id).filter((id) => !spared.includes(id));
+  const waiting = items.filter((booking) => !booking.honoured);
+  const isTicked = (booking) => ticks[booking.id] ?? !booking.honoured_before;
+  const idsOf = (ticked) =>
+    waiting.filter((booking) => isTicked(booking) === ticked).map(({ id }) => id);
 
   return (
     <Screen
       title={t('staffRooms.hits.title')}
-      subtitle={reason}
+      subtitle={reason ?? weekdays?.map((weekday) => weekdayName(weekday)).join(', ')}
       footer={
-        items.length > 0 && (
-          <BottomBar>
-            <Button
-              variant="danger"
-              label={t('staffRooms.hits.cancel', { count: ticked.length })}
-              disabled={ticked.length === 0 || !online}
-              onPress={() => setCancelling(ticked)}
-            />
-          </BottomBar>
-        )
+        <DecisionBar
+          ticked={idsOf(true)}
+          spared={idsOf(false)}
+          scope={closureId ?? weekdays ?? 'all'}
+        />
       }
     >
       <QueryList
         query={hits}
-        extraData={spared}
+        extraData={ticks}
         header={
-          items.length > 0 && (
+          total > 0 && (
             <Notice
               tone="warning"
               title={t('staffRooms.closures.standing', { count: total })}
               text={
-                total > items.length
-                  ? t('staffRooms.hits.firstOnly', { shown: items.length })
+                total > waiting.length
+                  ? t('staffRooms.hits.firstOnly', { shown: waiting.length })
                   : t('staffRooms.hits.text')
               }
             />
@@ -61,8 +54,8 @@ const BookingsHitScreen = ({ navigation, route }) => {
         renderItem={(booking) => (
           <BookingHitCard
             booking={booking}
-            ticked={ticked.includes(booking.id)}
-            onToggle={() => setSpared(toggled(spared, booking.id))}
+            ticked={isTicked(booking)}
+            onToggle={(ticked) => setTicks({ ...ticks, [booking.id]: ticked })}
             onOpen={() => navigation.navigate('Booking', { bookingId: booking.id })}
           />
         )}
@@ -74,18 +67,6 @@ const BookingsHitScreen = ({ navigation, route }) => {
           action: { label: t('common.done'), onPress: navigation.goBack },
         }}
       />
-      {cancelling && (
-        <ReasonSheet
-          title={t('staffRooms.hits.cancel', { count: cancelling.length })}
-          consequence={t('staffRooms.hits.consequence')}
-          confirmLabel={t('staffRooms.hits.confirm')}
-          initialReason={reason ?? ''}
-          draftKey={`bookings-hit:${closureId ?? 'all'}`}
-          perform={(typed, write) => cancelBookingsHit(cancelling, typed, write)}
-          done={({ cancelled }) => t('staffRooms.hits.cancelled', { count: cancelled })}
-          onClose={() => setCancelling(null)}
-        />
-      )}
     </Screen>
   );
 };

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/buttons/Button';
 import IconButton from '../../../components/buttons/IconButton';
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
 import Notice from '../../../components/feedback/Notice';
-import { showSuccess } from '../../../components/feedback/toast';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import Text from '../../../components/text/Text';
 import { useClosures } from '../../../lib/staffClosures';
 import ClosureCard from './components/ClosureCard';
 import ClosureSheet from './components/ClosureSheet';
+import HolidaysSheet from './components/HolidaysSheet';
 import ReopenDialog from './components/ReopenDialog';
 import WeekdaysCard from './components/WeekdaysCard';
 import WeekdaysSheet from './components/WeekdaysSheet';
+import { openHolidays } from './components/holidays';
 
 const ClosuresScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -28,11 +31,11 @@ const ClosuresScreen = ({ navigation }) => {
     onPress: () => setSheet('closure'),
   };
   const close = () => setSheet(null);
-  const review = (closureId) => navigation.navigate('StaffBookingsHit', closureId && { closureId });
-  const afterClosing = ({ id, bookings_hit: hit }) => {
-    showSuccess(t('common.saved'), hit === 0 ? t('staffRooms.closures.noneHit') : undefined);
-    if (hit > 0) review(id);
+  const review = (scope) => navigation.navigate('StaffBookingsHit', scope);
+  const afterClosing = ({ id, closed_weekdays: weekdays, bookings_hit: hit }) => {
+    if (hit > 0) review(id ? { closureId: id } : { weekdays: weekdays.join() });
   };
+  const holidays = data ? openHolidays(data) : [];
 
   return (
     <Screen
@@ -53,6 +56,19 @@ const ClosuresScreen = ({ navigation }) => {
                 </Notice>
               )}
               <WeekdaysCard weekdays={data.open_weekdays} onEdit={() => setSheet('weekdays')} />
+              {holidays.length > 0 && (
+                <Menu>
+                  <MenuRow
+                    icon="flag-outline"
+                    label={t('staffRooms.holidays.title')}
+                    detail={t('staffRooms.holidays.open', {
+                      count: holidays.length,
+                      date: holidays[0].date,
+                    })}
+                    onPress={() => setSheet('holidays')}
+                  />
+                </Menu>
+              )}
               {data.items.length > 0 && (
                 <Text variant="section" role="heading">
                   {t('staffRooms.closures.planned')}
@@ -64,7 +80,7 @@ const ClosuresScreen = ({ navigation }) => {
         renderItem={(closure) => (
           <ClosureCard
             closure={closure}
-            onReview={() => review(closure.id)}
+            onReview={() => review({ closureId: closure.id })}
             onReopen={() => setReopening(closure)}
           />
         )}
@@ -86,7 +102,14 @@ const ClosuresScreen = ({ navigation }) => {
       {sheet === 'weekdays' && (
         <WeekdaysSheet weekdays={data.open_weekdays} onSaved={afterClosing} onClose={close} />
       )}
-      {reopening && <ReopenDialog closure={reopening} onClose={() => setReopening(null)} />}
+      {sheet === 'holidays' && <HolidaysSheet holidays={holidays} onClose={close} />}
+      {reopening && (
+        <ReopenDialog
+          closure={reopening}
+          openWeekdays={data.open_weekdays}
+          onClose={() => setReopening(null)}
+        />
+      )}
     </Screen>
   );
 };

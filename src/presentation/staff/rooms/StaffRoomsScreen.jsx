@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/buttons/IconButton';
+import Menu from '../../../components/cards/Menu';
+import MenuRow from '../../../components/cards/MenuRow';
 import Screen from '../../../components/layout/Screen';
 import QueryList from '../../../components/lists/QueryList';
 import { useStaffRooms } from '../../../lib/staffRooms';
@@ -19,6 +21,19 @@ const StaffRoomsScreen = ({ navigation }) => {
     <Screen title={t('staffRooms.rooms.title')} action={<IconButton variant="primary" {...add} />}>
       <QueryList
         query={rooms}
+        header={
+          rooms.data?.items.length > 0 && (
+            <Menu>
+              <MenuRow
+                icon="cafe-outline"
+                tone="warning"
+                label={t('staffRooms.extras.title')}
+                detail={t('staffRooms.extras.examples')}
+                onPress={() => navigation.navigate('StaffExtras')}
+              />
+            </Menu>
+          )
+        }
         renderItem={(room) => (
           <StaffRoomCard
             room={room}

@@ -1,62 +1,91 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { mixed, object, string } from 'yup';
+import { mixed } from 'yup';
 
+import Button from '../../../../components/buttons/Button';
 import Card from '../../../../components/cards/Card';
-import PriceRows from '../../../../components/cards/PriceRows';
-import ChoiceField from '../../../../components/inputs/ChoiceField';
-import FormSheet from '../../../../components/modals/FormSheet';
+import QueryPlaceholder from '../../../../components/lists/QueryPlaceholder';
+import Sheet from '../../../../components/modals/Sheet';
 import IconText from '../../../../components/text/IconText';
-import { SLOT_HOURS } from '../../../../constants/terms';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
-import { slotPrice, SLOTS } from '../../../../lib/rooms';
+import { useRoomCalendar } from '../../../../lib/rooms';
 import { bookForClient } from '../../../../lib/staffAgenda';
 import { message } from '../../../../utils/rules';
 import ClientField from '../../../shared/clients/ClientField';
+import ConfirmButton from '../../../shared/rooms/ConfirmButton';
+import ExtrasSheet from '../../../shared/rooms/ExtrasSheet';
+import OrderCalendar from '../../../shared/rooms/OrderCalendar';
+import OrderOptions from '../../../shared/rooms/OrderOptions';
+import OrderWarnings from '../../../shared/rooms/OrderWarnings';
+import PriceLines from '../../../shared/rooms/PriceLines';
+import SlotPicker from '../../../shared/rooms/SlotPicker';
+import { orderSchema, orderValues } from '../../../shared/rooms/orderForm';
+import { dotted } from '../../../shared/rooms/slotWords';
+import { useOrder } from '../../../shared/rooms/useOrder';
 
-const schema = object({
-  client: mixed().required(message('staffRooms.agenda.clientRequired')),
-  slot: string().required(),
-});
+const CLIENT_RULE = { client: mixed().required(message('staffRooms.agenda.clientRequired')) };
 
-const BookForClientSheet = ({ room, date, slot: tappedSlot, onClose }) => {
+const BookForClientSheet = ({ room, day, slot, onBlock, onClose }) => {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, {}, `staff-booking:${room.id}:${date}:${tappedSlot}`, {
-    // Each opening is another caller, so nothing comes back from a draft.
-    given: { client: null, slot: tappedSlot },
+  const { date } = day;
+  const query = useRoomCalendar(room.id);
+  const isLoaded = query.isFetchedAfterMount && query.data?.days.some((each) => each.date === date);
+  // The agenda already knows enough to book the tapped day.
+  const calendar = isLoaded ? query.data : { room, extras: query.data?.extras ?? [], days: [day] };
+  const form = useSchemaForm(
+    orderSchema(calendar).shape(CLIENT_RULE),
+    {},
+    `staff-booking:${room.id}:${date}:${slot}`,
+    {
+      // Each opening is another caller, so nothing comes back from a draft.
+      given: { ...orderValues({ date, slot }), client: null },
+    },
+  );
+  const order = useOrder(form, calendar, bookForClient, {
+    label: dotted(t('staffRooms.agenda.bookFor'), room.name),
+    done: (_booking, { client }) => t('staffRooms.agenda.booked', { name: client.full_name }),
+    onSuccess: onClose,
+    onRecovered: onClose,
   });
-  const slot = useWatch({ control: form.control, name: 'slot' });
-  const price = slotPrice(room, slot);
+  const count = order.dates.length;
 
   return (
-    <FormSheet
+    <Sheet
       title={t('staffRooms.agenda.bookFor')}
-      subtitle={t('staffRooms.agenda.roomOnDay', { room: room.name, date })}
+      subtitle={room.name}
       onClose={onClose}
-      form={form}
-      perform={(values, write) => bookForClient({ ...values, room, date, price }, write)}
-      submitLabel={t('staffRooms.agenda.confirm', { amount: price.ttc_cents })}
-      done={(_booking, { client }) => t('staffRooms.agenda.booked', { name: client.full_name })}
+      footer={
+        <>
+          <OrderWarnings order={order} />
+          <ConfirmButton
+            order={order}
+            label={t('staffRooms.agenda.confirm', { count, amount: count * order.price.ttc_cents })}
+          />
+        </>
+      }
     >
       <ClientField form={form} name="client" />
-      <ChoiceField
-        form={form}
-        name="slot"
-        label={t('staffRooms.agenda.slot')}
-        aside={SLOT_HOURS[slot]}
-        options={SLOTS.map((value) => ({
-          value,
-          label: t(`common.slots.${value}`),
-          disabled: !room.free_slots.includes(value),
-        }))}
-      />
-      <Card>
-        <PriceRows price={price} />
+      {order.several &&
+        (isLoaded ? <OrderCalendar order={order} /> : <QueryPlaceholder query={query} cards={1} />)}
+      <SlotPicker order={order} canRepeat={isLoaded} />
+      <OrderOptions order={order} canRepeat />
+      <Card title={count > 1 && t('staffRooms.agenda.eachDate')}>
+        <PriceLines price={order.price} extras={order.extras} people={order.people} />
       </Card>
-      <IconText icon="mail-outline" color="hint">
-        {t('staffRooms.agenda.bookHint')}
-      </IconText>
-    </FormSheet>
+      {order.client && (
+        <IconText icon="mail-outline" color="hint">
+          {t(order.client.email ? 'staffRooms.agenda.bookHint' : 'staffRooms.agenda.noEmail')}
+        </IconText>
+      )}
+      {!order.client && (
+        <Button
+          variant="link"
+          icon="lock-closed-outline"
+          label={t('staffRooms.blocks.instead')}
+          onPress={onBlock}
+        />
+      )}
+      {order.isEditingExtras && <ExtrasSheet order={order} />}
+    </Sheet>
   );
 };
 

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Touchable from '../../../../components/buttons/Touchable';
+import Row from '../../../../components/layout/Row';
+import Icon from '../../../../components/text/Icon';
 import Text from '../../../../components/text/Text';
 import { size, space, tones } from '../../../../constants/theme';
 import InvoicePill, { invoiceTone } from '../../../shared/invoices/InvoicePill';
 import { cellStyles } from './cellStyles';
 
 /** Who booked and whether they paid, in the colour of the invoice. It opens the booking. */
-const BookedCell = ({ name, booking }) => {
+const BookedCell = ({ name, booking, compact }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { client, invoice } = booking;
@@ -23,10 +25,17 @@ const BookedCell = ({ name, booking }) => {
     >
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.who}>
-        <Text variant="label" numberOfLines={2}>
-          {client?.full_name ?? t('common.deletedAccount')}
-        </Text>
-        {Boolean(client?.company_name) && (
+        <Row gap="xs">
+          <Text
+            variant={compact ? 'pill' : 'label'}
+            numberOfLines={compact && booking.slot !== 'DAY' ? 1 : 2}
+            fill
+          >
+            {client?.full_name ?? t('common.deletedAccount')}
+          </Text>
+          {booking.extras.length > 0 && <Icon name="cafe" size="xs" color={color} />}
+        </Row>
+        {!compact && Boolean(client?.company_name) && (
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {client.company_name}
           </Text>

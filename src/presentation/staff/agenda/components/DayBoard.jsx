@@ -9,12 +9,13 @@ import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { SLOT_HOURS } from '../../../../constants/terms';
 import { space } from '../../../../constants/theme';
+import { HALVES } from '../../../../lib/rooms';
 import { capitalize, formatDate } from '../../../../utils/format';
-import RoomLine, { HALVES } from './RoomLine';
+import RoomLine from './RoomLine';
 import { describeLoad } from './describeLoad';
 
 /** Rooms down the page, morning and afternoon across. */
-const DayBoard = ({ day, onBook }) => {
+const DayBoard = ({ board: day, onTap }) => {
   const { t } = useTranslation();
   const { date } = day;
   const unpaid = day.rooms
@@ -53,12 +54,12 @@ const DayBoard = ({ day, onBook }) => {
           ))}
         </Row>
         {day.rooms.map((room) => (
-          <RoomLine key={room.id} room={room} onBook={(slot) => onBook({ room, date, slot })} />
+          <RoomLine key={room.id} room={room} onTap={onTap} />
         ))}
       </Card>
       {!day.in_window && (
         <IconText icon="information-circle-outline" color="hint">
-          {t('errors.date_out_of_window')}
+          {t('staffRooms.agenda.outOfWindow')}
         </IconText>
       )}
     </Stack>

@@ -7,17 +7,19 @@ import Text from '../../../../components/text/Text';
 import { colors, size } from '../../../../constants/theme';
 import { cellStyles } from './cellStyles';
 
-const FreeCell = ({ name, onPress }) => {
+/** An empty half-day, which a tap books or, outside the booking window, blocks. */
+const FreeCell = ({ name, canBook, label, onPress }) => {
   const { t } = useTranslation();
+  const verb = t(canBook ? 'staffRooms.agenda.book' : 'staffRooms.blocks.add');
   return (
     <Touchable
-      aria-label={`${t('staffRooms.agenda.book')} ${name}`}
+      aria-label={`${verb} ${name}`}
       onPress={onPress}
       style={[cellStyles.cell, cellStyles.centred, styles.free]}
     >
-      <Icon name="add" size="sm" color="primary" />
-      <Text variant="label" color="primary">
-        {t('staffRooms.agenda.book')}
+      <Icon name={canBook ? 'add' : 'lock-open-outline'} size="sm" color="primary" />
+      <Text variant={label ? 'pill' : 'label'} color="primary">
+        {label || verb}
       </Text>
     </Touchable>
   );

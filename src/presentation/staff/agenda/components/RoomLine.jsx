@@ -9,30 +9,12 @@ import IconText from '../../../../components/text/IconText';
 import Text from '../../../../components/text/Text';
 import { radius, size } from '../../../../constants/theme';
 import RoomPhoto from '../../../shared/rooms/RoomPhoto';
-import BookedCell from './BookedCell';
-import FreeCell from './FreeCell';
-import IdleCell from './IdleCell';
+import DayCells from './DayCells';
 
-export const HALVES = ['AM', 'PM'];
-
-/** One room's day: a cell for each half, or a single one when the whole day is booked or closed. */
-const RoomLine = ({ room, onBook }) => {
+/** One room's day, under its name. */
+const RoomLine = ({ room, onTap }) => {
   const { t } = useTranslation();
-  const bookingOf = (slot) => room.bookings.find((booking) => booking.slot === slot);
-  const isEmpty = room.bookings.length === 0;
-  const shutLabel =
-    (room.closed && t('staffRooms.agenda.closed')) ||
-    (!room.active && t('staffRooms.rooms.hidden'));
-
-  const cell = (slot) => {
-    const name = `${room.name}, ${t(`common.slots.${slot}`)}`;
-    if (bookingOf(slot)) return <BookedCell name={name} booking={bookingOf(slot)} />;
-    if (room.free_slots.includes(slot))
-      return <FreeCell name={name} onPress={() => onBook(slot)} />;
-    if (!shutLabel) return <IdleCell label={t('staffRooms.agenda.free')} />;
-    return <IdleCell locked label={[shutLabel, room.closure_reason].filter(Boolean).join(' · ')} />;
-  };
-
+  const isHit = room.bookings.some(({ slot }) => room.slots[slot] === 'closed');
   return (
     <>
       <Divider />
@@ -42,19 +24,14 @@ const RoomLine = ({ room, onBook }) => {
           <Text variant="label" fill numberOfLines={2}>
             {room.name}
           </Text>
-          {Boolean(shutLabel) && !isEmpty && (
-            <StatusPill tone={room.closed ? 'danger' : 'neutral'} label={shutLabel} />
-          )}
+          {isHit && <StatusPill tone="danger" label={t('staffRooms.agenda.closed')} />}
+          {!room.active && <StatusPill label={t('staffRooms.rooms.hidden')} />}
           <IconText icon="people-outline" color="hint">
             {room.capacity}
           </IconText>
         </Row>
         <Row gap="sm" align="stretch">
-          {(bookingOf('DAY') || (room.closed && isEmpty) ? ['DAY'] : HALVES).map((slot) => (
-            <Row key={slot} fill align="stretch">
-              {cell(slot)}
-            </Row>
-          ))}
+          <DayCells room={room} day={room} onTap={onTap} />
         </Row>
       </Stack>
     </>

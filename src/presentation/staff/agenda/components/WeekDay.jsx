@@ -16,18 +16,22 @@ const WeekDay = ({ day, load, selected, isToday, onPress }) => {
   const { t } = useTranslation();
   const isClosed = Boolean(load) && load.booked + load.free === 0;
   const highlight = (selected && 'inverse') || (isToday && 'primary');
+  const Surface = onPress ? Touchable : View;
+  const asTab = {
+    role: 'tab',
+    'aria-selected': selected,
+    onPress: () => {
+      selectionAsync();
+      onPress();
+    },
+  };
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={selected}
+    <Surface
+      {...(onPress ? asTab : { role: 'group' })}
       aria-label={[formatDate(day, 'longDay'), load && describeLoad(t, load)]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => {
-        selectionAsync();
-        onPress();
-      }}
       style={[styles.day, isToday && styles.today, selected && styles.selected]}
     >
       <Text variant="micro" color={highlight || 'hint'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -55,7 +59,7 @@ const WeekDay = ({ day, load, selected, isToday, onPress }) => {
         />
         <View style={{ flexGrow: load?.free }} />
       </View>
-    </Touchable>
+    </Surface>
   );
 };
 

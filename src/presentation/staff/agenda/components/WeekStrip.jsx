@@ -5,19 +5,24 @@ import IconButton from '../../../../components/buttons/IconButton';
 import Touchable from '../../../../components/buttons/Touchable';
 import Card from '../../../../components/cards/Card';
 import Row from '../../../../components/layout/Row';
+import { useIsWide } from '../../../../components/layout/useIsWide';
 import Icon from '../../../../components/text/Icon';
 import Text from '../../../../components/text/Text';
 import { size, space } from '../../../../constants/theme';
 import { capitalize, formatDate } from '../../../../utils/format';
 import { addDays, weekdayOf } from '../../../../utils/time';
+import { ROOM_COLUMN } from './WeekBoard';
 import WeekDay from './WeekDay';
 
 const WEEK_DAYS = 7;
 
+export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
+
 /** The week of `date`, from Monday. `loads` holds each day's booked and free half-days. */
 const WeekStrip = ({ date, today, loads, onChange, onJump }) => {
   const { t } = useTranslation();
-  const monday = addDays(date, 1 - weekdayOf(date));
+  const isWide = useIsWide();
+  const monday = mondayOf(date);
   const days = Array.from({ length: WEEK_DAYS }, (_, index) => addDays(monday, index));
   const month = capitalize(formatDate(date, 'monthYear'));
 
@@ -45,15 +50,19 @@ const WeekStrip = ({ date, today, loads, onChange, onJump }) => {
           onPress={() => onChange(addDays(date, WEEK_DAYS))}
         />
       </Row>
-      <View role="tablist" testID="dense-grid" style={styles.days}>
+      <View
+        role={isWide ? undefined : 'tablist'}
+        testID="dense-grid"
+        style={[styles.days, isWide && styles.overBoard]}
+      >
         {days.map((day) => (
           <WeekDay
             key={day}
             day={day}
             load={loads?.[day]}
-            selected={day === date}
+            selected={day === (isWide ? today : date)}
             isToday={day === today}
-            onPress={() => onChange(day)}
+            onPress={isWide ? undefined : () => onChange(day)}
           />
         ))}
       </View>
@@ -72,6 +81,8 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
   },
   days: { flexDirection: 'row' },
+  // Each day then heads its column of the week's board.
+  overBoard: { gap: space.xs, paddingLeft: ROOM_COLUMN + space.md, paddingRight: space.sm },
 });
 
 export default WeekStrip;

@@ -7,6 +7,7 @@ import Stack from '../../../../components/layout/Stack';
 import StatusPill from '../../../../components/pills/StatusPill';
 import Tag from '../../../../components/pills/Tag';
 import Text from '../../../../components/text/Text';
+import { slotName } from '../../../shared/rooms/slotWords';
 import { describeDates } from './closureWords';
 
 const ONE_ROOM = { tone: 'primary', icon: 'easel-outline' };
@@ -24,6 +25,7 @@ const ClosureCard = ({ closure, onReview, onReopen }) => {
       <Row gap="sm">
         <Row wrap fill gap="sm">
           <Tag {...look} label={closure.room_name ?? t('staffRooms.closures.allRooms')} />
+          {closure.slot !== 'DAY' && <Tag icon="time-outline" label={slotName(closure.slot)} />}
           {closure.has_begun && (
             <StatusPill tone="warning" label={t('staffRooms.closures.underWay')} />
           )}
@@ -41,6 +43,14 @@ const ClosureCard = ({ closure, onReview, onReopen }) => {
           small
           variant="danger"
           label={t('staffRooms.closures.hit', { count: closure.bookings_hit })}
+          onPress={onReview}
+        />
+      )}
+      {closure.bookings_hit === 0 && closure.bookings_honoured > 0 && (
+        <Button
+          small
+          variant="neutral"
+          label={t('staffRooms.hits.honoured', { count: closure.bookings_honoured })}
           onPress={onReview}
         />
       )}

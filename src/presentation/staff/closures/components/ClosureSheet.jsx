@@ -9,8 +9,11 @@ import TextField from '../../../../components/inputs/TextField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
+import { SLOTS } from '../../../../lib/rooms';
 import { addClosure } from '../../../../lib/staffClosures';
 import { message, REQUIRED, requiredText } from '../../../../utils/rules';
+import { slotName } from '../../../shared/rooms/slotWords';
+import { closedToast } from './closureWords';
 
 const schemaFrom = (today) =>
   object({
@@ -28,7 +31,7 @@ const schemaFrom = (today) =>
     roomId: string().nullable(),
   });
 
-const BLANK = { startDate: null, endDate: null, reason: '', roomId: null };
+const BLANK = { startDate: null, endDate: null, reason: '', roomId: null, slot: 'DAY' };
 
 const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
   const { t } = useTranslation();
@@ -44,6 +47,7 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
       form={form}
       perform={addClosure}
       submitLabel={t('staffRooms.closures.form.submit')}
+      done={closedToast}
       onDone={onSaved}
     >
       <ChoiceField
@@ -59,6 +63,10 @@ const ClosureSheet = ({ rooms, today, onSaved, onClose }) => {
         min={startDate ?? today}
         optional
         hint={t('staffRooms.closures.form.endHint')}
+      />
+      <ChoiceField
+        {...field('slot')}
+        options={SLOTS.map((value) => ({ value, label: slotName(value) }))}
       />
       <TextField
         {...field('reason')}

@@ -1,3 +1,4 @@
+import i18n from '../../../../i18n';
 import { capitalize, formatDate } from '../../../../utils/format';
 import { addDays, inReunion } from '../../../../utils/time';
 
@@ -16,3 +17,8 @@ export const describeDates = (t, { start_date: start, end_date: end }) => {
   const style = (share('month') && 'dayNumber') || (share('year') ? 'dayMonth' : 'date');
   return t('staffRooms.closures.range', { start: formatDate(start, style), end });
 };
+
+export const closedToast = ({ bookings_hit: count }) => [
+  i18n.t('common.saved'),
+  i18n.t(count > 0 ? 'staffRooms.closures.standing' : 'staffRooms.closures.noneHit', { count }),
+];

@@ -3,51 +3,36 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../../components/buttons/IconButton';
-import Chip from '../../../../components/inputs/Chip';
-import Field from '../../../../components/inputs/Field';
 import Input from '../../../../components/inputs/Input';
-import Row from '../../../../components/layout/Row';
 import { ROOM_LIMITS } from '../../../../lib/staffRooms';
-import { toggled } from '../../../../utils/toggled';
+import ChipsField from '../../../shared/rooms/ChipsField';
+import { equipmentLook, STANDARD_EQUIPMENT, toEquipment } from '../../../shared/rooms/equipment';
 
 /** The usual equipment to tick, and a box for anything else, held in the form as `typedName`. */
 const EquipmentField = ({ form, name, typedName, label }) => {
   const { t } = useTranslation();
-  const {
-    field: { value: chosen, onChange },
-    fieldState: { error },
-  } = useController({ control: form.control, name });
+  const { value: chosen, onChange } = useController({ control: form.control, name }).field;
   const [atFirst] = useState(chosen);
   const { value: typed, onChange: setTyped } = useController({
     control: form.control,
     name: typedName,
   }).field;
-  const offered = new Set([
-    ...t('staffRooms.rooms.form.usualEquipment').split(', '),
-    ...atFirst,
-    ...chosen,
-  ]);
+  const offered = new Set([...STANDARD_EQUIPMENT, ...atFirst, ...chosen]);
 
   const addTyped = () => {
-    const item = typed.trim();
+    const item = toEquipment(typed.trim());
     if (item && !chosen.includes(item)) onChange([...chosen, item]);
     setTyped('');
   };
 
   return (
-    <Field label={label} optional error={error?.message}>
-      <Row wrap gap="sm" role="group" aria-label={label}>
-        {[...offered].map((item) => (
-          <Chip
-            key={item}
-            role="checkbox"
-            label={item}
-            icon={chosen.includes(item) ? 'checkmark' : 'add'}
-            selected={chosen.includes(item)}
-            onPress={() => onChange(toggled(chosen, item))}
-          />
-        ))}
-      </Row>
+    <ChipsField
+      form={form}
+      name={name}
+      label={label}
+      optional
+      options={[...offered].map((value) => ({ value, ...equipmentLook(value) }))}
+    >
       <Input
         label={t('staffRooms.rooms.form.otherEquipment')}
         placeholder={t('staffRooms.rooms.form.otherEquipment')}
@@ -66,7 +51,7 @@ const EquipmentField = ({ form, name, typedName, label }) => {
           )
         }
       />
-    </Field>
+    </ChipsField>
   );
 };
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import ActionButton from '../../../../components/buttons/ActionButton';
@@ -12,16 +13,20 @@ import { useAction } from '../../../../lib/core/useAction';
 import { useEditForm } from '../../../../lib/core/useEditForm';
 import { useViewer } from '../../../../lib/home';
 import { saveRoom } from '../../../../lib/staffRooms';
+import { equipmentLook } from '../../../shared/rooms/equipment';
 import SettingsSheet from '../../../shared/settings/SettingsSheet';
 import EquipmentField from './EquipmentField';
 import PhotoField from './PhotoField';
-import { roomSchema, roomValues, withTypedEquipment } from './roomSchema';
+import { doubtsAbout, roomSchema, roomValues, withTypedEquipment } from './roomSchema';
 
-const RoomForm = ({ room, onSaved }) => {
+const RoomForm = ({ room, others, onSaved }) => {
   const { t } = useTranslation();
   const centre = useViewer().data?.centre;
   const [askingIdentity, setAskingIdentity] = useState(false);
-  const form = useEditForm(roomSchema, room, roomValues, `room:${room?.id ?? 'new'}`);
+  const form = useEditForm(roomSchema, room, roomValues, `room:${room?.id ?? 'new'}`, {
+    describe: { equipment: (items) => items.map((item) => equipmentLook(item).label).join(', ') },
+  });
+  const doubts = doubtsAbout(useWatch({ control: form.control }), others);
 
   const save = useAction(
     (values, write) => saveRoom({ id: room?.id, ...withTypedEquipment(values) }, write),
@@ -50,6 +55,9 @@ const RoomForm = ({ room, onSaved }) => {
         )}
         <PhotoField {...field('photo')} />
         <TextField {...field('name')} />
+        {doubts.name && (
+          <Notice role="status" tone="warning" text={t('staffRooms.rooms.form.sameName')} />
+        )}
         <TextField {...field('capacity')} kind="digits" unit={t('staffRooms.rooms.form.people')} />
         <TextField {...field('halfDayPrice')} kind="amount" unit={t('centre.units.eurosHt')} />
         <TextField
@@ -58,6 +66,9 @@ const RoomForm = ({ room, onSaved }) => {
           unit={t('centre.units.eurosHt')}
           hint={room && t('staffRooms.rooms.form.priceHint')}
         />
+        {doubts.dayPrice && (
+          <Notice role="status" tone="warning" text={t('staffRooms.rooms.form.cheapDay')} />
+        )}
         <TextField {...field('description')} optional multiline />
         <EquipmentField {...field('equipment')} typedName="otherEquipment" />
         <CheckField {...field('active')} detail={t('staffRooms.rooms.form.activeHint')} />

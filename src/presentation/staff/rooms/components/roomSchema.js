@@ -3,6 +3,8 @@ import { array, boolean, mixed, object } from 'yup';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { ROOM_LIMITS } from '../../../../lib/staffRooms';
 import { formatMoneyInput } from '../../../../utils/format';
+import { isSameName } from '../../../../utils/isSameName';
+import { parseEuros } from '../../../../utils/money';
 import {
   amountRule,
   integerRule,
@@ -11,6 +13,7 @@ import {
   REQUIRED,
   requiredText,
 } from '../../../../utils/rules';
+import { toEquipment } from '../../../shared/rooms/equipment';
 
 export const roomSchema = object({
   photo: mixed().nullable(),
@@ -32,8 +35,8 @@ export const roomValues = (room) => ({
   photo: room?.photo_url ? { url: room.photo_url } : null,
   name: room?.name ?? '',
   capacity: String(room?.capacity ?? ''),
-  halfDayPrice: formatMoneyInput(room?.half_day_price.ht_cents),
-  dayPrice: formatMoneyInput(room?.day_price.ht_cents),
+  halfDayPrice: formatMoneyInput(room?.price_half_day_cents),
+  dayPrice: formatMoneyInput(room?.price_day_cents),
   description: room?.description ?? '',
   equipment: room?.equipment ?? [],
   otherEquipment: '',
@@ -43,5 +46,11 @@ export const roomValues = (room) => ({
 /** Equipment that was typed counts even if nobody pressed Add. */
 export const withTypedEquipment = ({ equipment, otherEquipment, ...values }) => ({
   ...values,
-  equipment: otherEquipment ? [...equipment, otherEquipment] : equipment,
+  equipment: otherEquipment ? [...equipment, toEquipment(otherEquipment)] : equipment,
+});
+
+/** What the form allows, but is probably a slip. */
+export const doubtsAbout = ({ name, halfDayPrice, dayPrice }, others) => ({
+  name: others.some((other) => isSameName(other.name, name)),
+  dayPrice: parseEuros(dayPrice).cents < parseEuros(halfDayPrice).cents,
 });

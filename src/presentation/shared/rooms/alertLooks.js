@@ -1,0 +1,3 @@
+export default {
+  slot_freed: { route: 'Room', icon: 'notifications-outline', tone: 'success' },
+};
