@@ -6477,7 +6477,7 @@ begin
   v.date := p_date;
   perform private.require_gain_bookable(v_old, v);
   perform private.require_price_seen(v, p_price_cents, p_vat_rate_bp);
-  if v = v_old then return private.remember(p_request_id, private.booking_json(v)); end if;
+  if v = v_old then return private.remember(p_request_id, public.booking_detail(v.id)); end if;
 
   if (v.room_id, v.date, v.slot) <> (v_old.room_id, v_old.date, v_old.slot) then
     v.cancel_ended_at := case when not private.can_cancel(v_old) then private.cancel_until(v_old) end;
@@ -6501,7 +6501,7 @@ begin
     perform private.mail_bookings('booking_changed', array[v],
       jsonb_build_object('before', private.booking_json(v_old), 'by_staff', v.user_id <> private.uid()));
   end if;
-  return private.remember(p_request_id, private.booking_json(v));
+  return private.remember(p_request_id, public.booking_detail(v.id));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.move_exhibitor(p_application_id uuid, p_spot_id uuid, p_swap_with uuid DEFAULT NULL::uuid, p_keep_price boolean DEFAULT true)
@@ -8003,6 +8003,7 @@ begin
         select to_jsonb(c) || jsonb_build_object(
           'room_name', r.name, 'has_begun', c.start_date <= v_today,
           'overlaps', private.overlapping_reasons(c, v_today),
+          'markets', case when c.room_id is null then private.markets_between(c.start_date, c.end_date) else '[]' end,
           'bookings_hit', (select count(*) from hits where closure_id = c.id and not honoured),
           'bookings_honoured', (select count(*) from hits where closure_id = c.id and honoured))
         from public.closures c left join public.rooms r on r.id = c.room_id

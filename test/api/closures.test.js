@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { dayFromToday, setClock, sql } from '../../dev/lib/database.js';
+import { dayFromToday, insert, setClock, sql } from '../../dev/lib/database.js';
 import { payInvoice } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { closureArgs, startOnMonday } from '../support/centre.js';
@@ -130,6 +130,23 @@ test('a closure names the others that would keep its time closed', async () => {
     Holiday: ['Works'],
     Paint: [],
   });
+});
+
+test('a closure of the whole centre points to the markets in it', async () => {
+  const { id } = await insert('popup_events', {
+    title: 'Market',
+    start_date: THURSDAY,
+    end_date: FRIDAY,
+    apply_deadline: '2040-03-07T00:00:00Z',
+    description: 'Crafts',
+    status: 'open',
+  });
+  await close(THURSDAY, { p_room_id: room.id });
+  await close(FRIDAY);
+  expect((await staff.rpc('staff_closures')).items).toMatchObject([
+    { markets: [] },
+    { markets: [{ id }] },
+  ]);
 });
 
 test('public holidays are closed together, once', async () => {

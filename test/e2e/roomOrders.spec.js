@@ -13,7 +13,8 @@ const TUESDAY = '2040-03-13';
 
 let client, room;
 
-test.beforeEach(async () => {
+// Asking for the page empties the centre first.
+test.beforeEach(async ({ page: _page }) => {
   await startOnMonday();
   [client, room] = [await createPerson(), await createRoom()];
 });

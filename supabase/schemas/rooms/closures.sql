@@ -35,6 +35,7 @@ begin
         select to_jsonb(c) || jsonb_build_object(
           'room_name', r.name, 'has_begun', c.start_date <= v_today,
           'overlaps', private.overlapping_reasons(c, v_today),
+          'markets', case when c.room_id is null then private.markets_between(c.start_date, c.end_date) else '[]' end,
           'bookings_hit', (select count(*) from hits where closure_id = c.id and not honoured),
           'bookings_honoured', (select count(*) from hits where closure_id = c.id and honoured))
         from public.closures c left join public.rooms r on r.id = c.room_id

@@ -43,7 +43,7 @@ const BlockedSheet = ({ room, day, closure, onClose }) => {
         <MenuRow
           icon="receipt-outline"
           tone="warning"
-          label={t('staff.places.StaffNewInvoice')}
+          label={t('staffRooms.blocks.invoice')}
           detail={t('staffRooms.blocks.invoiceHint', { amount: closure.line.unitCents })}
           onPress={invoice}
         />

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/buttons/Button';
 import Card from '../../../../components/cards/Card';
+import MenuRow from '../../../../components/cards/MenuRow';
 import Row from '../../../../components/layout/Row';
 import Stack from '../../../../components/layout/Stack';
 import StatusPill from '../../../../components/pills/StatusPill';
@@ -15,6 +17,7 @@ const ALL_ROOMS = { tone: 'neutral', icon: 'lock-closed' };
 
 const ClosureCard = ({ closure, onReview, onReopen }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const look = closure.room_name ? ONE_ROOM : ALL_ROOMS;
   return (
     <Card stripe={look.tone}>
@@ -38,6 +41,16 @@ const ClosureCard = ({ closure, onReview, onReopen }) => {
           onPress={onReopen}
         />
       </Row>
+      {closure.markets.map(({ id, title }) => (
+        <MenuRow
+          key={id}
+          icon="storefront-outline"
+          tone="accent"
+          label={title}
+          detail={t('staffRooms.closures.market')}
+          onPress={() => navigation.navigate('StaffEvent', { eventId: id })}
+        />
+      ))}
       {closure.bookings_hit > 0 && (
         <Button
           small
