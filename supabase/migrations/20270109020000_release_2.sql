@@ -2682,9 +2682,11 @@ AS $function$
 begin
   return (
     with entries (rank, type, day, invoice_id, number, sign, cash_cents, method, note) as (
-      select case sign when 1 then 1 else 3 end, case sign when 1 then 'invoice' else 'credit_note' end,
-        day, invoice_id, number, sign, null::int, null::public.payment_method, reason
-      from private.sales
+      select 1, 'invoice'::text, issued_on, id, number, 1, null::int, null::public.payment_method, null::text
+      from public.invoices
+      union all
+      select 3, 'credit_note'::text, issued_on, invoice_id, number, -1, null::int, null::public.payment_method, reason
+      from public.credit_notes
       union all
       -- A reversal is a negative payment.
       select case kind when 'refund' then 4 else 2 end, case kind when 'refund' then kind else 'payment' end,
@@ -3962,11 +3964,9 @@ CREATE OR REPLACE FUNCTION private.revenue_by_month(p_months date[])
 AS $function$
 begin
   return to_jsonb(array(
-    with days as (
-      select day, activity, sum(sign * ht_cents) as cents from private.sales
-      where day >= p_months[1] group by day, activity
-    ), sold as (
-      select date_trunc('month', day::timestamp)::date as month, activity, sum(cents) as cents from days group by 1, 2)
+    with sold as (
+      select date_trunc('month', day::timestamp)::date as month, activity, sum(ht_cents) as cents
+      from private.daily_sales where day >= p_months[1] group by 1, 2)
     select jsonb_build_object('month', month, 'ht_cents', jsonb_object_agg(activity, coalesce(cents, 0)))
     from unnest(p_months) month cross join unnest(enum_range(null::public.invoice_kind)) activity
     left join sold using (month, activity) group by month order by month));
@@ -6439,12 +6439,13 @@ declare
 begin
   return (
     select jsonb_build_object(
-      'month', lower(v_days), 'invoices', sold.invoices, 'credit_notes', sold.count - sold.invoices,
+      'month', lower(v_days), 'invoices', sold.invoices, 'credit_notes', sold.credit_notes,
       'ht_cents', sold.cents, 'cash_cents', cashed.cents, 'line_count', sold.count + cashed.count,
       'exported_at', e.exported_at, 'has_changed', coalesce(e.line_count <> sold.count + cashed.count, false))
     from (
-      select count(*), count(*) filter (where sign > 0) as invoices, coalesce(sum(sign * ht_cents), 0) as cents
-      from private.sales where day >= lower(v_days) and day < upper(v_days)
+      select coalesce(sum(invoices), 0) as invoices, coalesce(sum(credit_notes), 0) as credit_notes,
+        coalesce(sum(invoices + credit_notes), 0) as count, coalesce(sum(ht_cents), 0) as cents
+      from private.daily_sales where day >= lower(v_days) and day < upper(v_days)
     ) sold cross join (
       select count(*), coalesce(sum(cash_cents), 0) as cents
       from private.money_movements where cash_cents <> 0 and day >= lower(v_days) and day < upper(v_days)
@@ -8755,6 +8756,23 @@ CREATE VIEW "private"."bookings_hit" AS  SELECT closed_bookings.booking_id,
    FROM private.closed_bookings
   WHERE (NOT closed_bookings.honoured);
 
+CREATE VIEW "private"."daily_sales" AS  SELECT invoices.issued_on AS day,
+    invoices.kind AS activity,
+    count(*) AS invoices,
+    (0)::bigint AS credit_notes,
+    sum(invoices.total_ht_cents) AS ht_cents
+   FROM public.invoices
+  GROUP BY invoices.issued_on, invoices.kind
+UNION ALL
+ SELECT c.issued_on AS day,
+    i.kind AS activity,
+    (0)::bigint AS invoices,
+    count(*) AS credit_notes,
+    (- sum(i.total_ht_cents)) AS ht_cents
+   FROM (public.credit_notes c
+     JOIN public.invoices i ON ((i.id = c.invoice_id)))
+  GROUP BY c.issued_on, i.kind;
+
 CREATE VIEW "private"."file_folders" AS  SELECT f.folder,
     f.client_adds,
     f.staff_add,
@@ -8852,25 +8870,6 @@ CREATE VIEW "private"."reminders_due" AS  SELECT i.user_id
    FROM (public.invoices i
      LEFT JOIN private.reminded_invoices r ON ((r.invoice_id = i.id)))
   WHERE (private.is_late(i.*) AND ((r.covered_until IS NULL) OR (((i.due_date + 8) >= (r.covered_until + 1)) AND ((i.due_date + 8) <= private.today())) OR ((i.kind = 'domiciliation'::public.invoice_kind) AND (((private.suspension_day(i.*) - 3) >= (r.covered_until + 1)) AND ((private.suspension_day(i.*) - 3) <= private.today())))));
-
-CREATE VIEW "private"."sales" AS  SELECT invoices.issued_on AS day,
-    invoices.id AS invoice_id,
-    invoices.number,
-    NULL::text AS reason,
-    1 AS sign,
-    invoices.kind AS activity,
-    invoices.total_ht_cents AS ht_cents
-   FROM public.invoices
-UNION ALL
- SELECT c.issued_on AS day,
-    i.id AS invoice_id,
-    c.number,
-    c.reason,
-    '-1'::integer AS sign,
-    i.kind AS activity,
-    i.total_ht_cents AS ht_cents
-   FROM (public.credit_notes c
-     JOIN public.invoices i ON ((i.id = c.invoice_id)));
 
 CREATE VIEW "private"."still_waiting" AS  SELECT w.event_id,
     w.user_id,
@@ -10419,6 +10418,8 @@ GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "pr
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."closed_bookings" TO "postgres";
 
+GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."daily_sales" TO "postgres";
+
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."file_folders" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."held_money" TO "postgres";
@@ -10436,8 +10437,6 @@ GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "pr
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."pending_mail" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."reminders_due" TO "postgres";
-
-GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."sales" TO "postgres";
 
 GRANT DELETE, INSERT, REFERENCES, SELECT, TRIGGER, TRUNCATE, UPDATE ON TABLE "private"."still_waiting" TO "postgres";
 

@@ -40,12 +40,13 @@ declare
 begin
   return (
     select jsonb_build_object(
-      'month', lower(v_days), 'invoices', sold.invoices, 'credit_notes', sold.count - sold.invoices,
+      'month', lower(v_days), 'invoices', sold.invoices, 'credit_notes', sold.credit_notes,
       'ht_cents', sold.cents, 'cash_cents', cashed.cents, 'line_count', sold.count + cashed.count,
       'exported_at', e.exported_at, 'has_changed', coalesce(e.line_count <> sold.count + cashed.count, false))
     from (
-      select count(*), count(*) filter (where sign > 0) as invoices, coalesce(sum(sign * ht_cents), 0) as cents
-      from private.sales where day >= lower(v_days) and day < upper(v_days)
+      select coalesce(sum(invoices), 0) as invoices, coalesce(sum(credit_notes), 0) as credit_notes,
+        coalesce(sum(invoices + credit_notes), 0) as count, coalesce(sum(ht_cents), 0) as cents
+      from private.daily_sales where day >= lower(v_days) and day < upper(v_days)
     ) sold cross join (
       select count(*), coalesce(sum(cash_cents), 0) as cents
       from private.money_movements where cash_cents <> 0 and day >= lower(v_days) and day < upper(v_days)

@@ -3,11 +3,9 @@ create function private.revenue_by_month(p_months date[]) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
   return to_jsonb(array(
-    with days as (
-      select day, activity, sum(sign * ht_cents) as cents from private.sales
-      where day >= p_months[1] group by day, activity
-    ), sold as (
-      select date_trunc('month', day::timestamp)::date as month, activity, sum(cents) as cents from days group by 1, 2)
+    with sold as (
+      select date_trunc('month', day::timestamp)::date as month, activity, sum(ht_cents) as cents
+      from private.daily_sales where day >= p_months[1] group by 1, 2)
     select jsonb_build_object('month', month, 'ht_cents', jsonb_object_agg(activity, coalesce(cents, 0)))
     from unnest(p_months) month cross join unnest(enum_range(null::public.invoice_kind)) activity
     left join sold using (month, activity) group by month order by month));

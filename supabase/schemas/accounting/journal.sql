@@ -1,9 +1,10 @@
--- Each invoice and credit note on its own date. The export and the figures both add this up.
-create view private.sales (day, invoice_id, number, reason, sign, activity, ht_cents) as
-select issued_on, id, number, null, 1, kind, total_ht_cents from public.invoices
+-- Invoices, and credit notes on their own date. Each side is added up apart, in its index's order.
+create view private.daily_sales (day, activity, invoices, credit_notes, ht_cents) as
+select issued_on, kind, count(*), 0::bigint as credit_notes, sum(total_ht_cents)
+from public.invoices group by issued_on, kind
 union all
-select c.issued_on, i.id, c.number, c.reason, -1, i.kind, i.total_ht_cents
-from public.credit_notes c join public.invoices i on i.id = c.invoice_id;
+select c.issued_on, i.kind, 0::bigint as invoices, count(*), -sum(i.total_ht_cents) as ht_cents
+from public.credit_notes c join public.invoices i on i.id = c.invoice_id group by c.issued_on, i.kind;
 
 create index invoices_by_day on public.invoices (issued_on, kind) include (total_ht_cents);
 create index on public.credit_notes (issued_on);
@@ -24,9 +25,11 @@ language plpgsql stable set search_path = '' as $$
 begin
   return (
     with entries (rank, type, day, invoice_id, number, sign, cash_cents, method, note) as (
-      select case sign when 1 then 1 else 3 end, case sign when 1 then 'invoice' else 'credit_note' end,
-        day, invoice_id, number, sign, null::int, null::public.payment_method, reason
-      from private.sales
+      select 1, 'invoice'::text, issued_on, id, number, 1, null::int, null::public.payment_method, null::text
+      from public.invoices
+      union all
+      select 3, 'credit_note'::text, issued_on, invoice_id, number, -1, null::int, null::public.payment_method, reason
+      from public.credit_notes
       union all
       -- A reversal is a negative payment.
       select case kind when 'refund' then 4 else 2 end, case kind when 'refund' then kind else 'payment' end,

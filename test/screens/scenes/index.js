@@ -1,4 +1,5 @@
 import account from './account.js';
+import accounting from './accounting.js';
 import centre from './centre.js';
 import documents from './documents.js';
 import domiciliation from './domiciliation.js';
@@ -25,5 +26,6 @@ export default [
   domiciliation,
   messages,
   centre,
+  accounting,
   records,
 ].flat();

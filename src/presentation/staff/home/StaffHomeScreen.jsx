@@ -7,6 +7,7 @@ import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
 import { useStaffHome } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
+import EInvoiceNotice from '../../shared/settings/EInvoiceNotice';
 import MarketsMenu from './components/MarketsMenu';
 import QueueCounters from './components/QueueCounters';
 import SetupGuide from './components/SetupGuide';
@@ -32,9 +33,17 @@ const StaffHomeScreen = ({ navigation }) => {
       }
     >
       <QueryView query={staffHome}>
-        {({ setup, counts, markets, next_bookings: nextBookings, due_lists: dueLists }) => (
+        {({
+          setup,
+          counts,
+          markets,
+          next_bookings: nextBookings,
+          due_lists: dueLists,
+          e_invoice_gaps: gaps,
+        }) => (
           <ScrollBody usesWidth query={staffHome}>
             <SetupGuide setup={setup} />
+            {setup.identity && <EInvoiceNotice gaps={gaps} />}
             <Columns>
               <>
                 <QueueCounters counts={counts} />
