@@ -29,7 +29,7 @@ alter table private.file_uses enable row level security;
 
 create function private.client_of_key(p_key text) returns uuid
 language sql immutable as $$
-  select substring(p_key from '^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/')::uuid
+  select case when p_key ~ '^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/' then left(p_key, 36) end::uuid
 $$;
 
 -- An upload has 30 days to be used. One that arrives for a deleted account never will be, unless
@@ -40,8 +40,8 @@ declare
   v_client uuid := private.client_of_key(new.name);
   v_is_used boolean := exists (select from private.file_uses where key = new.name);
   v_wait interval := case
-    when v_client is null or private.is_centre_paper(new.name)
-      or exists (select from public.profiles where id = v_client) then '30 days'
+    when v_client is null or exists (select from public.profiles where id = v_client)
+      or private.is_centre_paper(new.name) then '30 days'
     else '0' end;
 begin
   insert into private.stored_files as f (key, bucket, client_id, size_bytes, created_at, state, remove_at)
