@@ -25,7 +25,10 @@
         else parent.postMessage(state, '*');
       }
       addEventListener('error', () => tell('failed'));
-      addEventListener('unhandledrejection', () => tell('failed'));
+      addEventListener('unhandledrejection', (event) => {
+        event.preventDefault();
+        tell('failed');
+      });
     </script>
     <script nomodule>
       tell('failed');

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dimensions, Platform } from 'react-native';
 
 import LayerHost from '../components/modals/LayerHost';
 import { colors } from '../constants/theme';
@@ -24,6 +25,12 @@ const signedInRoutes = [
   ...Object.keys(tabRoutes).map((name) => ({ name, component: Tabs })),
   ...pushedRoutes,
 ];
+
+// Phones stay upright and tablets turn. app.json can say so for an iPad only.
+const TABLET_SIDE = 600;
+const { width, height } = Dimensions.get('screen');
+const isAndroidTablet = Platform.OS === 'android' && Math.min(width, height) >= TABLET_SIDE;
+const screenOptions = { headerShown: false, ...(isAndroidTablet && { orientation: 'default' }) };
 
 const theme = {
   ...DefaultTheme,
@@ -55,7 +62,7 @@ const Navigator = ({ userId }) => {
       >
         <LayerHost>
           <Stack.Navigator
-            screenOptions={{ headerShown: false }}
+            screenOptions={screenOptions}
             layout={(props) => <Frame {...props} />}
             screenLayout={guardScreen}
           >

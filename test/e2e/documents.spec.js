@@ -168,6 +168,7 @@ test('an abandoned replacement is forgotten, and replacing an expired ID asks fo
   const client = await createPerson();
   const id = await addDocument(client, { type: 'id_card', name: 'ID', expiresOn: '2020-01-31' });
   const stored = () => one('select name, file_key, expires_on from documents');
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, client, '/documents');
 
   await button(page, 'Edit ID').click();

@@ -14,53 +14,50 @@ import InputFrame from './InputFrame';
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
-const nowWithin = (min = -Infinity, max = Infinity) =>
-  new Date(Math.max(min, Math.min(max, Date.now())));
+const within = (date, min = -Infinity, max = Infinity) =>
+  new Date(Math.max(min, Math.min(max, date)));
 
 /** The system's picker: a dialog on Android, wheels under the field on iOS. */
 const DateInput = ({ label, icon, mode, value, onChange, min, max, invalid, trailing }) => {
   const { t, i18n } = useTranslation();
-  const [wheelsStart, setWheelsStart] = useState(null);
-  const wheels = useReveal(Boolean(wheelsStart));
+  const [openedAt, setOpenedAt] = useState(null);
+  const wheels = useReveal(Boolean(openedAt));
 
   // The picker works in the phone's zone. Only the figures it shows are kept, so the zone cancels out.
   const toDate = (text) => (text ? moment(text, PATTERNS[mode]).toDate() : undefined);
   const choose = (date) => onChange(moment(date).format(PATTERNS[mode]));
-  const picker = {
-    mode,
-    minimumDate: toDate(min),
-    maximumDate: toDate(max),
-    onValueChange: (_event, date) => choose(date),
-  };
+  const minimumDate = toDate(min);
+  // The picker crashes on bounds that cross, as they can while the saved "today" is still yesterday.
+  const maximumDate = toDate(max && min > max ? min : max);
+  const shown = within(toDate(value) ?? openedAt, minimumDate, maximumDate);
+  const picker = { mode, minimumDate, maximumDate, onValueChange: (_event, date) => choose(date) };
 
   const open = () => {
     Keyboard.dismiss();
-    const start = toDate(value) ?? nowWithin(picker.minimumDate, picker.maximumDate);
+    if (Platform.OS === 'ios') return setOpenedAt(new Date());
     // As a component, Android's dialog would open afresh at each render.
-    if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...picker, value: start, is24Hour: true });
-    } else setWheelsStart(start);
+    const start = within(toDate(value) ?? new Date(), minimumDate, maximumDate);
+    return DateTimePickerAndroid.open({ ...picker, value: start, is24Hour: true });
   };
-  const shown = toDate(value) ?? wheelsStart;
   const closeWheels = () => {
     choose(shown);
-    setWheelsStart(null);
+    setOpenedAt(null);
   };
 
   return (
     <>
-      <InputFrame icon={icon} focused={Boolean(wheelsStart)} invalid={invalid}>
+      <InputFrame icon={icon} focused={Boolean(openedAt)} invalid={invalid}>
         <Touchable
           aria-label={label}
           aria-valuetext={dateInWords(mode, value)}
-          onPress={wheelsStart ? () => setWheelsStart(null) : open}
+          onPress={openedAt ? () => setOpenedAt(null) : open}
           style={styles.value}
         >
           <DateText mode={mode} value={value} />
         </Touchable>
         {trailing}
       </InputFrame>
-      {wheelsStart && (
+      {openedAt && (
         <Stack ref={wheels} gap="sm">
           <DateTimePicker
             {...picker}

@@ -8,7 +8,8 @@ import { useLayer } from './layers';
 
 /**
  * Has LayerHost draw its children over the app. They keep their screen's navigation and route, but
- * no other context that the screen provides.
+ * no other context that the screen provides. New props reach them one commit late, so a text box
+ * must hold its text below the layer, as TextField does, or its caret would jump.
  */
 const Layer = ({ label, onClose, children }) => {
   const [crash, setCrash] = useState(null);

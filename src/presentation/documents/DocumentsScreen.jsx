@@ -14,6 +14,7 @@ const DocumentsScreen = () => {
   const documents = useDocuments();
   const [editing, setEditing] = useState(null);
   const [deleting, setDeleting] = useState(null);
+  const edited = documents.data?.items.find(({ id }) => id === editing?.id) ?? editing;
   const add = { icon: 'add', label: t('documents.add'), onPress: () => setEditing({}) };
 
   return (
@@ -34,7 +35,7 @@ const DocumentsScreen = () => {
           action: add,
         }}
       />
-      {editing && <DocumentSheet item={editing} onClose={() => setEditing(null)} />}
+      {editing && <DocumentSheet item={edited} onClose={() => setEditing(null)} />}
       {deleting && <DeleteDocumentDialog item={deleting} onClose={() => setDeleting(null)} />}
     </Screen>
   );

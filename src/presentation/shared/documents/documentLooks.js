@@ -1,6 +1,6 @@
 import { wordFor } from '../../../utils/codes';
 
-const DOCUMENT_LOOKS = {
+const LOOKS = {
   registration_extract: { icon: 'business', tone: 'primary' },
   id_card: { icon: 'id-card', tone: 'accent' },
   proof_of_address: { icon: 'home', tone: 'lagoon' },
@@ -8,7 +8,7 @@ const DOCUMENT_LOOKS = {
   other: { icon: 'document-text', tone: 'neutral' },
 };
 
-export const typeLook = (type) => DOCUMENT_LOOKS[type] ?? DOCUMENT_LOOKS.other;
+export const typeLook = (type) => LOOKS[type] ?? LOOKS.other;
 
 export const typeName = (type) => wordFor('documents.types', type);
 
