@@ -67,12 +67,11 @@ test('a discount cannot exceed the rest, and a total that changed is confirmed a
   const { client, staff } = await openCentre();
   await openApp(page, staff, `/staff/invoices/new?userId=${client.id}&label=Salle&unitCents=6000`);
   await button(page, 'Add a discount').click();
-  const discount = field(page, 'Price excl. VAT').last();
-  await discount.press('End');
-  await discount.pressSequentially('66');
+  const discount = field(page, 'Amount excl. VAT');
+  await discount.fill('−66');
   await expect(text(page, 'The discounts exceed the other lines.')).toBeVisible();
   await expect(button(page, 'Review')).toBeDisabled();
-  await discount.press('Backspace');
+  await discount.fill('6');
   await expect(text(page, '€54.00 + VAT €4.59')).toBeVisible();
 
   await button(page, 'Review').click();

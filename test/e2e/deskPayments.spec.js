@@ -78,7 +78,7 @@ test('staff remind one client, then all the others', async ({ page }) => {
   await issueInvoice(await createPerson(), { dueInDays: 31 });
   await setClock('2027-04-12T06:00:00Z');
   await openApp(page, staff, '/staff/invoices');
-  await card(page, 'Reminders').click();
+  await card(page, 'Reminders, 3 overdue').click();
 
   await submitThroughFaults(page, {
     request: 'remind_clients',

@@ -10,16 +10,17 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import QueryList from '../../components/lists/QueryList';
 import Text from '../../components/text/Text';
-import { idsOf, usePayableInvoices } from '../../lib/invoices';
+import { idsOf, sumOf, usePayableInvoices } from '../../lib/invoices';
 import { useCardPayment } from '../../lib/payments';
 import { toggled } from '../../utils/toggled';
 import InvoiceTiming from '../shared/invoices/InvoiceTiming';
+import OwedCard from '../shared/invoices/OwedCard';
 import { invoiceTone } from '../shared/invoices/standing';
-import BankDetails from './components/BankDetails';
 import CardPaymentBar from './components/CardPaymentBar';
 import InvoiceTick from './components/InvoiceTick';
 import PaymentSheet from './components/PaymentSheet';
 import Receipt from './components/Receipt';
+import TransferBar from './components/TransferBar';
 
 /** One payment for many invoices: all that are owed, or those that `only` lists. */
 const PayTogetherScreen = ({ navigation, route }) => {
@@ -51,11 +52,14 @@ const PayTogetherScreen = ({ navigation, route }) => {
 
   const header = items.length > 0 && (
     <>
-      {!byCard && chosen.length > 0 && <BankDetails invoices={chosen} />}
+      <OwedCard
+        label={t('invoices.together.once')}
+        owed={{ count: chosen.length, cents: sumOf(chosen, 'balance_cents') }}
+      />
       {hasMore && <Notice text={t('invoices.together.more', { count: items.length })} />}
       <Row wrap gap="xs" justify="space-between">
-        <Text variant="label" color="secondary" aria-live="polite">
-          {t('invoices.together.chosen', { count: chosen.length, total: items.length })}
+        <Text variant="overline" color="hint" role="heading">
+          {t('invoices.title')}
         </Text>
         <Button
           variant="link"
@@ -69,7 +73,14 @@ const PayTogetherScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={t('invoices.together.title')}
-      footer={byCard && items.length > 0 && <CardPaymentBar payment={payment} invoices={chosen} />}
+      footer={
+        items.length > 0 &&
+        (byCard ? (
+          <CardPaymentBar payment={payment} invoices={chosen} />
+        ) : (
+          <TransferBar invoices={chosen} />
+        ))
+      }
     >
       <QueryList
         query={query}

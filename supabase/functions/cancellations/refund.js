@@ -31,6 +31,7 @@ export const refundMany = async ({ refundIds }, context) => {
     [...new Set(refundIds)].map((refundId) => refund({ refundId }, context)),
   );
   const failures = outcomes.flatMap(({ reason }) => reason ?? []);
+  // A bad request or a caller who may not refund is no fault of one refund.
   const fault = failures.find((error) => !(error instanceof Refusal) || error.status < 404);
   if (fault) throw fault;
   return {

@@ -31,6 +31,13 @@ begin
       order by due_date, user_id limit private.page_limit()) page);
 end $$;
 
+create function private.not_reminded_today(p_user_ids uuid[]) returns uuid[]
+language sql stable as $$
+  select array(
+    select id from unnest(p_user_ids) id
+    where private.reunion_date(private.last_reminded_at(id)) is distinct from private.today())
+$$;
+
 -- Staff remind one client or, without p_user_id, all who have not been reminded today.
 create function public.remind_clients(p_request_id uuid, p_user_id uuid default null) returns jsonb
 language plpgsql security definer set search_path = '' as $$
@@ -42,12 +49,12 @@ begin
   v_first := private.replay(p_request_id, 'remind_clients');
   if v_first is not null then return v_first; end if;
 
-  v_ids := private.lock_clients_to_remind(array(
-    select user_id from private.late_clients where p_user_id is null or user_id = p_user_id));
+  v_ids := private.lock_clients_to_remind(case when p_user_id is not null then array[p_user_id]
+    else private.not_reminded_today(array(select user_id from private.late_clients)) end);
+  -- Asked again under the locks, which a colleague doing the same may have held.
+  if p_user_id is null then v_ids := private.not_reminded_today(v_ids); end if;
   perform private.limit_per_hour('remind_clients', 300);
-  return private.remember(p_request_id, jsonb_build_object('count', private.remind(array(
-    select id from unnest(v_ids) id
-    where p_user_id is not null or private.reunion_date(private.last_reminded_at(id)) is distinct from private.today()))));
+  return private.remember(p_request_id, jsonb_build_object('count', private.remind(v_ids)));
 end $$;
 
 grant execute on function public.late_clients, public.remind_clients to authenticated;

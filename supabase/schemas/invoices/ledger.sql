@@ -56,12 +56,13 @@ begin
       case when i.status = 'void' then i.paid_at
         when paid.cents = i.total_ttc_cents then coalesce(paid.last_at, i.paid_at) end,
       case when i.status = 'void' then i.payment_ref when paid.cents = i.total_ttc_cents then paid.last_reference end,
-      concat_ws(' ', (select number from public.credit_notes where invoice_id = i.id), paid.all_references)
+      concat_ws(' ', (select number from public.credit_notes where invoice_id = i.id), (
+        select string_agg(distinct p.reference, ' ')
+        from private.allocations a join public.payments p on p.id = a.payment_id where a.invoice_id = i.id))
     from (
-      select coalesce(sum(a.amount_cents), 0) as cents, string_agg(distinct p.reference, ' ') as all_references,
-        (array_agg(p.paid_at order by a.position desc) filter (where a.amount_cents > 0))[1] as last_at,
-        (array_agg(p.reference order by a.position desc) filter (where a.amount_cents > 0))[1] as last_reference
-      from private.allocations a join public.payments p on p.id = a.payment_id where a.invoice_id = i.id
+      select coalesce(sum(h.cents), 0) as cents, max(p.paid_at) as last_at,
+        (array_agg(p.reference order by p.paid_at desc, h.position desc))[1] as last_reference
+      from private.held_money h join public.payments p on p.id = h.payment_id where h.invoice_id = i.id
     ) paid, (
       select coalesce(sum(amount_cents) filter (where refunded_at is null), 0) as owed,
         coalesce(sum(amount_cents) filter (where refunded_at is not null), 0) as made

@@ -91,7 +91,10 @@ create function public.staff_invoices(
 begin
   perform private.require_staff();
   return private.invoice_page(p_user_id, p_filter, p_search, p_after)
-    || jsonb_build_object('client', private.client_summary(p_user_id));
+    || jsonb_build_object(
+      'client', private.client_summary(p_user_id),
+      'counts', case when p_filter = 'all' and num_nonnulls(p_user_id, nullif(p_search, ''), p_after) = 0
+        then private.staff_counts() end);
 end $$;
 
 grant execute on function public.my_invoices, public.staff_invoices to authenticated;

@@ -79,7 +79,7 @@ export default [
   client('part-paid', invoiceFor('Kakémonos')),
   client('free', invoiceFor('Atelier découverte')),
   client('together', '/pay', { ...byCard, states: true }),
-  client('together-transfer', '/pay'),
+  client('together-transfer', '/pay', { act: tapping('invoices.together.how') }),
   client('together-empty', '/pay', { as: 'newcomer' }),
   client('together-receipt', '/pay', { ...byCard, act: showReceipt }),
   client('sheet', overdue, { ...byCard, act: openSheet }),

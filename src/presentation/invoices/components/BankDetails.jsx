@@ -13,16 +13,16 @@ import Stack from '../../../components/layout/Stack';
 import Text from '../../../components/text/Text';
 import { useViewer } from '../../../lib/home';
 import { sumOf } from '../../../lib/invoices';
-import { formatMoney } from '../../../utils/format';
+import { formatMoney, formatMoneyInput } from '../../../utils/format';
 
 // What a transfer's 140 characters can hold.
 const MAX_NUMBERS = 10;
 
 const referenceOf = (numbers) =>
-  numbers.length > MAX_NUMBERS ? `${numbers[0]} ... ${numbers.at(-1)}` : numbers.join(' ');
+  numbers.length > MAX_NUMBERS ? `${numbers[0]} ... ${numbers.at(-1)}` : numbers.join('\n');
 
 /** How to pay these invoices without a card, if the centre accepts that. */
-const BankDetails = ({ invoices, byCard }) => {
+const BankDetails = ({ invoices, byCard, onLeave }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const centre = useViewer().data?.centre;
@@ -31,14 +31,17 @@ const BankDetails = ({ invoices, byCard }) => {
     return null;
 
   if (!centre.iban) {
-    const subject = t('invoices.bank.askSubject', { number });
+    const subject = t('invoices.bank.askSubject', { number: invoices[0].number });
     return (
       <Notice title={t('invoices.bank.atDesk')} text={t('invoices.bank.atDeskHint')}>
         <Button
           small
           icon="chatbubble-outline"
           label={t('invoices.bank.ask')}
-          onPress={() => navigation.navigate('NewThread', { subject })}
+          onPress={() => {
+            onLeave?.();
+            navigation.navigate('NewThread', { subject });
+          }}
         />
       </Notice>
     );
@@ -47,17 +50,19 @@ const BankDetails = ({ invoices, byCard }) => {
   const copy = async (value) => {
     if (await setStringAsync(value)) showSuccess(t('invoices.bank.copied'), value);
   };
+  const cents = sumOf(invoices, 'balance_cents');
+  // A label, a value and, where it differs, what a banking app wants pasted.
   const details = [
     [t('invoices.bank.holder'), centre.legal_name ?? centre.name],
     [t('invoices.bank.iban'), friendlyFormatIBAN(centre.iban)],
     [t('invoices.bank.bic'), centre.bic],
-    [t('invoices.bank.reference'), number],
-    [t('invoices.bank.amount'), formatMoney(sumOf(invoices, 'balance_cents'))],
+    [t('invoices.bank.reference'), number, number.replaceAll('\n', ' ')],
+    [t('invoices.bank.amount'), formatMoney(cents), formatMoneyInput(cents)],
   ].filter(([, value]) => value);
 
   return (
     <Card icon="swap-horizontal" title={t('invoices.bank.title')}>
-      {details.map(([label, value]) => (
+      {details.map(([label, value, copied = value]) => (
         <Row key={label}>
           <Stack gap="xxs" fill>
             <Text variant="caption" color="hint">
@@ -71,7 +76,7 @@ const BankDetails = ({ invoices, byCard }) => {
             variant="secondary"
             icon="copy-outline"
             label={t('invoices.bank.copy', { label })}
-            onPress={() => copy(value)}
+            onPress={() => copy(copied)}
           />
         </Row>
       ))}

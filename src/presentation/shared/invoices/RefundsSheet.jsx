@@ -7,9 +7,11 @@ import InfoRow from '../../../components/cards/InfoRow';
 import Notice from '../../../components/feedback/Notice';
 import DraftNotice from '../../../components/forms/DraftNotice';
 import Divider from '../../../components/layout/Divider';
+import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import QueryPlaceholder from '../../../components/lists/QueryPlaceholder';
 import Sheet from '../../../components/modals/Sheet';
+import Text from '../../../components/text/Text';
 import { useAction } from '../../../lib/core/useAction';
 import { idsOf, sumOf } from '../../../lib/invoices';
 import { recordRefunds, refundToCards, useOwedRefunds } from '../../../lib/staffPayments';
@@ -20,11 +22,10 @@ import SettlementFields, { useSettlementForm } from './SettlementFields';
 const Summary = ({ refunds }) => {
   const { t } = useTranslation();
   return (
-    <InfoRow
-      total
-      label={t('invoices.refunds.count', { count: refunds.length })}
-      value={formatMoney(sumOf(refunds, 'amount_cents'))}
-    />
+    <Row wrap gap="xs" justify="space-between">
+      <Text variant="cardTitle">{t('invoices.refunds.count', { count: refunds.length })}</Text>
+      <Text variant="amount">{formatMoney(sumOf(refunds, 'amount_cents'))}</Text>
+    </Row>
   );
 };
 
@@ -88,12 +89,7 @@ const ByHand = ({ refunds }) => {
         offersCard={refunds.every((refund) => refund.paid_by === 'card')}
       />
       <Notice tone="warning" text={t('invoices.settle.final')} />
-      <ActionButton
-        action={action}
-        variant="secondary"
-        label={label}
-        onPress={form.handleSubmit(action.run)}
-      />
+      <ActionButton action={action} label={label} onPress={form.handleSubmit(action.run)} />
     </Card>
   );
 };

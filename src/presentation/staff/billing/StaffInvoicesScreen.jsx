@@ -18,7 +18,7 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
   const { userId, filter = 'all' } = route.params ?? {};
   const [search, setSearch] = useState('');
   const invoices = useStaffInvoices({ filter, userId, search });
-  const { owed, client } = invoices.data ?? {};
+  const { owed, client, counts } = invoices.data ?? {};
 
   const emptiness = search ? 'search' : filter;
   const add = {
@@ -32,17 +32,15 @@ const StaffInvoicesScreen = ({ navigation, route }) => {
     onPress: () => navigation.navigate('StaffReminders'),
   };
   const header =
-    emptiness === 'all' && !userId ? (
-      <BillingShortcuts />
-    ) : (
-      owed?.count > 0 && (
-        <OwedCard
-          label={t(`invoices.owed.staff.${filter}`)}
-          owed={owed}
-          action={filter === 'overdue' && !userId && chase}
-        />
-      )
-    );
+    emptiness === 'all' && !userId
+      ? counts && <BillingShortcuts counts={counts} />
+      : owed?.count > 0 && (
+          <OwedCard
+            label={t(`invoices.owed.staff.${filter}`)}
+            owed={owed}
+            action={filter === 'overdue' && !userId && chase}
+          />
+        );
 
   return (
     <Screen

@@ -6,13 +6,11 @@ import MenuRow from '../../../../components/cards/MenuRow';
 import Tile from '../../../../components/cards/Tile';
 import Row from '../../../../components/layout/Row';
 import { shortCount } from '../../../../components/pills/CountBadge';
-import { useViewer } from '../../../../lib/home';
 
 /** The ways from Billing to its queues, with how much waits in each. */
-const BillingShortcuts = () => {
+const BillingShortcuts = ({ counts: { overdue, refunds } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { overdue = 0, refunds = 0 } = useViewer().data?.staff_counts ?? {};
 
   const tile = (queue, route, count, look) => (
     <Tile

@@ -4,10 +4,12 @@ import PriceRows from '../../../../components/cards/PriceRows';
 import ConfirmDialog from '../../../../components/modals/ConfirmDialog';
 import { issueInvoice } from '../../../../lib/staffInvoices';
 import { previewPrice } from '../../../../utils/invoicePreview';
+import { signed } from './invoiceRules';
 
 const IssueDialog = ({ form, draft, rate, onIssued, onClose }) => {
   const { t } = useTranslation();
-  const { client, lines, dueDate } = draft;
+  const { client, dueDate } = draft;
+  const lines = draft.lines.map(signed);
   const price = previewPrice(lines, rate);
 
   return (
@@ -21,7 +23,7 @@ const IssueDialog = ({ form, draft, rate, onIssued, onClose }) => {
       confirmLabel={t('invoices.new.confirm.action')}
       cancelLabel={t('common.edit')}
       form={form}
-      perform={(write) => issueInvoice(draft, price.ttc_cents, write)}
+      perform={(write) => issueInvoice({ ...draft, lines }, price.ttc_cents, write)}
       done={({ number }) => t('invoices.new.issued', { number })}
       onDone={onIssued}
       onClose={onClose}

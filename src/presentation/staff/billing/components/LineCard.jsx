@@ -12,14 +12,15 @@ import { figuresOf } from './invoiceRules';
 const LineCard = ({ form, index, onRemove }) => {
   const { t } = useTranslation();
   const name = `lines.${index}`;
-  const { qty, unitCents } = figuresOf(useWatch({ control: form.control, name }));
+  const line = useWatch({ control: form.control, name });
+  const { qty, unitCents } = figuresOf(line);
   const number = index + 1;
 
   return (
     <Card>
       <Row>
         <Text variant="overline" color="hint" role="heading" fill>
-          {t('invoices.new.line', { number })}
+          {t(line?.isDiscount ? 'invoices.new.discount' : 'invoices.new.line', { number })}
         </Text>
         <Text variant="cardTitle">{formatMoney(qty * unitCents)}</Text>
         {onRemove && (
@@ -49,7 +50,7 @@ const LineCard = ({ form, index, onRemove }) => {
         <TextField
           form={form}
           name={`${name}.unitCents`}
-          label={t('invoices.new.unitPrice')}
+          label={t(line?.isDiscount ? 'invoices.new.amountOff' : 'invoices.new.unitPrice')}
           kind="amount"
           fill
         />

@@ -12,7 +12,7 @@ const figures = object({
 
 export const BLANK_LINE = { label: '', qty: '1', unitCents: '' };
 // A phone's keypad for amounts has no minus sign.
-export const DISCOUNT_LINE = { ...BLANK_LINE, label: 'Remise', unitCents: '-' };
+export const DISCOUNT_LINE = { ...BLANK_LINE, label: 'Remise', isDiscount: true };
 
 export const invoiceSchema = (today) =>
   object({
@@ -24,6 +24,10 @@ export const invoiceSchema = (today) =>
       .test('ahead', message('errors.due_date_invalid'), (day) => !day || day >= today),
   });
 
+/** A checked line as it is issued: a discount is negative, with or without its sign. */
+export const signed = ({ isDiscount, ...line }) =>
+  isDiscount ? { ...line, unitCents: 0 - Math.abs(line.unitCents) } : line;
+
 /** A line's figures as typed so far. One that cannot be read yet counts for nothing. */
 export const figuresOf = (line) =>
-  figures.isValidSync(line) ? figures.cast(line) : { qty: 0, unitCents: 0 };
+  figures.isValidSync(line) ? signed(figures.cast(line)) : { qty: 0, unitCents: 0 };
