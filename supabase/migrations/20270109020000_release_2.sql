@@ -2820,6 +2820,16 @@ begin
     (select id from public.applications where status = 'pending' and id <> a.id order by position limit 1));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.not_reminded_today(p_user_ids uuid[])
+ RETURNS uuid[]
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select array(
+    select id from unnest(p_user_ids) id
+    where private.reunion_date(private.last_reminded_at(id)) is distinct from private.today())
+$function$;
+
 CREATE OR REPLACE FUNCTION private.note_stored_file()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -4365,12 +4375,13 @@ begin
       case when i.status = 'void' then i.paid_at
         when paid.cents = i.total_ttc_cents then coalesce(paid.last_at, i.paid_at) end,
       case when i.status = 'void' then i.payment_ref when paid.cents = i.total_ttc_cents then paid.last_reference end,
-      concat_ws(' ', (select number from public.credit_notes where invoice_id = i.id), paid.all_references)
+      concat_ws(' ', (select number from public.credit_notes where invoice_id = i.id), (
+        select string_agg(distinct p.reference, ' ')
+        from private.allocations a join public.payments p on p.id = a.payment_id where a.invoice_id = i.id))
     from (
-      select coalesce(sum(a.amount_cents), 0) as cents, string_agg(distinct p.reference, ' ') as all_references,
-        (array_agg(p.paid_at order by a.position desc) filter (where a.amount_cents > 0))[1] as last_at,
-        (array_agg(p.reference order by a.position desc) filter (where a.amount_cents > 0))[1] as last_reference
-      from private.allocations a join public.payments p on p.id = a.payment_id where a.invoice_id = i.id
+      select coalesce(sum(h.cents), 0) as cents, max(p.paid_at) as last_at,
+        (array_agg(p.reference order by p.paid_at desc, h.position desc))[1] as last_reference
+      from private.held_money h join public.payments p on p.id = h.payment_id where h.invoice_id = i.id
     ) paid, (
       select coalesce(sum(amount_cents) filter (where refunded_at is null), 0) as owed,
         coalesce(sum(amount_cents) filter (where refunded_at is not null), 0) as made
@@ -7068,12 +7079,12 @@ begin
   v_first := private.replay(p_request_id, 'remind_clients');
   if v_first is not null then return v_first; end if;
 
-  v_ids := private.lock_clients_to_remind(array(
-    select user_id from private.late_clients where p_user_id is null or user_id = p_user_id));
+  v_ids := private.lock_clients_to_remind(case when p_user_id is not null then array[p_user_id]
+    else private.not_reminded_today(array(select user_id from private.late_clients)) end);
+  -- Asked again under the locks, which a colleague doing the same may have held.
+  if p_user_id is null then v_ids := private.not_reminded_today(v_ids); end if;
   perform private.limit_per_hour('remind_clients', 300);
-  return private.remember(p_request_id, jsonb_build_object('count', private.remind(array(
-    select id from unnest(v_ids) id
-    where p_user_id is not null or private.reunion_date(private.last_reminded_at(id)) is distinct from private.today()))));
+  return private.remember(p_request_id, jsonb_build_object('count', private.remind(v_ids)));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.remind_overdue_invoices()
@@ -8166,7 +8177,10 @@ AS $function$
 begin
   perform private.require_staff();
   return private.invoice_page(p_user_id, p_filter, p_search, p_after)
-    || jsonb_build_object('client', private.client_summary(p_user_id));
+    || jsonb_build_object(
+      'client', private.client_summary(p_user_id),
+      'counts', case when p_filter = 'all' and num_nonnulls(p_user_id, nullif(p_search, ''), p_after) = 0
+        then private.staff_counts() end);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.staff_refunds(p_filter text DEFAULT 'owed'::text, p_after jsonb DEFAULT NULL::jsonb)
@@ -9538,6 +9552,10 @@ GRANT EXECUTE ON FUNCTION "private"."next_stall"(uuid) TO "postgres", "service_r
 REVOKE ALL ON FUNCTION "private"."next_to_review"(public.applications) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."next_to_review"(public.applications) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."not_reminded_today"(uuid[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."not_reminded_today"(uuid[]) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."note_stored_file"() FROM PUBLIC;
 

@@ -4,8 +4,6 @@ import StatusPill from '../../../components/pills/StatusPill';
 import { wordFor } from '../../../utils/codes';
 import { invoiceTone, standingOf } from './standing';
 
-export { invoiceTone };
-
 const InvoicePill = ({ invoice }) => {
   // Only so as to follow a change of language.
   useTranslation();

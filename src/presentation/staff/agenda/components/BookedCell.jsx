@@ -7,7 +7,8 @@ import Row from '../../../../components/layout/Row';
 import Icon from '../../../../components/text/Icon';
 import Text from '../../../../components/text/Text';
 import { size, space, tones } from '../../../../constants/theme';
-import InvoicePill, { invoiceTone } from '../../../shared/invoices/InvoicePill';
+import InvoicePill from '../../../shared/invoices/InvoicePill';
+import { invoiceTone } from '../../../shared/invoices/standing';
 import { cellStyles } from './cellStyles';
 
 /** Who booked and whether they paid, in the colour of the invoice. It opens the booking. */
