@@ -49,6 +49,11 @@ const ClientSheet = ({ client, given, onChoose, onClose }) => {
       };
   // The phone must not offer the details of the colleague who holds it.
   const field = { form, autoComplete: 'off' };
+  const chooseInstead = (existing) => {
+    form.discard();
+    onClose();
+    onChoose(existing);
+  };
 
   return (
     <FormSheet
@@ -60,17 +65,6 @@ const ClientSheet = ({ client, given, onChoose, onClose }) => {
     >
       {({ error }) => (
         <>
-          {onChoose && error?.code === 'email_in_use' && (
-            <Button
-              variant="secondary"
-              label={t('staffClients.record.useExisting', error.details)}
-              onPress={() => {
-                form.discard();
-                onClose();
-                onChoose(error.details.client);
-              }}
-            />
-          )}
           <NameField {...field} name="full_name" />
           <TextField
             {...field}
@@ -93,6 +87,14 @@ const ClientSheet = ({ client, given, onChoose, onClose }) => {
                 hint={t('staffClients.record.emailHint')}
                 optional
               />
+              {onChoose && error?.code === 'email_in_use' && (
+                <Button
+                  small
+                  variant="secondary"
+                  label={t('staffClients.record.useExisting', error.details)}
+                  onPress={() => chooseInstead(error.details.client)}
+                />
+              )}
               <ChoiceField
                 form={form}
                 name="language"

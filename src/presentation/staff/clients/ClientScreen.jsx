@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../components/cards/Menu';
 import MenuRow from '../../../components/cards/MenuRow';
+import Columns from '../../../components/layout/Columns';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import QueryView from '../../../components/lists/QueryView';
@@ -21,22 +22,32 @@ const ClientScreen = ({ route, navigation }) => {
     <Screen title={t('staffClients.client.title')}>
       <QueryView query={query}>
         {(client) => (
-          <ScrollBody query={query}>
+          <ScrollBody query={query} usesWidth>
             <ClientHeader client={client} />
-            <OwedCard client={client} />
-            <ContactMenu client={client} />
-            <BillingMenu client={client} />
-            <ClientHistory client={client} />
-            <Menu>
-              <MenuRow
-                icon="business-outline"
-                tone="lagoon"
-                label={t('domiciliation.paper.forClient')}
-                detail={t('domiciliation.paper.title')}
-                onPress={() => navigation.navigate('StaffContract', { userId: client.id })}
-              />
-            </Menu>
-            {client.has_login ? <StaffAccess client={client} /> : <RecordMenu client={client} />}
+            <Columns>
+              <>
+                <OwedCard client={client} />
+                <ContactMenu client={client} />
+                <BillingMenu client={client} />
+              </>
+              <>
+                <ClientHistory client={client} />
+                <Menu>
+                  <MenuRow
+                    icon="business-outline"
+                    tone="lagoon"
+                    label={t('domiciliation.paper.forClient')}
+                    detail={t('domiciliation.paper.title')}
+                    onPress={() => navigation.navigate('StaffContract', { userId: client.id })}
+                  />
+                </Menu>
+                {client.has_login ? (
+                  <StaffAccess client={client} />
+                ) : (
+                  <RecordMenu client={client} />
+                )}
+              </>
+            </Columns>
           </ScrollBody>
         )}
       </QueryView>

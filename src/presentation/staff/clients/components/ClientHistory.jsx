@@ -5,12 +5,13 @@ import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
 import Notice from '../../../../components/feedback/Notice';
 import StatusPill from '../../../../components/pills/StatusPill';
+import { wordFor } from '../../../../utils/codes';
 import { capitalize, formatDate } from '../../../../utils/format';
 import FilePill from '../../../shared/domiciliation/FilePill';
 import InvoicePill from '../../../shared/invoices/InvoicePill';
 import InvoiceRow from '../../../shared/invoices/InvoiceRow';
 import ThreadPill from '../../../shared/messages/ThreadPill';
-import { TYPE_LOOKS } from '../../../shared/messages/threadLooks';
+import { typeLook } from '../../../shared/messages/threadLooks';
 import ApplicationPill from '../../../shared/popup/ApplicationPill';
 
 /** The latest of each thing a client did, each row opening its own screen. */
@@ -24,9 +25,9 @@ const ClientHistory = ({ client }) => {
         key={id}
         icon="calendar-outline"
         label={capitalize(formatDate(date, 'shortDay'))}
-        detail={`${t(`common.slots.${slot}`)} · ${room.name}`}
-        trailing={
-          status === 'cancelled' ? (
+        detail={`${wordFor('common.slots', slot)} · ${room.name}`}
+        pill={
+          status === 'cancelled' && invoice.status !== 'void' ? (
             <StatusPill label={t('staffClients.client.cancelled')} />
           ) : (
             <InvoicePill invoice={invoice} />
@@ -61,7 +62,7 @@ const ClientHistory = ({ client }) => {
     threads: (thread) => (
       <MenuRow
         key={thread.id}
-        {...TYPE_LOOKS[thread.type]}
+        {...typeLook(thread.type)}
         label={thread.subject}
         detail={formatDate(thread.last_message_at)}
         pill={<ThreadPill status={thread.status} />}
