@@ -12,18 +12,18 @@ import { createEvent, createExhibitor, fillMarket, hold } from '../support/popup
 import { confirmThroughFaults } from './support/faults.js';
 import { expect, test } from './support/test.js';
 
-let staff;
-test.beforeEach(async () => {
+const openCentre = async () => {
   await setUpCentre();
   await startOnMonday();
-  staff = await createStaff();
-});
+  return createStaff();
+};
 
 const mailsOf = (kind) => countRows('private.outbox where kind = $1', [kind]);
 
 test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refunded in 8', async ({
   page,
 }) => {
+  const staff = await openCentre();
   for (const { invoice_id: id } of await fillMarket(await createEvent({ rows: 5, cols: 10 }))) {
     await payInvoice(staff, { id });
   }
@@ -64,6 +64,7 @@ test('from Home, a market of 50 is postponed in 6 taps, and cancelled and refund
 test('on the map, staff give a spot, swap two exhibitors, release a hold and block', async ({
   page,
 }) => {
+  const staff = await openCentre();
   const { id, spots } = await createEvent();
   await createRecord({ full_name: 'Marie Grondin' });
   await createExhibitor(staff, spots.B3, { p_category: 'artisanat' });
@@ -99,6 +100,7 @@ test('on the map, staff give a spot, swap two exhibitors, release a hold and blo
 test('on market day the roster is searched, ticked, exported and read whole offline', async ({
   page,
 }) => {
+  const staff = await openCentre();
   await fillMarket(await createEvent({ rows: 5, cols: 10 }));
   await sql(
     `update applications set brand_name = 'L''Atelier Ti-Kâz' where brand_name = 'Marque E9'`,
