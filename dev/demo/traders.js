@@ -22,6 +22,7 @@ export const TRADERS = Array.from({ length: WARES.length * PLACES.length }, (_, 
     category,
     details: {
       full_name: `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
+      email: index % 25 === 9 ? null : `exposant${index + 1}@varangue.test`,
       phone: `+2626925010${String(index).padStart(2, '0')}`,
     },
   };

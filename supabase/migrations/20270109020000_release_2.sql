@@ -7257,6 +7257,9 @@ begin
     update public.applications set arrived_at = null, free_exit_until = least(
       private.now() + interval '7 days', private.reunion_instant(p_start_date, '00:00'))
     where event_id = p_event_id and status = 'accepted';
+    -- An account deleted once the old dates had passed left its spot allocated.
+    perform private.set_spot_status(id, 'available') from public.spots
+    where event_id = p_event_id and status = 'allocated' and not private.is_applied_for(id);
 
     foreach v_application in array private.lock_exhibitors(p_event_id) loop
       v_application := private.reinvoice_stall(v_application, v_event, 'Marché reporté : ' || v_reason);

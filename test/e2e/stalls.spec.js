@@ -211,14 +211,18 @@ test('400 spots load from one call, zoom and pan, and a change redraws one spot'
     .toBeCloseTo(1.6, 1);
   const { x } = await middle.boundingBox();
   await page.mouse.move(300, 400);
-  const touched = await page.evaluate(() => document.elementFromPoint(300, 400).closest('[aria-label]').ariaLabel.split(',')[0]);
+  const touched = await page.evaluate(
+    () => document.elementFromPoint(300, 400).closest('[aria-label]').ariaLabel.split(',')[0],
+  );
   await page.mouse.down();
   await page.mouse.move(60, 200, { steps: 8 });
   await page.mouse.up();
   await expect.poll(async () => (await middle.boundingBox()).x).toBeLessThan(x - 150);
   expect(calls).not.toContain('hold_spot');
   // Only the plan has moved, and the spot under the finger has shown that it was pressed.
-  expect(new Set([...(await redrawn.jsonValue()), touched])).toEqual(new Set(['Spot K11', 'Stall map', touched]));
+  expect(new Set([...(await redrawn.jsonValue()), touched])).toEqual(
+    new Set(['Spot K11', 'Stall map', touched]),
+  );
 
   await button(page, 'Zoom out').focus();
   await page.keyboard.press('Shift+Tab');

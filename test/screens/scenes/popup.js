@@ -84,7 +84,12 @@ const clientScenes = [
   { name: 'map-waiting', as: 'longName', path: event('full'), act: mapDrawn },
   { name: 'map-offer', as: 'samuel', path: event('full'), act: mapDrawn },
   { name: 'map-small', as: 'newcomer', path: event('night'), act: mapDrawn },
-  { name: 'form-required', as: 'elodie', path: form('fair', 'A1') },
+  {
+    name: 'form-required',
+    as: 'elodie',
+    path: form('fair', 'A1'),
+    act: (page, t) => card(page, t('popup.form.billing')).scrollIntoViewIfNeeded(),
+  },
   { name: 'stall', path: application('postponed', 'A3'), states: true },
   {
     name: 'stall-withdraw',

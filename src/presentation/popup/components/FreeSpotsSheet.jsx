@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/cards/Card';
 import QueryList from '../../../components/lists/QueryList';
 import Sheet from '../../../components/modals/Sheet';
+import { levelOf, priceLevels } from '../../shared/map/priceLevels';
 import SpotSummary from '../../shared/popup/SpotSummary';
 
 /** The map as plain text, cheapest first: it follows the text size and is quick to hear. */
 const FreeSpotsSheet = ({ map, canPick, onPick, onClose }) => {
   const { t } = useTranslation();
+  const levels = priceLevels(map.data.spots);
   const items = map.data.spots
     .filter((spot) => spot.status === 'available')
     .sort((a, b) => a.price_cents - b.price_cents);
@@ -24,7 +26,7 @@ const FreeSpotsSheet = ({ map, canPick, onPick, onClose }) => {
               onPick(spot);
             }}
           >
-            <SpotSummary spot={spot} look="available" />
+            <SpotSummary spot={spot} look="available" level={levelOf(spot, levels)} />
           </Card>
         )}
         empty={{

@@ -7,6 +7,7 @@ import Drawing from './Drawing';
 import Stalls from './Stalls';
 import { MAX_ZOOM } from './camera';
 import { repeat } from './plan';
+import { levelOf } from './priceLevels';
 
 // On a phone with three pixels to the point: about 29 MB however large the market, and no side
 // longer than an old graphics chip's largest texture.
@@ -58,12 +59,11 @@ const Ground = ({ plan: { width, height, aisles, cells }, levels }) => {
           strokeLinecap="round"
         />
       )}
-      {levels.map(({ from, to, color, pattern }) => (
+      {levels.map((level) => (
         <Stalls
-          key={color}
-          cells={cells.filter(({ place }) => place.price_cents >= from && place.price_cents <= to)}
-          color={color}
-          pattern={pattern}
+          key={level.color}
+          cells={cells.filter(({ place }) => levelOf(place, levels) === level)}
+          {...level}
         />
       ))}
       <Bunting from={PALM} to={width - PALM} y={PALM - 8} />

@@ -9,7 +9,7 @@ import { space } from '../../../constants/theme';
 const MapBar = ({ camera, children }) => {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" style={styles.bar}>
+    <Row gap="xs" style={styles.bar}>
       {children}
       <IconButton
         icon="remove"
@@ -28,7 +28,7 @@ const MapBar = ({ camera, children }) => {
 };
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
 });
 
 export default MapBar;

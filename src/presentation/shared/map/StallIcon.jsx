@@ -9,8 +9,8 @@ import { CELL } from './plan';
 // A browser would draw it in a serif; phones use the system font.
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
 
-/** A stall outside the map, beside the spot that a card is about. */
-const StallIcon = ({ height, look, label }) => {
+/** A stall outside the map, beside the spot that a card is about. `level` gives it a price's awning. */
+const StallIcon = ({ height, look, level, label }) => {
   const { paint, ink } = lookNamed(look);
   return (
     <Svg
@@ -19,7 +19,7 @@ const StallIcon = ({ height, look, label }) => {
       height={height}
       viewBox={`0 0 ${CELL.width} ${CELL.height}`}
     >
-      <Stalls {...paint} />
+      <Stalls {...paint} {...level} />
       <Text
         x={CELL.width / 2}
         y={57}

@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '../../../components/layout/useIsWide';
 import Ground from './Ground';
 import Legend from './Legend';
 import Sign from './Sign';
@@ -50,9 +51,10 @@ const StallMap = ({
   });
   const lookOf = ({ id, status }) => {
     if (id === chosenId) return chosenLook;
+    if (!onPick && status === 'available') return 'unsold';
     return selectedIds.includes(id) ? 'selected' : status;
   };
-  const reading = brandOf ? 'brands' : 'prices';
+  const reading = !useIsWide() && brandOf ? 'brands' : 'prices';
 
   return (
     <Viewport

@@ -7,8 +7,6 @@ const dashed = (color) => ({ borderWidth: 2, borderStyle: 'dashed', borderColor:
 const chosen = {
   isChosen: true,
   isPriced: true,
-  icon: 'checkmark-circle',
-  tone: tones.accent,
   ink: colors.inverse,
   priceInk: colors.text,
   paint: { color: colors.accent, trim: colors.sun, wall: colors.accent, counter: colors.sun },
@@ -36,6 +34,8 @@ const LOOKS = {
     hasTick: true,
     cover: { borderWidth: 3, borderColor: colors.accent },
   },
+  // Free, on a map that only shows where another one is.
+  unsold: { ink: colors.secondary, cover: veil(scenery.paving) },
   held: {
     icon: 'time',
     tone: tones.warning,

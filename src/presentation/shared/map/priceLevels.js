@@ -18,3 +18,5 @@ export const priceLevels = (spots) => {
     to: prices[Math.ceil(((index + 1) * prices.length) / length) - 1],
   }));
 };
+
+export const levelOf = (spot, levels) => levels.find(({ to }) => spot.price_cents <= to);

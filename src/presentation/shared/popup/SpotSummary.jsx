@@ -5,9 +5,9 @@ import { size } from '../../../constants/theme';
 import StallIcon from '../map/StallIcon';
 import { formatSpot, formatSpotPrices } from './wording';
 
-const SpotSummary = ({ spot, look }) => (
+const SpotSummary = ({ spot, look, level }) => (
   <Row>
-    <StallIcon look={look} label={spot.label} height={size.control} />
+    <StallIcon look={look} level={level} label={spot.label} height={size.control} />
     <Stack gap="xxs" fill>
       <Text variant="strong">{formatSpot(spot)}</Text>
       <Text variant="caption" color="secondary">

@@ -21,6 +21,15 @@ import DecisionBar from './components/DecisionBar';
 const StaffApplicationScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useStaffApplication(route.params.applicationId);
+  const describeCategory = ({ categories, category }) => {
+    const counts = countCategory(categories, category);
+    return t(
+      counts.accepted + counts.pending > 0
+        ? 'popup.review.category'
+        : 'popup.review.firstOfCategory',
+      counts,
+    );
+  };
 
   return (
     <Screen title={t('popup.review.title')}>
@@ -42,10 +51,7 @@ const StaffApplicationScreen = ({ route }) => {
                       tone="accent"
                       icon="pricetags"
                       title={application.category}
-                      text={t(
-                        'popup.review.category',
-                        countCategory(application.categories, application.category),
-                      )}
+                      text={describeCategory(application)}
                     />
                   </ApplicationSummary>
                   <Menu title={t('popup.review.client')}>

@@ -9,10 +9,14 @@ import QueryView from '../../../components/lists/QueryView';
 import { useStaffEvent } from '../../../lib/staffPopup';
 import CoverCard from '../../shared/popup/CoverCard';
 import EventNotes from '../../shared/popup/EventNotes';
+import CancelEventSheet from './components/CancelEventSheet';
+import DeleteEventDialog from './components/DeleteEventDialog';
 import EventActions from './components/EventActions';
 import EventMenu from './components/EventMenu';
 import EventOverview from './components/EventOverview';
 import EventSheet from './components/EventSheet';
+import NoteSheet from './components/NoteSheet';
+import PostponeSheet from './components/PostponeSheet';
 import PublishBar from './components/PublishBar';
 import RefundsBar from './components/RefundsBar';
 
@@ -20,8 +24,9 @@ const StaffEventScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { eventId } = route.params;
   const query = useStaffEvent(eventId, { live: false });
-  const [isEditing, setEditing] = useState(false);
+  const [opened, setOpened] = useState(null);
   const event = query.data?.event;
+  const modal = { event, onClose: () => setOpened(null) };
 
   return (
     <Screen
@@ -31,7 +36,7 @@ const StaffEventScreen = ({ route, navigation }) => {
           <IconButton
             icon="create-outline"
             label={t('popup.manage.edit')}
-            onPress={() => setEditing(true)}
+            onPress={() => setOpened('edit')}
           />
         )
       }
@@ -46,7 +51,7 @@ const StaffEventScreen = ({ route, navigation }) => {
                 </CoverCard>
                 <>
                   <EventMenu page={page} />
-                  <EventActions page={page} />
+                  <EventActions page={page} onOpen={setOpened} />
                   <EventNotes title={t('popup.notes.sent')} notes={page.notes} />
                 </>
               </Columns>
@@ -59,13 +64,11 @@ const StaffEventScreen = ({ route, navigation }) => {
           </>
         )}
       </QueryView>
-      {isEditing && (
-        <EventSheet
-          event={event}
-          hasFixedDates={!query.data.can_delete}
-          onClose={() => setEditing(false)}
-        />
-      )}
+      {opened === 'edit' && <EventSheet hasFixedDates={!query.data.can_delete} {...modal} />}
+      {opened === 'note' && <NoteSheet {...modal} />}
+      {opened === 'postpone' && <PostponeSheet {...modal} />}
+      {opened === 'cancelEvent' && <CancelEventSheet {...modal} />}
+      {opened === 'deleteEvent' && <DeleteEventDialog {...modal} />}
     </Screen>
   );
 };

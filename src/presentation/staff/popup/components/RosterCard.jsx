@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import IconButton from '../../../../components/buttons/IconButton';
 import Touchable from '../../../../components/buttons/Touchable';
@@ -17,8 +17,8 @@ import { setArrived } from '../../../../lib/staffMarket';
 import { call } from '../../../shared/clients/reach';
 import StallIcon from '../../../shared/map/StallIcon';
 
-// What a brand and its pill need beside the stall. With less, the buttons go under them.
-const IDENTITY_WIDTH = 190;
+// What a brand and its pill need at the normal text size. With less, the buttons go under them.
+const IDENTITY_WIDTH = 145;
 
 const pillOf = ({ status, balance_cents: owed }, t) => {
   if (status !== 'accepted') return { label: t('popup.roster.undecided') };
@@ -30,6 +30,7 @@ const pillOf = ({ status, balance_cents: owed }, t) => {
 const RosterCard = ({ entry, onTick }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { id, brand_name: brand, phone } = entry;
   const label = t('popup.roster.arrivedName', { brand });
   const arrival = useAction((arrived, write) => setArrived(id, arrived, write), {
@@ -44,14 +45,16 @@ const RosterCard = ({ entry, onTick }) => {
     <Card style={styles.card}>
       <Row wrap gap="sm" justify="flex-end">
         <Touchable
-          style={styles.identity}
+          style={[styles.identity, { flexBasis: IDENTITY_WIDTH * fontScale }]}
           onPress={() => navigation.navigate('StaffApplication', { applicationId: id })}
         >
-          <StallIcon
-            look={isAccepted ? 'mine' : 'held'}
-            label={entry.label}
-            height={size.control}
-          />
+          {width >= size.narrow && (
+            <StallIcon
+              look={isAccepted ? 'mine' : 'held'}
+              label={entry.label}
+              height={size.control}
+            />
+          )}
           <Stack gap="xxs" fill align="flex-start">
             <Text variant="strong" numberOfLines={2}>
               {brand}
@@ -100,7 +103,6 @@ const styles = StyleSheet.create({
   card: { padding: space.md },
   identity: {
     flexGrow: 1,
-    flexBasis: IDENTITY_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
