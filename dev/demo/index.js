@@ -6,6 +6,7 @@ import { setUpCentre } from './centre.js';
 import closures from './closures.js';
 import documents from './documents.js';
 import domiciliation from './domiciliation.js';
+import history from './history/index.js';
 import invoices from './invoices.js';
 import { LOGINS } from './logins.js';
 import marketLife from './marketLife.js';
@@ -23,6 +24,7 @@ const STORIES = [
   domiciliation,
   messages,
   invoices,
+  history,
   callers,
 ];
 
