@@ -1,10 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { rpc, rpcOnce } from './core/calls';
-import { usePagedRpc, useRpc } from './core/queries';
+import { SEARCH_KEPT_MS, usePagedRpc, useRpc } from './core/queries';
 import { patchReply } from './core/replies';
-
-const SEARCH_KEPT_MS = 60_000;
 
 /** The last results stay in view while the next ones load. Only the full list is kept offline. */
 export const useClients = (search) =>

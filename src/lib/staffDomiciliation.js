@@ -1,10 +1,14 @@
 import { invoke, rpc, rpcOnce } from './core/calls';
-import { usePagedRpc } from './core/queries';
+import { SEARCH_KEPT_MS, usePagedRpc } from './core/queries';
 import { showFile } from './domiciliation';
 import { uploadFile } from './files/storage';
 
 export const useDomiciliationQueue = (queue, search) =>
-  usePagedRpc('staff_domiciliations', search ? { p_search: search } : { p_queue: queue });
+  usePagedRpc(
+    'staff_domiciliations',
+    search ? { p_search: search } : { p_queue: queue },
+    search && { gcTime: SEARCH_KEPT_MS },
+  );
 
 export const rejectFile = (fileId, reason, write) =>
   rpcOnce(write, 'reject_domiciliation', { p_file_id: fileId, p_reason: reason }).then(

@@ -1,12 +1,13 @@
 import { rpc, rpcOnce } from './core/calls';
-import { usePagedRpc } from './core/queries';
+import { SEARCH_KEPT_MS, usePagedRpc } from './core/queries';
 import { patchRow } from './core/replies';
 import { showFile } from './domiciliation';
 import { uploadFile } from './files/storage';
 
 export const useTodaysPost = () => usePagedRpc('todays_post');
 
-export const useAddressees = (search) => usePagedRpc('post_addressees', { p_search: search });
+export const useAddressees = (search) =>
+  usePagedRpc('post_addressees', { p_search: search }, { gcTime: SEARCH_KEPT_MS });
 
 const entryArgs = async ({ kind, sender, note, photo }, clientId) => ({
   p_kind: kind,

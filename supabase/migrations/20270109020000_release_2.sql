@@ -7190,10 +7190,10 @@ AS $function$
   with requested as (
     update public.domiciliation_files f set id_requested_for = id_expires_on
     where id = any (array(
-      select id from public.domiciliation_files
+      select d.id from public.domiciliation_files d join public.profiles p on p.id = d.user_id
       where status in ('active', 'suspended') and id_requested_for is distinct from id_expires_on
         and id_expires_on < private.today()
-      limit 500 for no key update skip locked))
+      limit 500 for key share of p skip locked for no key update of d skip locked))
     returning user_id, private.dossier_heading(f) || jsonb_build_object('expired_on', id_expires_on) as data)
   select count(*) from requested, private.mail_client(user_id, 'id_requested', data)
 $function$;

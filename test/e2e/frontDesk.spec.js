@@ -125,7 +125,7 @@ test('30 letters each take a search and 2 taps on one screen, and a company gets
   for (let letter = 0; letter < 30; letter += 1) {
     const serial = 10 + (letter % 10);
     await page.keyboard.insertText(sampleSiren(serial));
-    await card(page, `Société ${serial} SARL`).click();
+    await card(page, `Société ${serial} Gérant`).click();
     await button(page, 'Letter').click();
     await expect(search).toHaveValue('');
     await expect(search).toBeFocused();
@@ -138,6 +138,12 @@ test('30 letters each take a search and 2 taps on one screen, and a company gets
   expect(
     await sql(`select jsonb_array_length(data -> 'items') as items from private.outbox`),
   ).toEqual(Array(10).fill({ items: 3 }));
+
+  await search.fill(sampleSiren(10));
+  await button(page, 'Hand over all (3)').click();
+  await button(page, 'Hand over').click();
+  await expect(text(page, '3 items handed over')).toBeVisible();
+  await expect(button(page, 'Hand over all (3)')).toHaveCount(0);
 });
 
 test('two taps on Mark collected mark one letter, and the rest is corrected, removed or handed over', async ({

@@ -5,6 +5,9 @@ import { useCallback, useEffect } from 'react';
 import { firstPageOnly } from './cache';
 import { rpc } from './calls';
 
+/** How long the results of a search stay in the cache once they have left the screen. */
+export const SEARCH_KEPT_MS = 60_000;
+
 /**
  * A screen's read: shows the cached copy at once and refreshes it whenever the screen comes into
  * view. A screen out of view sends nothing. `options` are TanStack Query's.

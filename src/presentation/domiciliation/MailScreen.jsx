@@ -21,7 +21,7 @@ const MailScreen = ({ route, navigation }) => {
       subtitle={post.data?.legal_name}
       footer={
         desk &&
-        Boolean(desk.mark.error || post.data.waiting_ids.length) && (
+        Boolean(desk.mark.error || post.data.waiting_ids.length > 1) && (
           <BottomBar>
             <ErrorNotice error={desk.mark.error} />
             <HandOverButton company={post.data} />

@@ -65,16 +65,16 @@ grant execute on function public.send_domiciliation_id, public.record_id_expiry 
 create index domiciliation_ids_to_request on public.domiciliation_files (id_expires_on)
 where status in ('active', 'suspended') and id_requested_for is distinct from id_expires_on;
 
--- One e-mail for each ID that has expired.
+-- One e-mail for each ID that has expired. It waits for no lock, and leaves those for the next run.
 create function public.request_new_ids() returns bigint
 language sql security definer set search_path = '' as $$
   with requested as (
     update public.domiciliation_files f set id_requested_for = id_expires_on
     where id = any (array(
-      select id from public.domiciliation_files
+      select d.id from public.domiciliation_files d join public.profiles p on p.id = d.user_id
       where status in ('active', 'suspended') and id_requested_for is distinct from id_expires_on
         and id_expires_on < private.today()
-      limit 500 for no key update skip locked))
+      limit 500 for key share of p skip locked for no key update of d skip locked))
     returning user_id, private.dossier_heading(f) || jsonb_build_object('expired_on', id_expires_on) as data)
   select count(*) from requested, private.mail_client(user_id, 'id_requested', data)
 $$;

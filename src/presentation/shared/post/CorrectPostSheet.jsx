@@ -49,10 +49,11 @@ const CorrectPostSheet = ({ item, onClose }) => {
             label={t('post.kind')}
             options={Object.keys(POST_ICONS).map((value) => ({ value, label: kindInWords(value) }))}
           />
-          <PostFields form={form} uploading={save.busy} />
-          {Boolean(item.photo_key) && (
-            <CheckField form={form} name="keepsPhoto" label={t('post.keepPhoto')} />
-          )}
+          <PostFields form={form} uploading={save.busy}>
+            {Boolean(item.photo_key) && (
+              <CheckField form={form} name="keepsPhoto" label={t('post.keepPhoto')} />
+            )}
+          </PostFields>
           <Button
             small
             variant="danger"

@@ -16,7 +16,8 @@ export const postSchema = object({
   photo: mixed().nullable(),
 });
 
-const PostFields = ({ form, uploading }) => {
+/** Children go under the photo. */
+const PostFields = ({ form, uploading, children }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -36,6 +37,7 @@ const PostFields = ({ form, uploading }) => {
         uploading={uploading}
         optional
       />
+      {children}
       <TextField form={form} name="note" label={t('post.note')} optional />
     </>
   );

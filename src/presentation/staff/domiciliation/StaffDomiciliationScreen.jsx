@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Button from '../../../components/buttons/Button';
 import Card from '../../../components/cards/Card';
 import Divider from '../../../components/layout/Divider';
 import Screen from '../../../components/layout/Screen';
@@ -66,7 +67,13 @@ const StaffDomiciliationScreen = ({ route, navigation }) => {
               </Card>
               <StandingNotice file={file} audience="staff" />
               <SameCompanyNotice others={file.same_company} />
-              <ExpiredIdNotice file={file} audience="staff" />
+              <ExpiredIdNotice file={file} audience="staff">
+                <Button
+                  small
+                  label={t('domiciliation.identity.record')}
+                  onPress={() => setTask('identity')}
+                />
+              </ExpiredIdNotice>
               {file.resubmission && <ResubmissionCard resubmission={file.resubmission} />}
               <PostMenu file={file} />
               <PapersMenu file={file} withOriginal />

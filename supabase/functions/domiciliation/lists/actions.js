@@ -6,7 +6,7 @@ import { LISTS } from './lists.js';
 import { renderList } from './renderList.js';
 
 // What a function can print within its CPU time.
-const MAX_PRINTED_ROWS = 2500;
+const MAX_PRINTED_ROWS = 2000;
 
 const sourceOf = ({ kind = null, day }, { asCaller }) =>
   asCaller('legal_list_source', { p_kind: kind, p_day: day });

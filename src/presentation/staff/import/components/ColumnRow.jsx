@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Touchable from '../../../../components/buttons/Touchable';
+import Choices from '../../../../components/inputs/Choices';
 import Row from '../../../../components/layout/Row';
 import Stack from '../../../../components/layout/Stack';
 import Sheet from '../../../../components/modals/Sheet';
@@ -11,7 +12,6 @@ import Icon from '../../../../components/text/Icon';
 import Text from '../../../../components/text/Text';
 import { size, space } from '../../../../constants/theme';
 import { FIELDS } from '../../../../lib/import/fields';
-import Choice from './Choice';
 
 /** A column of the file, with its first value and the field that it fills. A tap changes that field. */
 const ColumnRow = ({ table, column, field, onChange }) => {
@@ -42,10 +42,9 @@ const ColumnRow = ({ table, column, field, onChange }) => {
       </Touchable>
       {isChoosing && (
         <Sheet title={heading} onClose={() => setChoosing(false)}>
-          <Choice
+          <Choices
             label={t('import.columns.question')}
-            options={[...FIELDS, null]}
-            labelOf={labelOf}
+            options={[...FIELDS, null].map((value) => ({ value, label: labelOf(value) }))}
             value={field}
             onChange={(chosen) => {
               setChoosing(false);

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/buttons/Button';
 import Menu from '../../../../components/cards/Menu';
 import Notice from '../../../../components/feedback/Notice';
+import Choices from '../../../../components/inputs/Choices';
 import Sheet from '../../../../components/modals/Sheet';
 import { MAX_IMPORT_ROWS } from '../../../../constants/limits';
 import { dateOrderOf } from '../../../../lib/import/readRows';
-import Choice from './Choice';
 import ColumnRow from './ColumnRow';
 
 const matchOf = (table) => ({ table, fields: table.fields });
@@ -51,19 +51,20 @@ const ColumnsSheet = ({ source, initialMatch, onConfirm, onClose }) => {
       }
     >
       {source.tables.length > 1 && (
-        <Choice
+        <Choices
           label={t('import.columns.sheet')}
-          options={source.tables}
-          labelOf={({ sheet }) => sheet}
-          value={table}
-          onChange={(chosen) => setMatch(matchOf(chosen))}
+          options={source.tables.map(({ sheet }, value) => ({ value, label: sheet }))}
+          value={source.tables.indexOf(table)}
+          onChange={(index) => setMatch(matchOf(source.tables[index]))}
         />
       )}
       {!provenOrder && (
-        <Choice
+        <Choices
           label={t('import.columns.dateOrder')}
-          options={['dayFirst', 'monthFirst']}
-          labelOf={(order) => t(`import.columns.${order}`)}
+          options={['dayFirst', 'monthFirst'].map((value) => ({
+            value,
+            label: t(`import.columns.${value}`),
+          }))}
           value={dateOrder}
           onChange={(order) => setMatch({ ...match, dateOrder: order })}
         />

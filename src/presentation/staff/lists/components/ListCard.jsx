@@ -51,7 +51,7 @@ const ListCard = ({ kind, list, summary, isDue, isLoading, children }) => {
             key={format}
             small
             fill
-            variant="secondary"
+            variant={isDue && format === 'pdf' ? 'primary' : 'secondary'}
             icon="download-outline"
             label={format.toUpperCase()}
             busy={share.busy && share.input === format}
@@ -62,7 +62,7 @@ const ListCard = ({ kind, list, summary, isDue, isLoading, children }) => {
       </Row>
       {isDue && (
         <Button
-          small
+          variant="link"
           label={t('legalLists.mark.action')}
           disabled={isLoading}
           onPress={() => setMarking(true)}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../../components/buttons/Button';
 import QueryList from '../../../../components/lists/QueryList';
 import { useAddressees } from '../../../../lib/staffPost';
-import FileCard from '../../../shared/domiciliation/FileCard';
 import HandOverDialog from '../../../shared/post/HandOverDialog';
+import AddresseeCard from './AddresseeCard';
 
 const Addressees = ({ search, onChoose }) => {
   const { t } = useTranslation();
@@ -15,17 +14,11 @@ const Addressees = ({ search, onChoose }) => {
       <QueryList
         query={useAddressees(search)}
         renderItem={(file) => (
-          <FileCard file={file} audience="staff" onPress={() => onChoose(file)}>
-            {file.waiting_ids.length > 0 && (
-              <Button
-                small
-                variant="secondary"
-                icon="file-tray-full-outline"
-                label={t('post.handOver.action', { total: file.waiting_ids.length })}
-                onPress={() => setVisitor(file)}
-              />
-            )}
-          </FileCard>
+          <AddresseeCard
+            file={file}
+            onChoose={() => onChoose(file)}
+            onHandOver={() => setVisitor(file)}
+          />
         )}
         empty={{
           icon: 'search',
