@@ -32,7 +32,7 @@ create table public.bookings (
 );
 create index on public.bookings (user_id, date, lower(halves), id);
 create index on public.bookings (date, room_id) where status = 'confirmed';
-create index on public.bookings (room_id) where status = 'cancelled';
+create index on public.bookings (room_id, date);
 create index on public.bookings (series_id, date) where series_id is not null;
 
 alter table public.bookings enable row level security;

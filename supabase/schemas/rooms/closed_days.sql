@@ -20,16 +20,23 @@ language sql stable as $$
   where p_date between start_date and end_date and (room_id is null or room_id = p_room_id)
 $$;
 
--- Without a room, what is closed in every room.
+-- What a closure or a weekday closes on p_dates, which run in order. A null room_id means every room.
+create function private.closed_times(p_dates date[]) returns table (room_id uuid, date date, halves int4range)
+language sql stable as $$
+  select c.room_id, d, private.slot_halves(c.slot)
+  from unnest(p_dates) d join public.closures c on d between c.start_date and c.end_date
+  where c.end_date >= p_dates[1]
+  union all
+  select null, d, private.slot_halves('DAY') from unnest(p_dates) d
+  where date_part('isodow', d)::int <> all ((select open_weekdays from public.centre)::int[])
+$$;
+
 create function private.closed_halves(p_room_id uuid, p_date date) returns int4multirange
 language plpgsql stable set search_path = '' as $$
 begin
   return (
-    select case when date_part('isodow', p_date)::int = any (open_weekdays)
-      then (
-        select coalesce(range_agg(private.slot_halves(slot)), '{}') from private.closures_on(p_room_id, p_date))
-      else multirange(private.slot_halves('DAY')) end
-    from public.centre);
+    select coalesce(range_agg(halves), '{}') from private.closed_times(array[p_date])
+    where room_id is null or room_id = p_room_id);
 end $$;
 
 -- Whether any part of the slot is closed.

@@ -21,13 +21,9 @@ const SlotSummary = ({ room, dates, slot, trailing, children }) => {
       <RoomPhoto room={room} style={styles.photo} />
       <Stack gap="xxs" fill align="flex-start">
         <Text variant="cardTitle">
-          {dates.length > 1
-            ? dotted(
-                t('rooms.dates.count', { count: dates.length }),
-                t('rooms.calendar.range', { from, until: dates.at(-1) }),
-              )
-            : capitalize(formatDate(from, isThisYear ? 'longDay' : 'longDate'))}
+          {dates.length > 1 ? t('rooms.dates.count', { count: dates.length }) : capitalize(formatDate(from, isThisYear ? 'longDay' : 'longDate'))}
         </Text>
+        {dates.length > 1 && <Text variant="label">{t('rooms.calendar.range', { from, until: dates.at(-1) })}</Text>}
         <Text variant="label" color="secondary" numberOfLines={2}>
           {room.name}
         </Text>

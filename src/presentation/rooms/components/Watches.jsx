@@ -8,7 +8,8 @@ import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Row from '../../../components/layout/Row';
 import Stack from '../../../components/layout/Stack';
 import StatusPill from '../../../components/pills/StatusPill';
-import { dayAndSlot, dotted } from '../../shared/rooms/slotWords';
+import { capitalize, formatDate } from '../../../utils/format';
+import { dayAndSlot, dotted, slotName } from '../../shared/rooms/slotWords';
 import { useWatching } from './useWatching';
 
 /** The taken slots that the client is waiting for. */
@@ -27,8 +28,8 @@ const Watches = ({ watches }) => {
                 <MenuRow
                   icon="notifications-outline"
                   tone={isFree ? 'success' : 'neutral'}
-                  label={dayAndSlot(place)}
-                  detail={room.name}
+                  label={capitalize(formatDate(date, 'shortDay'))}
+                  detail={dotted(slotName(slot), room.name)}
                   pill={isFree && <StatusPill tone="success" label={t('rooms.watch.free')} />}
                   onPress={() =>
                     navigation.navigate('Room', isFree ? place : { roomId: room.id, date })

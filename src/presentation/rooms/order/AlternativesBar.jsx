@@ -8,8 +8,8 @@ import BottomBar from '../../../components/layout/BottomBar';
 import { AppError } from '../../../lib/core/errors';
 import { useAlternatives } from '../../../lib/rooms';
 import { capitalize, formatDate } from '../../../utils/format';
+import Shelf from '../../shared/rooms/Shelf';
 import RoomChip from './RoomChip';
-import Shelf from './Shelf';
 
 const SLOT_TAKEN = new AppError('slot_taken');
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Notice from '../../../components/feedback/Notice';
 import BottomBar from '../../../components/layout/BottomBar';
 import Row from '../../../components/layout/Row';
 import IconText from '../../../components/text/IconText';
@@ -26,12 +25,7 @@ const ChangeBar = ({ order }) => {
       {order.isReady && (
         <>
           {dropped.length > 0 && (
-            <Notice
-              tone="warning"
-              text={t('rooms.change.dropped', {
-                names: dropped.map(({ name }) => name).join(', '),
-              })}
-            />
+            <IconText icon="warning" color="warning">{t('rooms.change.dropped', { names: dropped.map(({ name }) => name).join(', ') })}</IconText>
           )}
           <CancelTerms order={order} />
           <IconText icon="receipt-outline">

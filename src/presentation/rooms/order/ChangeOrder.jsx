@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme';
 import { moveBooking } from '../../../lib/bookings';
 import { useEditForm } from '../../../lib/core/useEditForm';
+import Shelf from '../../shared/rooms/Shelf';
 import { orderSchema, orderValues } from '../../shared/rooms/orderForm';
 import { dayAndSlot, dotted } from '../../shared/rooms/slotWords';
 import { useOrder } from '../../shared/rooms/useOrder';
 import ChangeBar from './ChangeBar';
 import OrderPage from './OrderPage';
 import RoomChip from './RoomChip';
-import Shelf from './Shelf';
 
 /** A booking on its calendar, in the room `roomId` or else its own, ready to be changed. */
 const ChangeOrder = ({ query, roomId, onRoom, onDone }) => {

@@ -7,7 +7,7 @@ import Card from '../../../components/cards/Card';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Chip from '../../../components/inputs/Chip';
 import Row from '../../../components/layout/Row';
-import Text from '../../../components/text/Text';
+import IconText from '../../../components/text/IconText';
 import { space } from '../../../constants/theme';
 import { HALVES } from '../../../lib/rooms';
 import { markOf } from '../../shared/calendar/markOf';
@@ -31,7 +31,7 @@ const TakenSlots = ({ room, day }) => {
         <Card style={styles.card}>
           <Row wrap gap="sm" role="group" aria-label={t('rooms.watch.ask')}>
             <View style={[styles.question, taken.length > 1 && styles.ownLine]}>
-              <Text variant="label">{t('rooms.watch.ask')}</Text>
+              <IconText icon="notifications-outline" variant="label" color="text">{t('rooms.watch.ask')}</IconText>
             </View>
             {taken.map((slot) => {
               const isWatched = isSending(slot) ? watching.input.isWatched : watched.includes(slot);
@@ -39,7 +39,7 @@ const TakenSlots = ({ room, day }) => {
                 <Chip
                   key={slot}
                   role="checkbox"
-                  icon={isWatched ? 'notifications' : 'notifications-outline'}
+                  icon={isWatched && 'notifications'}
                   label={slotName(slot)}
                   selected={isWatched}
                   disabled={watching.offline}

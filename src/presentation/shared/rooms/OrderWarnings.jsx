@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Notice from '../../../components/feedback/Notice';
+import IconText from '../../../components/text/IconText';
 import { AppError } from '../../../lib/core/errors';
-import { listDates } from './slotWords';
 
 const DATE_REFUSALS = ['slot_taken', 'room_closed', 'date_out_of_window'];
 
@@ -27,14 +27,9 @@ const OrderWarnings = ({ order: { action, several, leftOut, price, earlierCents 
         />
       )}
       {leftOut.length > 0 && (
-        <Notice
-          role="status"
-          tone="warning"
-          title={
-            several ? t('rooms.dates.leftOut', { count: leftOut.length }) : t('rooms.dates.notFree')
-          }
-          text={several && listDates(leftOut)}
-        />
+        <IconText role="status" icon="warning" color="warning">
+          {several ? t('rooms.dates.leftOut', { count: leftOut.length }) : t('rooms.dates.notFree')}
+        </IconText>
       )}
     </>
   );

@@ -16,7 +16,7 @@ import { listDates } from './slotWords';
 /** The chosen day or dates, over their slots. `canRepeat` offers to tick them week after week. */
 const SlotPicker = ({ order, canRepeat }) => {
   const { t } = useTranslation();
-  const { day, dates, ticked, weeks } = order;
+  const { day, dates, ticked, leftOut, weeks } = order;
 
   // Among several dates, a slot is on offer while it is free on any of them.
   const stateOf = (slot) => {
@@ -37,6 +37,9 @@ const SlotPicker = ({ order, canRepeat }) => {
             <Text variant="caption" color="secondary">
               {listDates(dates) || t('rooms.dates.hint')}
             </Text>
+          )}
+          {!day && leftOut.length > 0 && (
+            <Text variant="caption" color="warning">{t('rooms.dates.leftOutList', { dates: listDates(leftOut) })}</Text>
           )}
         </Stack>
         {canRepeat && order.isReady && !weeks && (

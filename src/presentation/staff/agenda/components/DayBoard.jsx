@@ -57,7 +57,7 @@ const DayBoard = ({ board: day, onTap }) => {
           <RoomLine key={room.id} room={room} onTap={onTap} />
         ))}
       </Card>
-      {!day.in_window && (
+      {!day.in_window && day.rooms.some((room) => room.idle_slots.length > 0) && (
         <IconText icon="information-circle-outline" color="hint">
           {t('staffRooms.agenda.outOfWindow')}
         </IconText>
