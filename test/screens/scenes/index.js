@@ -9,6 +9,7 @@ import messages from './messages.js';
 import popup from './popup.js';
 import records from './records.js';
 import rooms from './rooms.js';
+import staffRooms from './staffRooms.js';
 
 /**
  * A scene opens the demo centre, once per language:
@@ -20,6 +21,7 @@ export default [
   home,
   account,
   rooms,
+  staffRooms,
   popup,
   documents,
   invoices,

@@ -2,7 +2,6 @@ import { LOGINS } from '../../../dev/demo/logins.js';
 import { dayFromToday, insert, one, sql } from '../../../dev/lib/database.js';
 import { button, field, radio } from '../../support/browser.js';
 import { createRoom } from '../../support/fixtures.js';
-import staffRooms from './staffRooms.js';
 
 const LONG_NAME = 'Grande salle de conférence des Hauts de Saint-Denis et du Brûlé';
 
@@ -154,5 +153,4 @@ export default [
     path: cancellable,
     act: tapping('rooms.cancel.open'),
   },
-  ...staffRooms,
 ].map((scene) => ({ as: 'client', ...scene }));

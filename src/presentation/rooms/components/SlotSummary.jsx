@@ -9,7 +9,7 @@ import { useViewer } from '../../../lib/home';
 import { capitalize, formatDate } from '../../../utils/format';
 import { inReunion } from '../../../utils/time';
 import RoomPhoto from '../../shared/rooms/RoomPhoto';
-import { dotted, slotWithHours } from '../../shared/rooms/slotWords';
+import { slotWithHours } from '../../shared/rooms/slotWords';
 
 /** When and where, beside the room's photo. Children go under the text. */
 const SlotSummary = ({ room, dates, slot, trailing, children }) => {
@@ -21,9 +21,13 @@ const SlotSummary = ({ room, dates, slot, trailing, children }) => {
       <RoomPhoto room={room} style={styles.photo} />
       <Stack gap="xxs" fill align="flex-start">
         <Text variant="cardTitle">
-          {dates.length > 1 ? t('rooms.dates.count', { count: dates.length }) : capitalize(formatDate(from, isThisYear ? 'longDay' : 'longDate'))}
+          {dates.length > 1
+            ? t('rooms.dates.count', { count: dates.length })
+            : capitalize(formatDate(from, isThisYear ? 'longDay' : 'longDate'))}
         </Text>
-        {dates.length > 1 && <Text variant="label">{t('rooms.calendar.range', { from, until: dates.at(-1) })}</Text>}
+        {dates.length > 1 && (
+          <Text variant="label">{t('rooms.calendar.range', { from, until: dates.at(-1) })}</Text>
+        )}
         <Text variant="label" color="secondary" numberOfLines={2}>
           {room.name}
         </Text>

@@ -25,7 +25,9 @@ const ChangeBar = ({ order }) => {
       {order.isReady && (
         <>
           {dropped.length > 0 && (
-            <IconText icon="warning" color="warning">{t('rooms.change.dropped', { names: dropped.map(({ name }) => name).join(', ') })}</IconText>
+            <IconText icon="warning" color="warning">
+              {t('rooms.change.dropped', { names: dropped.map(({ name }) => name).join(', ') })}
+            </IconText>
           )}
           <CancelTerms order={order} />
           <IconText icon="receipt-outline">

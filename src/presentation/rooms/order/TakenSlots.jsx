@@ -31,7 +31,9 @@ const TakenSlots = ({ room, day }) => {
         <Card style={styles.card}>
           <Row wrap gap="sm" role="group" aria-label={t('rooms.watch.ask')}>
             <View style={[styles.question, taken.length > 1 && styles.ownLine]}>
-              <IconText icon="notifications-outline" variant="label" color="text">{t('rooms.watch.ask')}</IconText>
+              <IconText icon="notifications-outline" variant="label" color="text">
+                {t('rooms.watch.ask')}
+              </IconText>
             </View>
             {taken.map((slot) => {
               const isWatched = isSending(slot) ? watching.input.isWatched : watched.includes(slot);

@@ -11,22 +11,18 @@ const DATE_REFUSALS = ['slot_taken', 'room_closed', 'date_out_of_window'];
 const OrderWarnings = ({ order: { action, several, leftOut, price, earlierCents } }) => {
   const { t } = useTranslation();
   const { error } = action;
-  if (error) {
-    const isOneOfSeveral = several && DATE_REFUSALS.includes(error.code);
-    return (
-      <ErrorNotice error={isOneOfSeveral ? new AppError('date_gone', error.details) : error} />
-    );
-  }
+  const isOneOfSeveral = several && DATE_REFUSALS.includes(error?.code);
   return (
     <>
-      {earlierCents !== null && (
+      <ErrorNotice error={isOneOfSeveral ? new AppError('date_gone', error.details) : error} />
+      {earlierCents !== null && error?.code !== 'price_changed' && (
         <Notice
           role="alert"
           tone="warning"
           title={t('rooms.prices.changed', { before: earlierCents, now: price.ttc_cents })}
         />
       )}
-      {leftOut.length > 0 && (
+      {leftOut.length > 0 && !DATE_REFUSALS.includes(error?.code) && (
         <IconText role="status" icon="warning" color="warning">
           {several ? t('rooms.dates.leftOut', { count: leftOut.length }) : t('rooms.dates.notFree')}
         </IconText>

@@ -39,7 +39,9 @@ const SlotPicker = ({ order, canRepeat }) => {
             </Text>
           )}
           {!day && leftOut.length > 0 && (
-            <Text variant="caption" color="warning">{t('rooms.dates.leftOutList', { dates: listDates(leftOut) })}</Text>
+            <Text variant="caption" color="warning">
+              {t('rooms.dates.leftOutList', { dates: listDates(leftOut) })}
+            </Text>
           )}
         </Stack>
         {canRepeat && order.isReady && !weeks && (

@@ -38,7 +38,8 @@ const DayCells = ({ room, day, compact, onTap }) => {
     if (day.slots[slot] === 'closed')
       return <IdleCell locked label={dotted(t('staffRooms.agenda.closed'), closure?.reason)} />;
     if (!room.active) return <IdleCell locked label={t('staffRooms.rooms.hidden')} />;
-    if (!day.idle_slots.includes(slot)) return <IdleCell label={compact ? slotName(slot) : t('staffRooms.agenda.free')} />;
+    if (!day.idle_slots.includes(slot))
+      return <IdleCell label={compact ? slotName(slot) : t('staffRooms.agenda.free')} />;
     const canBook = day.free_slots.includes(slot);
     return (
       <FreeCell

@@ -39,8 +39,16 @@ const ToPrepare = ({ board, today }) => {
             <Text variant="label" numberOfLines={1}>
               {room}
             </Text>
-            {Boolean(extras) && <IconText icon="cafe-outline" color="text">{extras}</IconText>}
-            {Boolean(note) && <IconText icon="create-outline" numberOfLines={2}>{note}</IconText>}
+            {Boolean(extras) && (
+              <IconText icon="cafe-outline" color="text">
+                {extras}
+              </IconText>
+            )}
+            {Boolean(note) && (
+              <IconText icon="create-outline" numberOfLines={2}>
+                {note}
+              </IconText>
+            )}
           </Touchable>
         );
       })}
@@ -49,7 +57,13 @@ const ToPrepare = ({ board, today }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH, gap: space.xxs, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card },
+  card: {
+    width: CARD_WIDTH,
+    gap: space.xxs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
 });
 
 export default ToPrepare;

@@ -46,7 +46,7 @@ export const roomValues = (room) => ({
 /** Equipment that was typed counts even if nobody pressed Add. */
 export const withTypedEquipment = ({ equipment, otherEquipment, ...values }) => ({
   ...values,
-  equipment: otherEquipment ? [...equipment, toEquipment(otherEquipment)] : equipment,
+  equipment: [...equipment, otherEquipment].filter(Boolean).map(toEquipment),
 });
 
 /** What the form allows, but is probably a slip. */
