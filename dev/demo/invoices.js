@@ -33,9 +33,9 @@ const INVOICES = [
       [
         'Privatisation de la maison et des jardins pour le lancement de la collection Vanille Bleue',
         3,
-        385000,
+        55000,
       ],
-      ['Cocktail déjeunatoire, samoussas, bouchons et jus de fruits frais', 180, 2450],
+      ['Cocktail déjeunatoire, samoussas, bouchons et jus de fruits frais', 60, 2450],
       ['Gardiennage de nuit', 3, 28000],
     ],
     issued: 30,

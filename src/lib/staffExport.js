@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { invoke } from './core/calls';
+import { invoke, rpc } from './core/calls';
+import { AppError } from './core/errors';
 import { useAction } from './core/useAction';
 import { shareFile } from './files/shareFile';
 import { downloadFile } from './files/storage';
@@ -15,22 +15,27 @@ const fetchPdf = async ({ invoiceId, creditNote }) => {
   return (await downloadFile(key)).content;
 };
 
-/** Adds to `fetched` the PDFs that it lacks, until one fails or the run is stopped. */
-const fetchMissing = (pdfs, fetched, run, report) => {
-  const waiting = pdfs.filter(({ number }) => !fetched.has(number));
+/** Adds to `fetched` the PDFs that it lacks. It ends early when one fails twice, or at `signal`. */
+const fetchMissing = (pdfs, fetched, signal, report) => {
+  const waiting = [...pdfs];
   const work = async () => {
-    while (waiting.length > 0 && !run.isOver) {
+    while (waiting.length > 0 && !signal.aborted) {
       const pdf = waiting.shift();
-      fetched.set(pdf.number, await fetchPdf(pdf).catch(() => fetchPdf(pdf)));
+      if (fetched.has(pdf.number)) continue;
       report();
+      fetched.set(pdf.number, await fetchPdf(pdf).catch(() => fetchPdf(pdf)));
     }
   };
-  report();
-  return Promise.all(Array.from({ length: PDFS_AT_ONCE }, work));
+  return Promise.race([
+    Promise.all(Array.from({ length: PDFS_AT_ONCE }, work)),
+    new Promise((resolve) => signal.addEventListener('abort', resolve)),
+  ]);
 };
 
 const zipped = async (month, { csv, entries, vat }, pdfs) => {
-  const { strToU8, zipSync } = await import('fflate');
+  const { strToU8, zipSync } = await import('fflate').catch(() => {
+    throw new AppError('network');
+  });
   return zipSync({
     [`journal-${month}.csv`]: strToU8(csv),
     [`ecritures-${month}.txt`]: strToU8(entries),
@@ -46,29 +51,28 @@ const zipped = async (month, { csv, entries, vat }, pdfs) => {
  * It keeps the PDFs that it has, so the next run goes on from where one failed or stopped.
  */
 export const useMonthExport = (month) => {
-  const cache = useQueryClient();
   const [fetched] = useState(() => new Map());
   const [progress, setProgress] = useState(null);
-  const current = useRef({});
-  const stop = () => {
-    current.current.isOver = true;
-  };
+  const latest = useRef(null);
+  const stop = () => latest.current?.abort();
   useEffect(() => stop, []);
 
-  const share = async ({ withPdfs }) => {
-    const run = {};
-    current.current = run;
-    setProgress(null);
+  const share = async ({ withPdfs }, { cache }) => {
+    latest.current = new AbortController();
+    const { signal } = latest.current;
     try {
       const books = await invoke('invoices', { action: 'export', month });
       const report = () => setProgress({ done: fetched.size, total: books.pdfs.length });
-      if (withPdfs) await fetchMissing(books.pdfs, fetched, run, report);
-      if (run.isOver) return;
+      if (withPdfs) await fetchMissing(books.pdfs, fetched, signal, report);
+      if (signal.aborted) return;
+      setProgress(null);
       const content = await zipped(month, books, withPdfs ? fetched : []);
-      await shareFile({ name: `comptabilite-${month}.zip`, mime: 'application/zip', content });
+      await rpc('mark_month_exported', { p_month: `${month}-01`, p_line_count: books.lineCount });
       cache.invalidateQueries({ queryKey: ['month_summary'] });
+      await shareFile({ name: `comptabilite-${month}.zip`, mime: 'application/zip', content });
     } finally {
-      run.isOver = true;
+      stop();
+      setProgress(null);
     }
   };
 

@@ -5875,16 +5875,10 @@ CREATE OR REPLACE FUNCTION public.export_month(p_month date)
  SECURITY DEFINER
  SET search_path TO ''
 AS $function$
-declare
-  -- Counted before the lines are read, so that one added meanwhile shows as a change.
-  v_summary jsonb := public.month_summary(p_month);
-  v_count int := v_summary ->> 'line_count';
 begin
-  if v_count > 8000 then
+  if (public.month_summary(p_month) ->> 'line_count')::int > 8000 then
     perform private.refuse('month_too_large', 'A month is exported up to 8,000 lines', '{"max": 8000}', 400);
   end if;
-  insert into private.exported_months values ((v_summary ->> 'month')::date, private.now(), v_count)
-  on conflict (month) do update set exported_at = excluded.exported_at, line_count = excluded.line_count;
   -- One statement, so that the journal and the movements see the same moment.
   return (
     select jsonb_build_object(
@@ -6440,6 +6434,20 @@ begin
       for no key update skip locked));
   end if;
   return jsonb_build_object('due', private.due_lists());
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.mark_month_exported(p_month date, p_line_count integer)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  if (p_line_count >= 0) is not true then perform private.refuse_invalid('line_count'); end if;
+  insert into private.exported_months values (lower(private.month_days(p_month)), private.now(), p_line_count)
+  on conflict (month) do update set exported_at = excluded.exported_at, line_count = excluded.line_count;
+  return public.exported_months();
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.mark_thread_read(p_thread_id uuid, p_position bigint)
@@ -10212,6 +10220,10 @@ GRANT EXECUTE ON FUNCTION "public"."mark_application_read"(uuid, integer) TO "au
 REVOKE ALL ON FUNCTION "public"."mark_list_sent"(text, date) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."mark_list_sent"(text, date) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."mark_month_exported"(date, integer) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."mark_month_exported"(date, integer) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."mark_thread_read"(uuid, bigint) FROM PUBLIC;
 

@@ -230,6 +230,10 @@ test('a name can neither break a column nor become a formula', async () => {
 });
 
 test('an export is remembered, and a payment dated into its month marks it as changed', async () => {
+  const makeZip = async () => {
+    const { lineCount } = await staff.invoke('invoices', { action: 'export', month: '2027-03' });
+    await staff.rpc('mark_month_exported', { p_month: '2027-03-01', p_line_count: lineCount });
+  };
   const summary = () => staff.rpc('month_summary', { p_month: '2027-03-01' });
   const invoice = await issueInvoice(client);
   await voidInvoice(await issueInvoice(client));
@@ -242,13 +246,13 @@ test('an export is remembered, and a payment dated into its month marks it as ch
   });
   expect(await staff.rpc('exported_months')).toEqual({});
 
-  await march();
+  await makeZip();
   await pay([invoice], 1000);
   expect(Object.keys(await staff.rpc('exported_months'))).toEqual(['2027-03']);
   expect(await summary()).toMatchObject({ has_changed: false });
   await pay([invoice], 2000, { p_day: '2027-03-31' });
   expect(await summary()).toMatchObject({ has_changed: true, cash_cents: 2000 });
-  await march();
+  await makeZip();
   expect(await summary()).toMatchObject({ has_changed: false });
 });
 

@@ -56,21 +56,26 @@ end $$;
 -- All that the invoices function needs to write a month's tables, within its CPU time.
 create function public.export_month(p_month date) returns jsonb
 language plpgsql security definer set search_path = '' as $$
-declare
-  -- Counted before the lines are read, so that one added meanwhile shows as a change.
-  v_summary jsonb := public.month_summary(p_month);
-  v_count int := v_summary ->> 'line_count';
 begin
-  if v_count > 8000 then
+  if (public.month_summary(p_month) ->> 'line_count')::int > 8000 then
     perform private.refuse('month_too_large', 'A month is exported up to 8,000 lines', '{"max": 8000}', 400);
   end if;
-  insert into private.exported_months values ((v_summary ->> 'month')::date, private.now(), v_count)
-  on conflict (month) do update set exported_at = excluded.exported_at, line_count = excluded.line_count;
   -- One statement, so that the journal and the movements see the same moment.
   return (
     select jsonb_build_object(
       'centre', c, 'journal', private.month_journal(days), 'movements', private.month_movements(days))
     from public.centre c, private.month_days(p_month) days);
+end $$;
+
+-- The app calls this once it has made the ZIP, with the number of lines in that ZIP's journal.
+create function public.mark_month_exported(p_month date, p_line_count int) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.require_staff();
+  if (p_line_count >= 0) is not true then perform private.refuse_invalid('line_count'); end if;
+  insert into private.exported_months values (lower(private.month_days(p_month)), private.now(), p_line_count)
+  on conflict (month) do update set exported_at = excluded.exported_at, line_count = excluded.line_count;
+  return public.exported_months();
 end $$;
 
 -- When each month was last exported, by `YYYY-MM`.
@@ -82,4 +87,6 @@ begin
     select coalesce(jsonb_object_agg(to_char(month, 'YYYY-MM'), exported_at), '{}') from private.exported_months);
 end $$;
 
-grant execute on function public.month_summary, public.export_month, public.exported_months to authenticated;
+grant execute on function
+  public.month_summary, public.export_month, public.mark_month_exported, public.exported_months
+to authenticated;

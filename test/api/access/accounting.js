@@ -6,6 +6,10 @@ export default {
   'rpc billing_journal': ofJanuary,
   'rpc month_summary': ofJanuary,
   'rpc export_month': ofJanuary,
+  'rpc mark_month_exported': {
+    allow: STAFF,
+    prepare: () => ({ p_month: '2027-01-01', p_line_count: 0 }),
+  },
   'rpc exported_months': { allow: STAFF },
   'rpc staff_figures': { allow: STAFF },
   'function invoices export': { allow: STAFF, prepare: () => ({ month: '2027-01' }) },

@@ -11,6 +11,7 @@ export const exportMonth = async ({ month }, { asCaller }) => {
   const sales = journal.filter((entry) => 'ttc_cents' in entry);
   return {
     csv: journalCsv(journal),
+    lineCount: journal.length,
     entries: fecText({ ...books, sales }),
     vat: vatCsv({ ...books, sales }),
     pdfs: sales.map((sale) => ({

@@ -8,11 +8,11 @@ export const writes = {
     world.call(world.pick(world.staff), 'update_centre', {
       p_changes: { vat_basis: world.pick(['receipts', 'receipts', 'debits']) },
     }),
-  'export this month': async (world) =>
+  'mark this month as exported': async (world) =>
     world.call(
       world.pick(world.staff),
-      'export_month',
-      await one('select private.today() as p_month'),
+      'mark_month_exported',
+      await one('select private.today() as p_month, 0 as p_line_count'),
     ),
 };
 

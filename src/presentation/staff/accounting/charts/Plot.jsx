@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import Touchable from '../../../../components/buttons/Touchable';
 import Text from '../../../../components/text/Text';
 import { chart, colors, space, typography } from '../../../../constants/theme';
+import { axisFor } from './scale';
 
 const Lettering = (props) => (
   <Text
@@ -23,7 +24,7 @@ const Lettering = (props) => (
  */
 const Plot = ({
   columns,
-  ticks,
+  values,
   formatTick,
   height = chart.height.md,
   selected,
@@ -32,7 +33,7 @@ const Plot = ({
 }) => {
   const [width, setWidth] = useState(0);
   const step = width / columns.length;
-  const [least, most] = [ticks[0], ticks.at(-1)];
+  const { least, most, ticks } = axisFor(values);
   const xOf = (index) => (index + 0.5) * step;
   const yOf = (value) => space.sm + ((most - value) / (most - least)) * (height - 2 * space.sm);
   const Column = onSelect ? Touchable : View;

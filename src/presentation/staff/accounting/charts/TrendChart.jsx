@@ -3,7 +3,6 @@ import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { chart, colors, opacity } from '../../../../constants/theme';
 import Plot from './Plot';
-import { ticksFor } from './scale';
 
 /** A Plot that joins the `value` of its columns in a line. */
 const TrendChart = ({ columns, color, ...plot }) => {
@@ -12,7 +11,7 @@ const TrendChart = ({ columns, color, ...plot }) => {
   const last = values.length - 1;
   const pen = { stroke: color, strokeWidth: chart.line };
   return (
-    <Plot columns={columns} ticks={ticksFor(values)} {...plot}>
+    <Plot columns={columns} values={values} {...plot}>
       {({ xOf, yOf }) => {
         const line = `M${values.map((value, index) => `${xOf(index)} ${yOf(value)}`).join('L')}`;
         return (

@@ -11,7 +11,8 @@ export const formatShare = (share) => formatRate(Math.round(share * 100) * 100);
 /** Euros in the few letters that an axis has room for. */
 export const formatAxisEuros = (euros) => {
   const [unit, worth] = UNITS.find(([, least]) => Math.abs(euros) >= least) ?? ['euros', 1];
-  return i18n.t(`accounting.axis.${unit}`, { amount: euros / worth });
+  const sign = euros < 0 ? '-' : '';
+  return sign + i18n.t(`accounting.axis.${unit}`, { amount: Math.abs(euros) / worth });
 };
 
 export const monthName = (month) => capitalize(formatDate(month, 'monthYear'));

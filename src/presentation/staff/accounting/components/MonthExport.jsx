@@ -70,7 +70,9 @@ const MonthExport = ({ month, query }) => {
               detail={t(`accounting.export.${table}.text`)}
             />
           ))}
-          {pdfCount > 0 && (
+        </Menu>
+        {pdfCount > 0 && (
+          <Menu>
             <CheckRow
               label={t('accounting.export.pdfs.title', { count: pdfCount })}
               detail={t(`accounting.export.pdfs.${isTooMany ? 'tooMany' : 'text'}`, {
@@ -80,8 +82,8 @@ const MonthExport = ({ month, query }) => {
               disabled={isTooMany || share.busy}
               onChange={setWantsPdfs}
             />
-          )}
-        </Menu>
+          </Menu>
+        )}
       </ScrollBody>
       <BottomBar>
         {share.busy && share.progress ? (

@@ -32,7 +32,7 @@ const OccupancyCard = ({ occupancy, today }) => {
   const { t } = useTranslation();
   const [period, setPeriod] = useState(PERIODS[0]);
   const [roomId, setRoomId] = useState(null);
-  const rooms = occupancy[period];
+  const rooms = [...occupancy[period]].sort((a, b) => loadOf([b]).share - loadOf([a]).share);
   const picked = rooms.find(({ id }) => id === roomId);
   const describe = (name, load) => `${name}, ${t('accounting.occupancy.load', load)}`;
 

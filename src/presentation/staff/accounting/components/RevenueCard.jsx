@@ -65,7 +65,7 @@ const RevenueCard = ({ months }) => {
         onNext={picked && (() => setPlace(place + 1))}
       >
         <Text variant="label" color="secondary" align="center">
-          {picked ? monthName(picked.month) : t('accounting.periods.year')}
+          {picked ? monthName(picked.month) : t('accounting.revenue.year')}
         </Text>
         <Text variant="section">{formatMoney(revenueOf(shown))}</Text>
       </MonthStepper>
