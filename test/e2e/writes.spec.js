@@ -1,9 +1,9 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { sql } from '../../dev/lib/database.js';
-import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { createPerson, createStaff, PASSWORD } from '../../dev/lib/people.js';
 import { samplePdf } from '../../dev/lib/samples.js';
 import { openThread } from '../../dev/lib/threads.js';
-import { button, card, chooseFile, field, openApp, text } from '../support/browser.js';
+import { button, card, chooseFile, field, openApp, radio, text } from '../support/browser.js';
 import { startOnMonday } from '../support/centre.js';
 import { bookRoom, countRows, createRoom } from '../support/fixtures.js';
 import { holdCalls, holdReply } from './support/faults.js';
@@ -69,21 +69,21 @@ test('New room, left and opened again while it is sent, makes one room', async (
   expect(await countRows('rooms')).toBe(1);
 });
 
-test('closing Repeat while it is sent never calls the client’s own series taken', async ({
-  page,
-}) => {
+test('a weekly series, left while it is sent, is never called taken', async ({ page }) => {
   await startOnMonday();
-  const room = await createRoom();
-  await page.clock.install();
-  await openApp(page, await createPerson(), `/rooms/${room.id}?date=2040-03-13&slot=AM`);
+  await createRoom();
+  await openApp(page, await createPerson(), '/rooms');
+  await card(page, 'Room A').click();
+  await radio(page, 'Tuesday 13 March').click();
+  await radio(page, /^Morning/).click();
   const reply = await holdReply(page, 'book_room_dates');
   await button(page, 'Repeat weekly').click();
   await button(page, 'Book 4 dates').click();
-  await button(page, 'Close').click();
+  await button(page, 'Back').click();
 
   await reply.performed;
-  await Promise.all([page.waitForResponse('**/room_availability'), page.clock.fastForward(10_000)]);
-  await expect(button(page, 'Confirm')).toBeDisabled();
+  await Promise.all([page.waitForResponse('**/room_availability'), card(page, 'Room A').click()]);
+  await expect(button(page, 'Book 4 dates')).toBeDisabled();
   await expect(page.getByText('just taken')).toHaveCount(0);
   await reply.deliver();
   await expect(page).toHaveURL(/\/bookings/);
@@ -176,4 +176,16 @@ test('a message goes once and its fate is told, wherever its writer has gone', a
     await expect(box).toHaveValue('');
   });
   expect(await bodies()).toEqual(['A', 'B', 'The plan.', 'And a van?', 'Thank you', 'Bye']);
+});
+
+test('a write that carries a password is stored without it', async ({ page }) => {
+  await openApp(page, await createPerson(), '/account/delete');
+  await button(page, 'Delete my account').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await holdCalls(page, '**/v1/account');
+  await button(page, 'Delete for good').click();
+
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain('delete-account');
+  expect(await stored()).not.toContain(PASSWORD);
 });

@@ -1,0 +1,34 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { setUpCentre } from '../../dev/demo/centre.js';
+import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { createRoom } from '../support/fixtures.js';
+import { launch, tap, type } from './launch';
+
+const expectDiscarded = async ({ opener, label, exit, stored }) => {
+  await tap(opener);
+  await type(label, 'A mistake');
+  await tap(exit);
+  await tap('Discard changes');
+  await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+
+  await tap(opener);
+  expect(await screen.findByLabelText(label)).toHaveDisplayValue(stored);
+};
+
+test('a sheet asks before it drops an edit, and opens again on what is stored', async () => {
+  await launch(await createPerson(), 'account');
+  await expectDiscarded({
+    opener: /Name and phone/,
+    label: 'Full name',
+    exit: 'Close',
+    stored: 'Camille Hoarau',
+  });
+});
+
+test('a screen asks before it drops an edit, and opens again on what is stored', async () => {
+  await setUpCentre();
+  await createRoom();
+  await launch(await createStaff(), 'staff/rooms');
+  await expectDiscarded({ opener: /Room A/, label: 'Room name', exit: 'Back', stored: 'Room A' });
+});
