@@ -13,7 +13,7 @@ test('staff book a room from the agenda for a client who phones', async () => {
 
   await launch(await createStaff());
   await tap(/^Staff/);
-  await tap(/^Agenda/);
+  await tap(/^Agenda/, 'tab');
   await tap(/^Tuesday 6 March/, 'tab');
   await tap('Book Room A, Morning');
   await tap('Choose a client');

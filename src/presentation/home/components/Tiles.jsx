@@ -6,7 +6,14 @@ import Row from '../../../components/layout/Row';
 import { badgesOf } from '../../../lib/home';
 
 const TILES = [
-  { route: 'Staff', icon: 'briefcase', tone: 'danger', badge: 'waiting', staffOnly: true },
+  {
+    route: 'Staff',
+    opens: 'StaffTabs',
+    icon: 'briefcase',
+    tone: 'danger',
+    badge: 'waiting',
+    staffOnly: true,
+  },
   { route: 'Rooms', icon: 'easel', tone: 'primary' },
   { route: 'Events', icon: 'storefront', tone: 'accent' },
   { route: 'Domiciliations', icon: 'business', tone: 'lagoon' },
@@ -22,7 +29,7 @@ const Tiles = ({ home }) => {
   return (
     <Row wrap align="stretch">
       {TILES.filter((tile) => home.profile.is_staff || !tile.staffOnly).map(
-        ({ route, icon, tone, badge }) => {
+        ({ route, opens = route, icon, tone, badge }) => {
           const count = badgesOf(home)[badge];
           return (
             <Tile
@@ -34,7 +41,7 @@ const Tiles = ({ home }) => {
               detail={
                 count > 0 ? t(`common.badges.${badge}`, { count }) : t(`home.tiles.${route}.detail`)
               }
-              onPress={() => navigation.navigate(route)}
+              onPress={() => navigation.navigate(opens)}
             />
           );
         },
