@@ -3,8 +3,14 @@ const { readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const read = (file, encoding) => readFileSync(require.resolve(file), encoding);
+// One other character would make Hermes store the whole page at two bytes each.
+const asAscii = (code) =>
+  code.replace(
+    /[\u0080-\uffff]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 const inline = (code) =>
-  `<script type="module">${code.replaceAll('</script', '<\\/script')}</script>`;
+  `<script type="module">${asAscii(code).replaceAll('</script', '<\\/script')}</script>`;
 
 // Office scanners compress pages in formats that pdf.js decodes with these.
 const decoders = Object.fromEntries(

@@ -9,7 +9,7 @@ import { useRpc } from './core/queries';
 export const useHome = () => useRpc('home');
 
 /** The last reply of a call that some screen makes. */
-const useLastReply = (name) =>
+export const useLastReply = (name) =>
   useQuery({ queryKey: [name, {}], queryFn: () => rpc(name), enabled: false });
 
 const staffBadges = (counts) => ({

@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +15,13 @@ import { colors } from '../constants/theme';
 import { createCache } from '../lib/core/cache';
 import { useFollowViewer } from '../lib/viewer';
 import Frame from './Frame';
+import RouteScreen from './RouteScreen';
 import Tabs from './Tabs';
 import { guardScreen } from './guardScreen';
 import { signedInLinks, signedOutLinks, takeOpeningState } from './links';
-import { pushedRoutes, signedOutRoutes, tabRoutes } from './routes';
+import { pushedPaths, signedOutPaths, tabRoutes } from './routes';
 
 const Stack = createNativeStackNavigator();
-
-const signedInRoutes = [
-  ...Object.keys(tabRoutes).map((name) => ({ name, component: Tabs })),
-  ...pushedRoutes,
-];
 
 // Phones stay upright and tablets turn. app.json can say so for an iPad only.
 const TABLET_SIDE = 600;
@@ -42,6 +39,9 @@ const theme = {
   },
 };
 
+// The first screen is drawn once, with its saved copy, rather than first as a skeleton.
+const OnceRestored = ({ children }) => (useIsRestoring() ? null : children);
+
 /** Mounted afresh for each person, with their own cache and history. */
 const Navigator = ({ userId }) => {
   const { t } = useTranslation();
@@ -53,25 +53,33 @@ const Navigator = ({ userId }) => {
   );
   return (
     <PersistQueryClientProvider {...cache}>
-      <NavigationContainer
-        ref={navigation}
-        theme={theme}
-        initialState={openingState}
-        linking={userId ? signedInLinks : signedOutLinks}
-        documentTitle={{ formatter: () => t('common.appName') }}
-      >
-        <LayerHost>
-          <Stack.Navigator
-            screenOptions={screenOptions}
-            layout={(props) => <Frame {...props} />}
-            screenLayout={guardScreen}
-          >
-            {(userId ? signedInRoutes : signedOutRoutes).map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-        </LayerHost>
-      </NavigationContainer>
+      <OnceRestored>
+        <NavigationContainer
+          ref={navigation}
+          theme={theme}
+          initialState={openingState}
+          linking={userId ? signedInLinks : signedOutLinks}
+          documentTitle={{ formatter: () => t('common.appName') }}
+        >
+          <LayerHost>
+            <Stack.Navigator
+              screenOptions={screenOptions}
+              layout={(props) => <Frame {...props} />}
+              screenLayout={guardScreen}
+            >
+              {Object.keys(userId ? { ...tabRoutes, ...pushedPaths } : signedOutPaths).map(
+                (name) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={name in tabRoutes ? Tabs : RouteScreen}
+                  />
+                ),
+              )}
+            </Stack.Navigator>
+          </LayerHost>
+        </NavigationContainer>
+      </OnceRestored>
     </PersistQueryClientProvider>
   );
 };

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ToastHost from '../components/feedback/ToastHost';
@@ -14,6 +13,7 @@ import { restoreLanguage } from '../lib/language';
 import { restoreStaffTabs } from '../lib/staffPlace';
 import CrashScreen from '../presentation/system/CrashScreen';
 import MissingSettingsScreen from '../presentation/system/MissingSettingsScreen';
+import GestureRoot from './GestureRoot';
 import Navigator from './Navigator';
 import { readLaunchLink } from './links';
 
@@ -37,7 +37,7 @@ const Root = () => {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <ErrorBoundary FallbackComponent={CrashScreen}>
@@ -46,12 +46,12 @@ const Root = () => {
         </ErrorBoundary>
         <ToastHost />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 
 const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: colors.lineStrong },
+  window: { flex: 1, backgroundColor: colors.page },
 });
 
 export default Root;

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import RouteScreen from './RouteScreen';
 import TabBar from './TabBar';
 import { guardScreen } from './guardScreen';
 import { tabRoutes } from './routes';
@@ -13,8 +14,8 @@ const Tabs = ({ route }) => (
     screenLayout={guardScreen}
     tabBar={(props) => <TabBar section={route.name} {...props} />}
   >
-    {tabRoutes[route.name].map(({ name, component }) => (
-      <Tab.Screen key={name} name={name} component={component} />
+    {tabRoutes[route.name].map(({ name }) => (
+      <Tab.Screen key={name} name={name} component={RouteScreen} />
     ))}
   </Tab.Navigator>
 );

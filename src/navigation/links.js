@@ -3,16 +3,13 @@ import { Linking } from 'react-native';
 
 import { useSession } from '../lib/core/session';
 import { lastStaffTab } from '../lib/staffPlace';
-import { isStaffPath, pushedRoutes, signedOutRoutes, tabRoutes } from './routes';
+import { isStaffPath, pushedPaths, signedOutPaths, tabRoutes } from './routes';
 
 const prefixes = ['varangue://'];
 const ADDRESS_OF_A_SCREEN = /^(varangue:\/\/|https?:\/\/[^/]+\/)\w/;
 const HOME = { routes: [{ name: 'Tabs' }] };
 
-const pathsOf = (routes) =>
-  Object.fromEntries(
-    routes.filter((route) => 'path' in route).map(({ name, path }) => [name, path]),
-  );
+const pathsOf = (tabs) => Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
 
 /** The Staff section opens over Home, and its screens over its tabs. */
 const inStaffSection = (state, tab = 'Staff') => {
@@ -29,7 +26,7 @@ export const signedInLinks = {
     screens: {
       Tabs: { screens: pathsOf(tabRoutes.Tabs) },
       StaffTabs: { screens: pathsOf(tabRoutes.StaffTabs) },
-      ...pathsOf(pushedRoutes),
+      ...pushedPaths,
     },
   },
   getStateFromPath: (path, config) => {
@@ -47,7 +44,7 @@ export const readLaunchLink = async () => {
 
 export const signedOutLinks = {
   prefixes,
-  config: { initialRouteName: 'SignIn', screens: pathsOf(signedOutRoutes) },
+  config: { initialRouteName: 'SignIn', screens: signedOutPaths },
   getStateFromPath: (path, config) => {
     launch.hasLink = false;
     if (/\w/.test(path) && getStateFromPath(path, signedInLinks.config)) launch.awaitedPath = path;

@@ -7,20 +7,20 @@ import { tabRoutes } from './routes';
 export const useTabs = (section, current) => {
   const { t } = useTranslation();
   const badges = useBadges();
-  return tabRoutes[section].map(({ name, tab }) => {
+  return tabRoutes[section].map(({ name, icon, badge }) => {
     const selected = name === current;
     const label = t(`common.tabs.${name}`);
-    const count = badges[tab.badge];
+    const count = badges[badge];
     return {
       name,
       label,
       count,
       selected,
-      icon: selected ? tab.icon : `${tab.icon}-outline`,
+      icon: selected ? icon : `${icon}-outline`,
       access: {
         role: 'tab',
         'aria-selected': selected,
-        'aria-label': count > 0 ? `${label}, ${t(`common.badges.${tab.badge}`, { count })}` : label,
+        'aria-label': count > 0 ? `${label}, ${t(`common.badges.${badge}`, { count })}` : label,
       },
     };
   });

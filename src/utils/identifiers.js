@@ -1,8 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { stdnum } from 'stdnum';
 
 export const formatPhone = (phone) =>
   parsePhoneNumberFromString(phone ?? '')?.formatInternational() ?? '';
 
 /** A SIREN or SIRET in its printed groups. */
-export const formatRegistration = (digits) => stdnum.FR.siret.format(digits ?? '');
+export const formatRegistration = (digits) =>
+  (digits ?? '').replace(/^(\d{3})(\d{3})(\d{3})/, '$1 $2 $3 ').trim();

@@ -1,10 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { stdnum } from 'stdnum';
 import { mixed, string } from 'yup';
 
 import { MAX_AMOUNT_CENTS, MAX_LENGTH } from '../constants/limits';
 import i18n from '../i18n';
 import { parseEuros } from './money';
+import { isRegistration } from './registration';
 import { trimmed, withoutInvisibles } from './text';
 
 /** A yup message, worded when it is shown so that it follows the language. */
@@ -86,9 +86,7 @@ export const registrationRule = () =>
     const digits = text.replace(/[\s.-]/g, '');
     if (!/^(\d{9}|\d{14})$/.test(digits))
       return { error: message('common.rules.registrationLength') };
-    const { siren, siret } = stdnum.FR;
-    const isValid =
-      siren.validate(digits.slice(0, 9)).isValid &&
-      (digits.length === 9 || siret.validate(digits).isValid);
-    return isValid ? { value: digits } : { error: message('common.rules.registrationKey') };
+    return isRegistration(digits)
+      ? { value: digits }
+      : { error: message('common.rules.registrationKey') };
   });

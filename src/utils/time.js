@@ -21,3 +21,5 @@ export const weekdayOf = (day) => inReunion(day).isoWeekday();
 
 /** The instant at which Réunion's clocks show `HH:mm` on a day. */
 export const toInstant = (day, time) => inReunion(day).add(moment.duration(time)).toISOString();
+
+export const mondayOf = (day) => addDays(day, 1 - weekdayOf(day));

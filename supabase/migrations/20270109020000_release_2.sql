@@ -6849,6 +6849,35 @@ begin
   return v_source;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.read_ahead(p_reads jsonb)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+declare
+  v_read jsonb;
+  v_reply jsonb;
+  v_replies jsonb[] := '{}';
+begin
+  if jsonb_array_length(p_reads) > 100 then
+    perform private.refuse('request_too_large', 'At most 100 reads', p_status => 413);
+  end if;
+  perform set_config('transaction_read_only', 'on', true);
+  for v_read in select jsonb_array_elements(p_reads) loop
+    begin
+      execute format('select public.%I(%s)', v_read ->> 'name', (
+        select string_agg(format('%I => %L', key, case when jsonb_typeof(value) = 'array'
+          then array(select jsonb_array_elements_text(value))::text else value #>> '{}' end), ', ')
+        from jsonb_each(v_read -> 'args')))
+      into v_reply;
+    exception when others then
+      v_reply := null;
+    end;
+    v_replies := array_append(v_replies, v_reply);
+  end loop;
+  return to_jsonb(v_replies);
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.read_thread(p_thread_id uuid, p_after jsonb DEFAULT NULL::jsonb, p_mark_read boolean DEFAULT true)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -6861,8 +6890,9 @@ declare
   v_thread public.threads;
 begin
   -- Cleared before the messages are read, so that no reply is counted as read without being shown.
-  update public.threads set unread_for_user = 0
-  where id = p_thread_id and user_id = v_user and unread_for_user > 0 and v_before is null and p_mark_read;
+  if p_mark_read and v_before is null then
+    update public.threads set unread_for_user = 0 where id = p_thread_id and user_id = v_user and unread_for_user > 0;
+  end if;
   v_thread := private.require_thread(p_thread_id, v_user);
 
   return jsonb_build_object(
@@ -9733,6 +9763,10 @@ REVOKE ALL ON FUNCTION "private"."refund_item"(public.refunds) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."refund_item"(public.refunds) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."refuse"(text, text, jsonb, integer) FROM "authenticated";
+
+GRANT EXECUTE ON FUNCTION "private"."refuse"(text, text, jsonb, integer) TO "authenticated";
+
 REVOKE ALL ON FUNCTION "private"."refuse_fixed_contract"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."refuse_fixed_contract"() TO "postgres", "service_role";
@@ -10272,6 +10306,10 @@ GRANT EXECUTE ON FUNCTION "public"."preview_import"(jsonb) TO "authenticated", "
 REVOKE ALL ON FUNCTION "public"."printable_invoice"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."printable_invoice"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."read_ahead"(jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."read_ahead"(jsonb) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."read_thread"(uuid, jsonb, boolean) FROM PUBLIC;
 

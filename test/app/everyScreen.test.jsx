@@ -6,7 +6,7 @@ import { LOGINS } from '../../dev/demo/logins.js';
 import { signIn } from '../../dev/lib/people.js';
 import { signOut } from '../../src/lib/core/session';
 import { signedInLinks } from '../../src/navigation/links';
-import { pushedRoutes, tabRoutes } from '../../src/navigation/routes';
+import { pushedPaths, tabRoutes } from '../../src/navigation/routes';
 import scenes from '../screens/scenes/index.js';
 import { launch } from './launch';
 
@@ -33,7 +33,12 @@ const skeletons = () => screen.queryAllByLabelText('Loading').filter(({ type }) 
 test('every screen of the demo centre opens from its link on a phone', async () => {
   const found = await loadDemo().then(firstSceneByRoute);
   expect(Object.keys(found).sort()).toEqual(
-    [...Object.values(tabRoutes).flat(), ...pushedRoutes].map(({ name }) => name).sort(),
+    [
+      ...Object.values(tabRoutes)
+        .flat()
+        .map(({ name }) => name),
+      ...Object.keys(pushedPaths),
+    ].sort(),
   );
 
   for (const [name, { as, link }] of Object.entries(found)) {

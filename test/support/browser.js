@@ -12,11 +12,15 @@ export const openApp = async (page, person, path = '/') => {
   await page.goto(path);
 };
 
-/** A list that grows by the name of each RPC, function or Auth route called. Files are left out. */
-export const recordCalls = (page) => {
+/**
+ * A list that grows by the name of each RPC, function or Auth route called. Files are left out, and
+ * so is reading ahead, which no screen waits for, unless `withReadAhead`.
+ */
+export const recordCalls = (page, { withReadAhead } = {}) => {
   const calls = [];
   page.on('request', (request) => {
     const { origin, pathname } = new URL(request.url());
+    if (pathname.endsWith('/read_ahead') && !withReadAhead) return;
     if (origin === localStack().apiUrl && !pathname.startsWith('/storage/'))
       calls.push(pathname.split('/').pop());
   });

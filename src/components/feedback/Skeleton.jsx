@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 
 import { colors, opacity, radius, size, space } from '../../constants/theme';
 import Card from '../cards/Card';
@@ -12,17 +11,30 @@ const PULSE_MS = 800;
 
 const Skeleton = ({ cards = 3 }) => {
   const { t } = useTranslation();
-  const pulse = useSharedValue(1);
+  // React Native's own animation, so that a launch does not wait for Reanimated.
+  const [pulse] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    pulse.set(withRepeat(withTiming(opacity.disabled, { duration: PULSE_MS }), -1, true));
+    const loop = Animated.loop(
+      Animated.timing(pulse, {
+        toValue: 2,
+        duration: 2 * PULSE_MS,
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    );
+    loop.start();
+    return () => loop.stop();
   }, [pulse]);
+  const fading = pulse.interpolate({
+    inputRange: [0, 1, 2],
+    outputRange: [1, opacity.disabled, 1],
+  });
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.cards, { opacity: pulse }]}
+      style={[styles.cards, { opacity: fading }]}
     >
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>

@@ -52,8 +52,9 @@ declare
   v_thread public.threads;
 begin
   -- Cleared before the messages are read, so that no reply is counted as read without being shown.
-  update public.threads set unread_for_user = 0
-  where id = p_thread_id and user_id = v_user and unread_for_user > 0 and v_before is null and p_mark_read;
+  if p_mark_read and v_before is null then
+    update public.threads set unread_for_user = 0 where id = p_thread_id and user_id = v_user and unread_for_user > 0;
+  end if;
   v_thread := private.require_thread(p_thread_id, v_user);
 
   return jsonb_build_object(

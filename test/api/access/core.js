@@ -28,6 +28,7 @@ export default {
   'table profiles': { allow: OWNER_AND_STAFF, prepare: ({ owner }) => owner.id },
   'table centre': { allow: SIGNED_IN, prepare: () => 1 },
   'rpc home': { allow: SIGNED_IN },
+  'rpc read_ahead': { allow: SIGNED_IN, prepare: () => ({ p_reads: [{ name: 'home' }] }) },
   'rpc staff_home': { allow: STAFF },
   'rpc my_profile': { allow: SIGNED_IN },
   'rpc update_billing': {

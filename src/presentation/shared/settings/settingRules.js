@@ -1,8 +1,8 @@
 import { isValidBIC, isValidIBAN } from 'ibantools';
-import { stdnum } from 'stdnum';
 
 import { MAX_LENGTH } from '../../../constants/limits';
 import { parseEuros } from '../../../utils/money';
+import { isFrenchVatNumber } from '../../../utils/registration';
 import { message, registrationRule, typedRule } from '../../../utils/rules';
 
 const SIRET_LENGTH = 14;
@@ -24,10 +24,7 @@ export const accountRule = () =>
 
 /** A French VAT number ends with the SIREN of the form's `siret`. */
 export const vatNumberRule = () =>
-  codeRule(
-    'vatNumber',
-    (code) => code.startsWith('FR') && stdnum.FR.tva.validate(code).isValid,
-  ).test(
+  codeRule('vatNumber', isFrenchVatNumber).test(
     'same-company',
     message('errors.vat_number_mismatch'),
     (code, { parent }) =>

@@ -9,6 +9,7 @@ import { useIsWide } from '../../../components/layout/useIsWide';
 import QueryView from '../../../components/lists/QueryView';
 import { useViewer } from '../../../lib/home';
 import { useAgenda } from '../../../lib/staffAgenda';
+import { mondayOf } from '../../../utils/time';
 import BlockSheet from './components/BlockSheet';
 import BlockedSheet from './components/BlockedSheet';
 import BookForClientSheet from './components/BookForClientSheet';
@@ -16,7 +17,7 @@ import DayBoard from './components/DayBoard';
 import GoToDateSheet from './components/GoToDateSheet';
 import ToPrepare from './components/ToPrepare';
 import WeekBoard from './components/WeekBoard';
-import WeekStrip, { mondayOf } from './components/WeekStrip';
+import WeekStrip from './components/WeekStrip';
 
 const SHEETS = { book: BookForClientSheet, block: BlockSheet, blocked: BlockedSheet };
 

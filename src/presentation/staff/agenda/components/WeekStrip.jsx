@@ -10,13 +10,11 @@ import Icon from '../../../../components/text/Icon';
 import Text from '../../../../components/text/Text';
 import { size, space } from '../../../../constants/theme';
 import { capitalize, formatDate } from '../../../../utils/format';
-import { addDays, weekdayOf } from '../../../../utils/time';
+import { addDays, mondayOf } from '../../../../utils/time';
 import { ROOM_COLUMN } from './WeekBoard';
 import WeekDay from './WeekDay';
 
 const WEEK_DAYS = 7;
-
-export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
 
 /** The week of `date`, from Monday. `loads` holds each day's booked and free half-days. */
 const WeekStrip = ({ date, today, loads, onChange, onJump }) => {
