@@ -1,3 +1,4 @@
+import { setUpCentre } from '../../dev/demo/centre.js';
 import { sql } from '../../dev/lib/database.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { button, card, field, openApp, recordCalls, text } from '../support/browser.js';
@@ -97,6 +98,7 @@ test('a wide agenda is a week of all rooms in one request, and books a caller’
 });
 
 test('staff block this afternoon for someone at the desk, and invoice it', async ({ page }) => {
+  await setUpCentre();
   await openApp(page, (await setUp()).staff, '/staff/agenda');
   await button(page, 'Block Room A, Afternoon').click();
   await confirmThroughFaults(page, 'add_closure', 'Block', { Note: 'Mr Payet' });
