@@ -3,6 +3,7 @@ import accounting from './accounting.js';
 import centre from './centre.js';
 import documents from './documents.js';
 import domiciliation from './domiciliation.js';
+import forms from './forms.js';
 import home from './home.js';
 import invoices from './invoices.js';
 import messages from './messages.js';
@@ -27,6 +28,7 @@ export default [
   invoices,
   domiciliation,
   messages,
+  forms,
   centre,
   accounting,
   records,
