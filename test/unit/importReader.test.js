@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook from 'write-excel-file/universal';
 
 import i18n from '../../src/i18n';
 import { FIELDS, matchColumns } from '../../src/lib/import/fields';
@@ -18,7 +18,9 @@ const read = async (bytes, name = 'clients.csv') => {
 const goodRows = async (...file) =>
   (await read(...file)).filter(({ faults }) => faults.length === 0).map(({ row }) => row);
 const workbookOf = async (sheets) =>
-  new Uint8Array(await writeWorkbook(sheets, { dateFormat: 'dd/mm/yyyy' }).toBuffer());
+  new Uint8Array(
+    await writeWorkbook(sheets, { dateFormat: 'dd/mm/yyyy', worker: false }).toArrayBuffer(),
+  );
 
 const [, , HEADINGS, ...LINES] = CENTRE_LIST;
 
