@@ -4324,8 +4324,9 @@ begin
       else private.makes_offers(e)
         and (select count(*) from private.still_waiting where event_id = e.id) > 0
         and (private.event_summary(e) ->> 'free_spots')::int > 0 end
-    order by id for no key update
+    order by id
   loop
+    perform from public.popup_events where id = v_event_id for no key update;
     perform private.serve_waiting_list(v_event_id);
   end loop;
 end $function$;
