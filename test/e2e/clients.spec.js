@@ -59,9 +59,16 @@ test('a caller with no account is added once and booked without leaving the agen
   page,
 }) => {
   await createRoom();
-  await openApp(page, await createStaff(), `/staff/agenda?date=${await dayFromToday(5)}`);
+  const staff = await createStaff();
+  await openApp(page, staff, `/staff/agenda?date=${await dayFromToday(5)}`);
   await button(page, 'Book Room A, Afternoon').click();
   await button(page, 'Choose a client').click();
+  await button(page, 'Add a client').click();
+  await fillIn(page, { 'Full name': 'Mme Payet', 'E-mail': staff.email });
+  await button(page, 'Add this client').click();
+  await button(page, 'Choose Nadia Payet instead').click();
+
+  await button(page, 'Nadia Payet, change client').click();
   await field(page, 'Search clients').fill('Huguette Nativel');
   await expect(text(page, 'No client found')).toBeVisible();
   await button(page, 'Add a client').click();

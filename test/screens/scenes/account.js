@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { LOGINS } from '../../../dev/demo/logins.js';
 import { sql } from '../../../dev/lib/database.js';
-import { button, field } from '../../support/browser.js';
+import { answering, button, field } from '../../support/browser.js';
 
 const path = '/account';
 const deletion = '/account/delete';
@@ -95,6 +95,20 @@ export default [
   { name: 'account-data', as: 'client', path: '/account/data' },
   { name: 'account-delete', as: 'newcomer', path: deletion, states: true },
   { name: 'account-delete-blocked', as: 'client', path: deletion },
+  {
+    name: 'account-delete-contract',
+    as: 'newcomer',
+    path: deletion,
+    before: answering('deletion_preview', (preview) => ({
+      ...preview,
+      blockers: [
+        { code: 'deletion_contract_term', details: { legal_name: 'Vacoa', until: '2027-06-09' } },
+        { code: 'deletion_period_begun', details: { legal_name: 'Vacoa', since: '2027-04-10' } },
+        { code: 'from_a_newer_server', message: 'A locker is still rented', details: {} },
+      ],
+    })),
+    act: (page) => page.getByText('A locker is still rented').waitFor(),
+  },
   { name: 'account-delete-staff', as: 'staff', path: deletion },
   {
     name: 'account-delete-confirm',
