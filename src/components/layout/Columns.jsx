@@ -1,21 +1,26 @@
 import { Children } from 'react';
+import { StyleSheet } from 'react-native';
 
-import Row from './Row';
 import Stack from './Stack';
 import { useIsWide } from './useIsWide';
 
-/** Its children side by side on a wide window, and one under the other on a phone. */
-const Columns = ({ children }) =>
-  useIsWide() ? (
-    <Row gap="lg" align="flex-start">
+/**
+ * Its children side by side on a wide window, and one under the other on a phone. The tree is the
+ * same in both, so that turning a tablet closes no sheet.
+ */
+const Columns = ({ children }) => {
+  const isWide = useIsWide();
+  return (
+    <Stack gap="lg" style={isWide && styles.row}>
       {Children.toArray(children).map((column) => (
-        <Stack key={column.key} gap="lg" fill>
+        <Stack key={column.key} gap="lg" fill={isWide}>
           {column}
         </Stack>
       ))}
-    </Row>
-  ) : (
-    children
+    </Stack>
   );
+};
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-start' } });
 
 export default Columns;
