@@ -1,7 +1,8 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { one, setClock, sql } from '../../dev/lib/database.js';
-import { payInvoice } from '../../dev/lib/payments.js';
+import { enterCard, payInvoice, startPaying } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { withProcessor } from '../../dev/processor/index.js';
 import { startOnMonday } from '../support/centre.js';
 import { countRows } from '../support/fixtures.js';
 import { CENTRE, delivered, subjectsFor } from '../support/mail.js';
@@ -177,6 +178,18 @@ test.each([
   expect(await countRows('credit_notes')).toBe(2);
   expect(await countRows('private.outbox where kind = $1', [mail])).toBe(4);
 });
+
+test('a card entered after the postponement pays the new invoice', () =>
+  withProcessor(async () => {
+    const sheet = await startPaying(unpaid, unpaid.application.invoice);
+    await postpone();
+    await enterCard(sheet);
+    expect((await pageOf(unpaid)).invoice).toMatchObject({
+      status: 'paid',
+      number: 'F-2040-00004',
+    });
+    expect(await books()).toEqual({ received: 9766, settling: 9766, refunds: 0 });
+  }));
 
 test('whoever applies or is accepted during a postponement ends with the new dates', async () => {
   const other = await createEvent();

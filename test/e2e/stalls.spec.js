@@ -185,6 +185,7 @@ test('400 spots load from one call, zoom and pan, and a change redraws one spot'
   const { spots } = await openMap(page, { rows: 20, cols: 20 });
   const map = page.getByRole('group', { name: 'Stall map' });
   const middle = map.getByLabel('Spot K11,');
+  await expect(map.getByLabel('Spot T20,')).toContainText('€45');
   const whole = await middle.boundingBox();
   expect(new Set(calls)).toEqual(new Set(['home', 'event_map']));
 

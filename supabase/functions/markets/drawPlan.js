@@ -1,4 +1,4 @@
-import { CONTENT_WIDTH } from '../_shared/pdf/look.js';
+import { COLORS, CONTENT_WIDTH, PAGE } from '../_shared/pdf/look.js';
 
 const LANDMARKS = { entrance: 'Entrée', stage: 'Scène', toilets: 'WC', power: 'Prise' };
 // A wider market is cut into strips, so that a label always fits.
@@ -13,13 +13,16 @@ const sorted = (places, axis) =>
 
 const followsAisle = (indexes, at) => at > 0 && indexes[at] - indexes[at - 1] > 1;
 
-const drawPlace = (writer, { label, kind, brand }, cell) => {
-  const { x, top, width, height } = cell;
-  writer.box({ ...cell, color: brand ? 'primary' : 'line' });
-  if (!kind) {
-    const inside = { x: x + 0.6, top: top + 0.6, width: width - 1.2, height: height - 1.2 };
-    writer.box({ ...inside, color: brand ? 'tint' : 'inverse' });
-  }
+const drawPlace = (writer, { label, kind, brand }, { x, top, width, height }) => {
+  writer.page.drawRectangle({
+    x: PAGE.margin + x,
+    y: PAGE.height - top - height,
+    width,
+    height,
+    ...(kind
+      ? { color: COLORS.line }
+      : { color: brand && COLORS.tint, borderColor: COLORS.primary, borderWidth: 0.5 }),
+  });
   const texts = [
     [label, brand ? 'label' : 'small'],
     [LANDMARKS[kind] ?? (width >= CELL.forBrand && brand), 'tiny'],

@@ -28,7 +28,7 @@ const COLUMNS = [
     ],
   },
   { heading: 'Paiement', share: 1.9, cell: (entry) => [paymentOf(entry)] },
-  { heading: 'Arrivé', share: 1, cell: (entry) => (entry.has_arrived ? 'Oui' : '') },
+  { heading: 'Arrivé', share: 1, cell: (entry) => (entry.has_arrived ? 'Oui' : '_____') },
 ];
 
 const datesOf = ({ start_date: start, end_date: end }) =>

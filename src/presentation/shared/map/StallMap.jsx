@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '../../../components/layout/useIsWide';
@@ -12,6 +12,9 @@ import { ZOOM_TO_READ } from './camera';
 import { spotWording } from './lettering';
 import { joinSigns, layOut } from './plan';
 import { priceLevels } from './priceLevels';
+
+// The most of the plan that a phone shows when it opens.
+const FIRST_VIEW = { width: 720, height: 1000 };
 
 // A new function on each render would redraw every spot.
 const useStableCallback = (callback) => {
@@ -55,14 +58,18 @@ const StallMap = ({
     return selectedIds.includes(id) ? 'selected' : status;
   };
   const reading = !useIsWide() && brandOf ? 'brands' : 'prices';
+  const followed = plan.cells.find(({ place }) => place.id === chosenId);
+  const [start] = useState(
+    followed ?? plan.cells.find(({ place }) => canPick(place)) ?? plan.cells[0],
+  );
 
   return (
     <Viewport
       ref={viewport}
       plan={plan}
       readableZoom={ZOOM_TO_READ[onPick ? reading : 'places']}
-      followed={plan.cells.find(({ place }) => place.id === chosenId)}
-      first={plan.cells.find(({ place }) => canPick(place))}
+      followed={followed}
+      start={start}
       legend={
         <Legend levels={levels} looks={[...new Set(['held', 'allocated', ...spots.map(lookOf)])]} />
       }
@@ -76,6 +83,9 @@ const StallMap = ({
           y={y}
           look={lookOf(place)}
           brand={brandOf?.(place)}
+          isFar={
+            Math.abs(x - start.x) > FIRST_VIEW.width || Math.abs(y - start.y) > FIRST_VIEW.height
+          }
           wording={wording}
           disabled={!canPick(place)}
           onPick={onPick && pick}

@@ -17,7 +17,7 @@ const Viewport = ({
   plan: { width, height },
   readableZoom,
   followed,
-  first,
+  start,
   legend,
   children,
 }) => {
@@ -28,7 +28,7 @@ const Viewport = ({
     () => ({ frame, plan: { width, height }, readable }),
     [frame, width, height, readable],
   );
-  const camera = useCamera(stage, followed, first);
+  const camera = useCamera(stage, followed, start);
   useImperativeHandle(ref, () => camera);
 
   // In a browser, a screen that another one covers measures nothing.

@@ -15,12 +15,11 @@ const ZOOM_STEP = 1.6;
 /**
  * Moves the map on the UI thread. React hears only when a zoom button must change, through `range`,
  * which is null until the frame is measured. The camera keeps the `followed` cell in view, and
- * without one it opens on the cell `first`.
+ * without one it opens on the cell `start`.
  */
-export const useCamera = (stage, followed, first) => {
+export const useCamera = (stage, followed, start) => {
   const camera = useSharedValue(null);
   const openedFor = useRef(null);
-  const [start] = useState(followed ?? first);
   const [range, setRange] = useState(null);
   const { gesture, wasJustDragged } = useMapGesture(camera, stage, range);
   const { x: cellX, y: cellY } = followed ?? {};
