@@ -12,7 +12,7 @@ const keyOf = ({ name, args }) => [name, args];
 // It is transient until a screen opens it, so it never takes the room of what the person has seen.
 const keep = (client, read, reply) => {
   const queryKey = keyOf(read);
-  if (reply === null || client.getQueryState(queryKey)) return;
+  if (reply === null || client.getQueryData(queryKey)) return;
   const query = client.getQueryCache().build(client, { queryKey, meta: { transient: true } });
   query.setData(read.isPaged ? { pages: [reply], pageParams: [null] } : reply, { manual: true });
   query.invalidate();
