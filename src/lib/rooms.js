@@ -17,7 +17,7 @@ export const useRoomCalendar = (roomId) =>
   useRpc(
     'room_availability',
     { p_room_id: roomId, p_days: TERMS.windowDays },
-    { refetchInterval: REFRESH_EVERY.calendar },
+    { refetchInterval: REFRESH_EVERY.calendar, refetchOnMount: 'always' },
   );
 
 export const useAlternatives = ({ roomId, date, slot, people }) =>

@@ -4299,7 +4299,7 @@ AS $function$
 begin
   return (
     select jsonb_build_object(
-      'dates', jsonb_agg(b.date order by b.date),
+      'id', p_series_id, 'dates', jsonb_agg(b.date order by b.date),
       'is_uniform', count(distinct (b.room_id, b.slot)) = 1,
       'total_ttc_cents', sum(i.total_ttc_cents),
       'unpaid', coalesce(jsonb_agg(private.invoice_summary(i) order by b.date) filter (where i.balance_cents > 0), '[]'))

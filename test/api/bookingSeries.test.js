@@ -33,6 +33,7 @@ test('Upcoming gives a series once, with what it has left to pay, and holds canc
       {
         id: series[0].id,
         series: {
+          id: series[0].series_id,
           dates: [DATES[0], DATES[2], DATES[3]],
           total_ttc_cents: 19530,
           unpaid: [{ id: series[2].invoice.id }, { id: series[3].invoice.id }],

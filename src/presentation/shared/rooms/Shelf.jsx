@@ -10,12 +10,7 @@ const Shelf = ({ title, children, ...props }) => (
     <Text variant="pill" color="secondary" role="heading">
       {title}
     </Text>
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.shelf}
-      contentContainerStyle={styles.choices}
-    >
+    <ScrollView horizontal style={styles.shelf} contentContainerStyle={styles.choices}>
       {children}
     </ScrollView>
   </Stack>
