@@ -18,9 +18,7 @@ const read = async (bytes, name = 'clients.csv') => {
 const goodRows = async (...file) =>
   (await read(...file)).filter(({ faults }) => faults.length === 0).map(({ row }) => row);
 const workbookOf = async (sheets) =>
-  new Uint8Array(
-    await writeWorkbook(sheets, { dateFormat: 'dd/mm/yyyy', worker: false }).toArrayBuffer(),
-  );
+  new Uint8Array(await writeWorkbook(sheets, { worker: false }).toArrayBuffer());
 
 const [, , HEADINGS, ...LINES] = CENTRE_LIST;
 
@@ -61,7 +59,7 @@ test.each([
 });
 
 test('a workbook of 2,000 rows is read with no Worker, from the sheet that holds them', async () => {
-  const day = (text) => new Date(text);
+  const day = (text) => ({ value: new Date(text), format: 'dd/mm/yyyy' });
   const line = [
     'Cœur Créole',
     'SAS',
