@@ -158,13 +158,14 @@ test('staff write first through faults, and it stays unread until it has reached
   await button(desk, 'Show the whole subject').click();
   await expect(text(desk, subject)).toHaveCount(2);
 
-  await page.route('**/read_thread', (route) => route.fetch().then(() => route.abort()));
+  const readings = /\/read_(thread|ahead)$/;
+  await page.route(readings, (route) => route.fetch().then(() => route.abort()));
   await openApp(page, client, '/messages');
   await card(page, subject).click();
   await button(page, 'Try again').waitFor();
   expect(await sql('select unread_for_user from threads')).toEqual([{ unread_for_user: 1 }]);
 
-  await page.unroute('**/read_thread');
+  await page.unroute(readings);
   await button(page, 'Try again').click();
   await expect.poll(() => countRows('threads where unread_for_user = 0')).toBe(1);
 });
