@@ -61,6 +61,10 @@ test('the adapter is not asked for part refunds', async () => {
 });
 
 test('an old reminder is not sent again', async () => {
+  const notYetReminded = await one(`select id from invoices where number = 'F-2026-00008'`);
+  expect(await sql('select from private.reminders_due')).toHaveLength(1);
+  await voidInvoice(notYetReminded);
+
   expect(await statusOf({ id: ids.remindedInvoice })).toBe('unpaid');
   expect(await one('select remind_overdue_invoices() as sent')).toEqual({ sent: 0 });
 });

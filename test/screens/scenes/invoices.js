@@ -9,6 +9,9 @@ const invoiceFor = (label) => async () =>
 const forClient = (path, who) => async () =>
   `${path}?userId=${(await one('select id from profiles where email = $1', [LOGINS[who].email])).id}`;
 
+const firstWhere = (condition) => async () =>
+  `/invoices/${(await one(`select id from invoices where ${condition} order by position`)).id}`;
+
 const overdue = invoiceFor('Petit-déjeuner');
 
 const tapping = (key) => (page, t) => button(page, t(key)).first().click();
@@ -109,6 +112,8 @@ export default [
   staff('reverse', invoiceFor('Kakémonos'), { act: tapping('invoices.reverse.open') }),
   staff('reversed', invoiceFor('Numérisation')),
   staff('refunded', invoiceFor('Reliure')),
+  staff('replaced', firstWhere('replaced_by is not null and paid_at is not null')),
+  staff('carried', firstWhere('carried_cents > 0')),
   staff('email', overdue, { act: tapping('invoices.email.invoice') }),
   staff('reminders', '/staff/reminders', { states: true }),
   staff('reminders-all', '/staff/reminders', { act: tapping('invoices.reminders.all') }),
