@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 import Stack from './Stack';
 import { useIsWide } from './useIsWide';
 
-/**
- * Its children side by side on a wide window, and one under the other on a phone. The tree is the
- * same in both, so that turning a tablet closes no sheet.
- */
+/** Its children side by side on a wide window, and one under the other on a phone. */
 const Columns = ({ children }) => {
   const isWide = useIsWide();
+  // The same views either way, so that turning a tablet closes nothing inside them.
   return (
     <Stack gap="lg" style={isWide && styles.row}>
       {Children.toArray(children).map((column) => (
@@ -21,6 +19,6 @@ const Columns = ({ children }) => {
   );
 };
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
 
 export default Columns;
