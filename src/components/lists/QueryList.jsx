@@ -39,6 +39,8 @@ const QueryList = ({ query, renderItem, empty, header, ...props }) => {
           </ScrollBody>
         ) : (
           <FlashList
+            // It would keep the row heights of another number of columns.
+            key={columns}
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => (

@@ -29,6 +29,7 @@ const COLUMNS = [
       { route: 'StaffApplications', icon: 'file-tray-full-outline', tone: 'accent' },
     ],
     billing: [
+      { route: 'StaffReminders', icon: 'alarm-outline', tone: 'warning' },
       { route: 'StaffRefunds', icon: 'arrow-undo-outline', tone: 'warning' },
       { route: 'StaffExport', icon: 'download-outline', tone: 'warning' },
     ],
