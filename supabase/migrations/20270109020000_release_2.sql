@@ -80,6 +80,8 @@ DROP FUNCTION "private"."is_closed"(uuid, date);
 
 DROP FUNCTION "private"."is_registration"(text);
 
+DROP FUNCTION "private"."is_voided_directly"(public.invoices);
+
 DROP FUNCTION "private"."issue_invoice"(uuid, public.invoice_kind, jsonb, date, date, jsonb);
 
 DROP FUNCTION "private"."lock_invoice_of_attempt"(uuid);
@@ -1607,6 +1609,12 @@ begin
     where p.id = r.payment_id and p.method = 'card' and (partial_refunds or p.amount_cents = r.amount_cents));
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.grace_days()
+ RETURNS integer
+ LANGUAGE sql
+ IMMUTABLE
+AS $function$ select 15 $function$;
+
 CREATE OR REPLACE FUNCTION private.guard_first_password()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -1950,6 +1958,17 @@ begin
   return found;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.is_voided_directly(i public.invoices)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ STABLE
+ SET search_path TO ''
+AS $function$
+begin
+  return i.kind in ('domiciliation', 'other') or i.user_id is null
+    and not exists (select from public.bookings where invoice_id = i.id and status = 'confirmed');
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.is_waiting(p_event_id uuid, p_user_id uuid)
  RETURNS boolean
  LANGUAGE plpgsql
@@ -2155,9 +2174,7 @@ CREATE OR REPLACE FUNCTION private.lock_bookings(p_booking_ids uuid[])
  SET search_path TO ''
 AS $function$
 begin
-  perform from public.profiles
-  where id = any (array(select user_id from public.bookings where id = any (p_booking_ids)))
-  order by id for no key update;
+  perform private.lock_profiles(array(select user_id from public.bookings where id = any (p_booking_ids)));
   perform from public.bookings where id = any (p_booking_ids) order by id for no key update;
   perform private.lock_invoices(array(select invoice_id from public.bookings where id = any (p_booking_ids)));
 end $function$;
@@ -2238,9 +2255,7 @@ CREATE OR REPLACE FUNCTION private.lock_invoices(p_invoice_ids uuid[])
  SET search_path TO ''
 AS $function$
 begin
-  perform from public.profiles
-  where id = any (array(select user_id from public.invoices where id = any (p_invoice_ids)))
-  order by id for no key update;
+  perform private.lock_profiles(array(select user_id from public.invoices where id = any (p_invoice_ids)));
   perform from public.invoices
   where id = any (p_invoice_ids || array(select replaced_by from public.invoices where id = any (p_invoice_ids)))
   order by id for no key update;
@@ -2281,7 +2296,7 @@ begin
   loop
     begin
       v_people := private.people_in(p_event_id);
-      perform from public.profiles where id = any (v_people) order by id for no key update;
+      perform private.lock_profiles(v_people);
       v_event := private.lock_event(p_event_id);
       if private.people_in(p_event_id) <@ v_people then return v_event; end if;
       raise sqlstate 'VR001';
@@ -2302,6 +2317,15 @@ begin
   select * into m from public.mail_notices where id = p_notice_id for update;
   if not found then perform private.refuse_not_found(); end if;
   return m;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.lock_profiles(p_user_ids uuid[])
+ RETURNS void
+ LANGUAGE plpgsql
+ SET search_path TO ''
+AS $function$
+begin
+  perform from public.profiles where id = any (p_user_ids) order by id for no key update;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.lock_refund(p_refund_id uuid)
@@ -2355,6 +2379,7 @@ begin
   perform private.mail_client(p_bookings[1].user_id, p_kind, p_more || jsonb_build_object(
     'bookings', array(select private.booking_with_event(b) from unnest(p_bookings) b),
     'cancel_hours', private.cancel_hours(),
+    'iban', (select seller -> 'iban' from public.invoices where id = p_bookings[1].invoice_id),
     'organizer', (select jsonb_build_object('name', name, 'email', email) from public.centre where email is not null)));
 end $function$;
 
@@ -3494,7 +3519,9 @@ declare
 begin
   if a.invoice_id is null then return a; end if;
   v_invoice := private.replace_invoice(
-    a.invoice_id, private.stall_lines(a, e), private.stall_due_date(e), e.start_date, p_reason, p_same_terms => true);
+    a.invoice_id, private.stall_lines(a, e), private.stall_due_date(e), e.start_date, p_reason,
+    p_same_terms => (a.pinned_spot ->> 'price_cents')::int
+      = (select total_ht_cents from public.invoices where id = a.invoice_id));
   update public.applications set invoice_id = v_invoice.id where id = a.id returning * into a;
   return a;
 end $function$;
@@ -4627,6 +4654,15 @@ AS $function$
     'manager_name', f.manager_name, 'plan', f.plan, 'price_cents', f.price_cents)
 $function$;
 
+CREATE OR REPLACE FUNCTION private.suspends_domiciliation(i public.invoices)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select i.kind = 'domiciliation' and i.status in ('unpaid', 'processing')
+    and i.due_date < private.today() - private.grace_days()
+$function$;
+
 CREATE OR REPLACE FUNCTION private.suspension_day(i public.invoices)
  RETURNS date
  LANGUAGE plpgsql
@@ -4634,7 +4670,7 @@ CREATE OR REPLACE FUNCTION private.suspension_day(i public.invoices)
  SET search_path TO ''
 AS $function$
 declare
-  v_day date := i.due_date + 16;
+  v_day date := i.due_date + private.grace_days() + 1;
 begin
   return (
     select v_day from private.domiciliation_periods p join public.domiciliation_files f on f.id = p.file_id
@@ -5615,6 +5651,19 @@ begin
   return jsonb_build_object('id', p_user_id);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.delete_closure(p_closure_id uuid)
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+begin
+  perform private.require_staff();
+  delete from public.closures where id = p_closure_id and start_date >= private.today();
+  update public.closures set end_date = least(end_date, private.today() - 1) where id = p_closure_id;
+  return '{}';
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.delete_document(p_document_id uuid, p_request_id uuid)
  RETURNS jsonb
  LANGUAGE plpgsql
@@ -6564,9 +6613,8 @@ declare
   v_to public.spots;
 begin
   perform private.require_staff();
-  perform from public.profiles
-  where id in (select user_id from public.applications where id in (p_application_id, p_swap_with))
-  order by id for no key update;
+  perform private.lock_profiles(
+    array(select user_id from public.applications where id in (p_application_id, p_swap_with)));
   v_moved := private.lock_application(p_application_id);
   if v_moved.status <> 'pending' then perform private.require_application_status(v_moved, 'accepted'); end if;
   if v_moved.spot_id = p_spot_id then return private.application_json(v_moved); end if;
@@ -7317,9 +7365,10 @@ begin
       'was', jsonb_build_object('start_date', v_old.start_date, 'end_date', v_old.end_date));
     insert into private.event_notes (event_id, kind, body, was)
     values (p_event_id, 'postponed', v_reason, v_change -> 'was');
+    -- Those still pending applied for the old dates too, and may be accepted before they read of the new.
     update public.applications set arrived_at = null, free_exit_until = least(
       private.now() + interval '7 days', private.reunion_instant(p_start_date, '00:00'))
-    where event_id = p_event_id and status = 'accepted';
+    where event_id = p_event_id and status in ('pending', 'accepted');
     -- An account deleted once the old dates had passed left its spot allocated.
     perform private.set_spot_status(id, 'available') from public.spots
     where event_id = p_event_id and status = 'allocated' and not private.is_applied_for(id);
@@ -9336,6 +9385,10 @@ REVOKE ALL ON FUNCTION "private"."goes_through_processor"(public.refunds) FROM P
 
 GRANT EXECUTE ON FUNCTION "private"."goes_through_processor"(public.refunds) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."grace_days"() FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."grace_days"() TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."guard_first_password"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."guard_first_password"() TO "postgres", "service_role";
@@ -9436,6 +9489,10 @@ REVOKE ALL ON FUNCTION "private"."is_staying"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."is_staying"(uuid) TO "postgres", "service_role";
 
+REVOKE ALL ON FUNCTION "private"."is_voided_directly"(public.invoices) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."is_voided_directly"(public.invoices) TO "postgres", "service_role";
+
 REVOKE ALL ON FUNCTION "private"."is_waiting"(uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."is_waiting"(uuid, uuid) TO "postgres", "service_role";
@@ -9519,6 +9576,10 @@ GRANT EXECUTE ON FUNCTION "private"."lock_market"(uuid) TO "postgres", "service_
 REVOKE ALL ON FUNCTION "private"."lock_post"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."lock_post"(uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."lock_profiles"(uuid[]) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."lock_profiles"(uuid[]) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."lock_running_domiciliation"(uuid) FROM PUBLIC;
 

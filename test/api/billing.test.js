@@ -7,7 +7,8 @@ import { payInvoice, recordPayment, startPaying } from '../../dev/lib/payments.j
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { previewPrice } from '../../src/utils/invoicePreview.js';
 import { bookRoom, countRows, issueInvoice } from '../support/fixtures.js';
-import { invoiceNow, owedRefund } from '../support/invoices.js';
+import { invoiceNow, owedRefund, refundsOwed } from '../support/invoices.js';
+import { accept, apply } from '../support/popup.js';
 import { race } from '../support/race.js';
 
 let client;
@@ -135,6 +136,21 @@ describe('voiding', () => {
 
   test('a room invoice goes only with its booking', async () => {
     await refused(cancel((await bookRoom(client)).invoice), 'void_by_cancelling');
+  });
+
+  test('what a deleted account released can be credited, having nothing left to cancel', async () => {
+    const used = await bookRoom(client, { date: '2027-03-11' });
+    const released = [await bookRoom(client), await accept(staff, await apply(client))];
+    await payInvoice(staff, released[1].invoice);
+    await setClock('2027-03-12T06:00:00Z');
+    await sql('delete from auth.users where id = $1', [client.id]);
+
+    await refused(cancel(used.invoice), 'void_by_cancelling');
+    for (const { invoice } of released) {
+      expect((await staff.rpc('invoice_detail', { p_invoice_id: invoice.id })).can_void).toBe(true);
+      expect((await cancel(invoice)).status).toBe('void');
+    }
+    expect(await refundsOwed()).toEqual([{ amount_cents: 4883, cause: 'void' }]);
   });
 });
 

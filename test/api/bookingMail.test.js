@@ -66,6 +66,16 @@ test('a series has one file with an event for each date, and a room’s name sta
   expect(mail.text).toContain('Starts within 48 hours: cannot be cancelled');
 });
 
+test('a series, which comes without PDFs, says when and how to pay unless it is free', async () => {
+  const dates = [TUESDAY, '2040-03-20'];
+  await bookDates(client, room, dates);
+  await bookDates(client, await createRoom({ price_half_day_cents: 0 }), dates);
+
+  const [owed, free] = await delivered();
+  expect(owed.text).toMatch(/Due on 13 March 2040.*Due on 20 March 2040.*IBAN FR76/s);
+  expect(free.text).not.toMatch(/Due on|IBAN/);
+});
+
 test('one reminder goes out a day before free cancellation ends', async () => {
   await bookRoom(client, { room, date: TUESDAY });
   await setClock('2040-03-10T07:59:59+04:00');

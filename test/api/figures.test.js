@@ -4,6 +4,7 @@ import { setUpCentre } from '../../dev/demo/centre.js';
 import { insert, setClock, sql } from '../../dev/lib/database.js';
 import { payInvoice } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { closureArgs } from '../support/centre.js';
 import { bookRoom, createRoom, issueInvoice } from '../support/fixtures.js';
 import { voidInvoice } from '../support/invoices.js';
 import { accept, apply, createEvent } from '../support/popup.js';
@@ -58,6 +59,21 @@ test('occupancy is of open half-days, from the month of a room’s first booking
   expect((await figuresOn('2027-03-14')).occupancy.year).toEqual([
     { id: room.id, name: 'Room A', open: [4, 3, 4, 4, 4, 0, 0], booked: [2, 1, 0, 0, 0, 0, 0] },
   ]);
+});
+
+test('reopening early leaves closed the days that have passed', async () => {
+  await bookRoom(client, { date: '2027-02-22' });
+  const { id } = await staff.rpc(
+    'add_closure',
+    closureArgs('2027-03-01', { p_end_date: '2027-03-31' }),
+  );
+  await setClock('2027-03-30T06:00:00Z');
+  await staff.rpc('delete_closure', { p_closure_id: id });
+  await staff.rpc('delete_closure', { p_closure_id: id });
+
+  expect((await staff.rpc('staff_closures')).items).toEqual([]);
+  expect((await figuresOn('2027-03-30')).occupancy.month[0].open).toEqual([0, 2, 0, 0, 0, 0, 0]);
+  expect((await bookRoom(client, { date: '2027-03-31' })).status).toBe('confirmed');
 });
 
 test('occupancy agrees with the calendar’s rules, half-day by half-day', async () => {

@@ -81,6 +81,17 @@ test('refunds made together are one e-mail, which says how they were made', asyn
   expect(mails[0].text.match(/65,10\s€ par chèque/g)).toHaveLength(2);
 });
 
+test('two refunds of one invoice come with its credit note', async () => {
+  for (const cents of [2000, 4510]) await recordPayment(staff, first, cents);
+  await voidInvoice(first);
+  const ids = (await sql('select id from refunds')).map(({ id }) => id);
+
+  const mails = await mailsOf(() =>
+    staff.rpcOnce('record_refunds', { p_refund_ids: ids, p_method: 'transfer' }),
+  );
+  expect(mails.map(attached)).toEqual([[['A-2040-00001.pdf', '%PDF']]]);
+});
+
 test('a notice that reuses a reference is refused, and the centre is told once', () =>
   withProcessor(async () => {
     const notify = ({ attemptId }, reference) =>

@@ -1,10 +1,11 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { one, setClock, sql } from '../../dev/lib/database.js';
-import { enterCard, payInvoice, startPaying } from '../../dev/lib/payments.js';
+import { enterCard, payInvoice, recordPayment, startPaying } from '../../dev/lib/payments.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { withProcessor } from '../../dev/processor/index.js';
 import { startOnMonday } from '../support/centre.js';
 import { countRows } from '../support/fixtures.js';
+import { brokenLedgerRules } from '../support/ledger.js';
 import { CENTRE, delivered, subjectsFor } from '../support/mail.js';
 import {
   accept,
@@ -102,6 +103,30 @@ test('an exhibitor may withdraw with a full credit for 7 days, or until the mark
   expect((await pageOf(unpaid)).can_withdraw).toBe(true);
   await setClock('2040-03-14T00:00:00+04:00');
   expect((await pageOf(unpaid)).can_withdraw).toBe(false);
+});
+
+test('someone accepted just after the postponement may still leave with a full credit', async () => {
+  await postpone();
+  await accept(staff, pending.application);
+  expect(await withdraw(pending, pending.application)).toMatchObject({
+    standing: 'withdrawn',
+    invoice: { status: 'void' },
+  });
+});
+
+test('a cheque that bounces after two postponements is owed again, and the e-mail says why', async () => {
+  await recordPayment(staff, unpaid.application.invoice, 1000);
+  const { payment } = await recordPayment(staff, unpaid.application.invoice, 2000);
+  await postpone();
+  await postpone({ p_end_date: '2040-05-07' });
+  await sql('delete from private.outbox');
+  await staff.rpc('reverse_payment', { p_payment_id: payment.id, p_reason: 'Chèque impayé' });
+
+  const [{ text }] = await delivered();
+  expect(text).toMatch(/carried over has since been cancelled.*Left to pay: €38\.83/s);
+  await staff.rpc('cancel_event', cancellation());
+  expect((await pageOf(unpaid)).invoice).toMatchObject({ status: 'void', refund_owed_cents: 1000 });
+  expect(await brokenLedgerRules()).toEqual([]);
 });
 
 test('no other route changes the dates, and none leads into the past', async () => {

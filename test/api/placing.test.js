@@ -107,6 +107,15 @@ test('a move keeps the price unless staff say otherwise, and carries the payment
   expect((await exhibitor.rpc('home')).next_stall).toMatchObject({ label: 'C2' });
 });
 
+test('a move keeps its VAT rate with its price, and takes today’s with a new price', async () => {
+  const exhibitor = await createExhibitor(staff, spots.A1);
+  await sql('update centre set vat_rate_bp = 2000');
+  const totalAt = async (spot, args) =>
+    (await staff.rpc('move_exhibitor', moving(exhibitor, spot, args))).invoice.total_ttc_cents;
+  expect(await totalAt(spots.C1)).toBe(4883);
+  expect(await totalAt(spots.C2, { p_keep_price: false })).toBe(7200);
+});
+
 test('two exhibitors swap once, however many ask, and never with someone unseen', async () => {
   const exhibitor = await createExhibitor(staff, spots.A1);
   const applicant = { application: await apply(await createPerson(), spots.C1) };

@@ -91,6 +91,13 @@ begin
   return v_profile;
 end $$;
 
+-- In id order, so that two writes never each wait for a client that the other holds.
+create function private.lock_profiles(p_user_ids uuid[]) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform from public.profiles where id = any (p_user_ids) order by id for no key update;
+end $$;
+
 create function private.grant_role(p_user_id uuid, p_role text) returns void
 language sql set search_path = '' as $$
   update public.profiles set roles = array_remove(roles, 'visitor') || p_role

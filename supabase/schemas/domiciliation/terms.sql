@@ -45,10 +45,13 @@ language sql stable as $$
     greatest(private.today(), f.next_renewal - 1, (f.activated_on + interval '3 months')::date - 1)) - 1
 $$;
 
+-- How late an invoice may be without suspending its contract.
+create function private.grace_days() returns int language sql immutable as $$ select 15 $$;
+
 create function private.suspends_domiciliation(i public.invoices) returns boolean
 language sql stable as $$
   select i.kind = 'domiciliation' and i.status in ('unpaid', 'processing')
-    and i.due_date < private.today() - 15
+    and i.due_date < private.today() - private.grace_days()
 $$;
 
 create function private.late_domiciliation_invoices(p_file_id uuid) returns jsonb

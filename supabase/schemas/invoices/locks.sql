@@ -3,9 +3,7 @@
 create function private.lock_invoices(p_invoice_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform from public.profiles
-  where id = any (array(select user_id from public.invoices where id = any (p_invoice_ids)))
-  order by id for no key update;
+  perform private.lock_profiles(array(select user_id from public.invoices where id = any (p_invoice_ids)));
   perform from public.invoices
   where id = any (p_invoice_ids || array(select replaced_by from public.invoices where id = any (p_invoice_ids)))
   order by id for no key update;

@@ -14,7 +14,7 @@ language sql stable as $$ select i.status = 'unpaid' and i.due_date < private.to
 create function private.suspension_day(i public.invoices) returns date
 language plpgsql stable set search_path = '' as $$
 declare
-  v_day date := i.due_date + 16;
+  v_day date := i.due_date + private.grace_days() + 1;
 begin
   return (
     select v_day from private.domiciliation_periods p join public.domiciliation_files f on f.id = p.file_id

@@ -23,9 +23,14 @@ begin
   return private.remember(p_request_id, private.invoice_summary(v_invoice));
 end $$;
 
--- A room's or a stall's invoice goes only with what it is for.
+-- A room's or a stall's invoice goes only with what it is for. A deleted account leaves no
+-- application, and no booking to come, that staff could cancel.
 create function private.is_voided_directly(i public.invoices) returns boolean
-language sql immutable as $$ select i.kind in ('domiciliation', 'other') $$;
+language plpgsql stable set search_path = '' as $$
+begin
+  return i.kind in ('domiciliation', 'other') or i.user_id is null
+    and not exists (select from public.bookings where invoice_id = i.id and status = 'confirmed');
+end $$;
 
 create function public.void_invoice(p_invoice_id uuid, p_reason text) returns jsonb
 language plpgsql security definer set search_path = '' as $$

@@ -11,7 +11,8 @@ $$;
 create function private.stall_due_date(e public.popup_events) returns date
 language sql stable as $$ select greatest(private.today(), least(private.today() + 7, e.start_date)) $$;
 
--- An invoice names the spot and the dates, so a change to either replaces it, at its own VAT rate.
+-- An invoice names the spot and the dates, so a change to either replaces it. As for a room, its
+-- terms stay while its price does.
 create function private.reinvoice_stall(a public.applications, e public.popup_events, p_reason text)
 returns public.applications language plpgsql set search_path = '' as $$
 declare
@@ -19,7 +20,9 @@ declare
 begin
   if a.invoice_id is null then return a; end if;
   v_invoice := private.replace_invoice(
-    a.invoice_id, private.stall_lines(a, e), private.stall_due_date(e), e.start_date, p_reason, p_same_terms => true);
+    a.invoice_id, private.stall_lines(a, e), private.stall_due_date(e), e.start_date, p_reason,
+    p_same_terms => (a.pinned_spot ->> 'price_cents')::int
+      = (select total_ht_cents from public.invoices where id = a.invoice_id));
   update public.applications set invoice_id = v_invoice.id where id = a.id returning * into a;
   return a;
 end $$;

@@ -19,7 +19,7 @@ begin
   loop
     begin
       v_people := private.people_in(p_event_id);
-      perform from public.profiles where id = any (v_people) order by id for no key update;
+      perform private.lock_profiles(v_people);
       v_event := private.lock_event(p_event_id);
       if private.people_in(p_event_id) <@ v_people then return v_event; end if;
       raise sqlstate 'VR001';
@@ -77,9 +77,10 @@ begin
       'was', jsonb_build_object('start_date', v_old.start_date, 'end_date', v_old.end_date));
     insert into private.event_notes (event_id, kind, body, was)
     values (p_event_id, 'postponed', v_reason, v_change -> 'was');
+    -- Those still pending applied for the old dates too, and may be accepted before they read of the new.
     update public.applications set arrived_at = null, free_exit_until = least(
       private.now() + interval '7 days', private.reunion_instant(p_start_date, '00:00'))
-    where event_id = p_event_id and status = 'accepted';
+    where event_id = p_event_id and status in ('pending', 'accepted');
     -- An account deleted once the old dates had passed left its spot allocated.
     perform private.set_spot_status(id, 'available') from public.spots
     where event_id = p_event_id and status = 'allocated' and not private.is_applied_for(id);

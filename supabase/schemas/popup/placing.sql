@@ -74,9 +74,8 @@ declare
   v_to public.spots;
 begin
   perform private.require_staff();
-  perform from public.profiles
-  where id in (select user_id from public.applications where id in (p_application_id, p_swap_with))
-  order by id for no key update;
+  perform private.lock_profiles(
+    array(select user_id from public.applications where id in (p_application_id, p_swap_with)));
   v_moved := private.lock_application(p_application_id);
   if v_moved.status <> 'pending' then perform private.require_application_status(v_moved, 'accepted'); end if;
   if v_moved.spot_id = p_spot_id then return private.application_json(v_moved); end if;

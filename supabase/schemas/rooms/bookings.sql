@@ -57,9 +57,7 @@ end $$;
 create function private.lock_bookings(p_booking_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform from public.profiles
-  where id = any (array(select user_id from public.bookings where id = any (p_booking_ids)))
-  order by id for no key update;
+  perform private.lock_profiles(array(select user_id from public.bookings where id = any (p_booking_ids)));
   perform from public.bookings where id = any (p_booking_ids) order by id for no key update;
   perform private.lock_invoices(array(select invoice_id from public.bookings where id = any (p_booking_ids)));
 end $$;

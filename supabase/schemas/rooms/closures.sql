@@ -105,11 +105,13 @@ begin
     'bookings_hit', (select count(*) from private.bookings_hit where closure_id = any (v_ids))));
 end $$;
 
+-- The days that have passed stay closed, or Figures would count them as open and empty.
 create function public.delete_closure(p_closure_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 begin
   perform private.require_staff();
-  delete from public.closures where id = p_closure_id;
+  delete from public.closures where id = p_closure_id and start_date >= private.today();
+  update public.closures set end_date = least(end_date, private.today() - 1) where id = p_closure_id;
   return '{}';
 end $$;
 

@@ -5,6 +5,7 @@ begin
   perform private.mail_client(p_bookings[1].user_id, p_kind, p_more || jsonb_build_object(
     'bookings', array(select private.booking_with_event(b) from unnest(p_bookings) b),
     'cancel_hours', private.cancel_hours(),
+    'iban', (select seller -> 'iban' from public.invoices where id = p_bookings[1].invoice_id),
     'organizer', (select jsonb_build_object('name', name, 'email', email) from public.centre where email is not null)));
 end $$;
 

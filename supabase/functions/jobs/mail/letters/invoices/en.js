@@ -5,6 +5,7 @@ export default {
     paid: 'Paid on {{paid_at, date}}',
     free: 'There is nothing to pay.',
     carried: 'Your payment is carried over to it: there is nothing left to pay.',
+    carriedReversed: 'A payment that the invoice shows as carried over has since been cancelled.',
     partPaid: 'Already paid: {{paid_cents, money}}. Left to pay: {{balance_cents, money}}.',
     refundOwed: 'The centre will refund {{cents, money}}.',
     reference: 'Payment reference: {{reference}}',

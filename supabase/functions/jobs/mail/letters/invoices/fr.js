@@ -5,6 +5,7 @@ export default {
     paid: 'Payée le {{paid_at, date}}',
     free: 'Vous n’avez rien à payer.',
     carried: 'Votre paiement y est reporté : il ne reste rien à payer.',
+    carriedReversed: 'Un paiement que la facture indique comme reporté a été annulé depuis.',
     partPaid: 'Déjà réglé : {{paid_cents, money}}. Reste à payer : {{balance_cents, money}}.',
     refundOwed: 'Le centre vous remboursera {{cents, money}}.',
     reference: 'Référence du paiement : {{reference}}',

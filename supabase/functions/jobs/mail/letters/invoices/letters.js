@@ -1,13 +1,12 @@
 import { letter } from '../common/letter.js';
-import { aboutInvoice, creditLine, invoiceItem } from './parts.js';
+import { aboutInvoice, creditLine, invoiceItem, transferLine } from './parts.js';
 
 const about = (invoices) =>
-  invoices.length === 1 ? aboutInvoice(invoices[0]) : { link: 'invoices' };
+  new Set(invoices.map(({ id }) => id)).size === 1
+    ? aboutInvoice(invoices[0])
+    : { link: 'invoices' };
 
 const counted = (invoices) => ({ number: invoices[0]?.number, count: invoices.length });
-
-const transferLine = (iban, t) =>
-  iban && t('invoice.transfer', { iban: iban.match(/.{1,4}/g).join(' ') });
 
 const referenceLine = (reference, t) => reference && t('invoice.reference', { reference });
 

@@ -4,7 +4,12 @@ const standingLines = (invoice, t) => {
     const isCarried = invoice.carried_cents === invoice.total_ttc_cents;
     return [t(isCarried ? 'invoice.carried' : 'invoice.paid', invoice)];
   }
-  return [invoice.paid_cents > 0 && t('invoice.partPaid', invoice), t('invoice.due', invoice)];
+  return [
+    // Its PDF never changes, and still deducts that payment.
+    invoice.carried_cents > invoice.paid_cents && t('invoice.carriedReversed'),
+    invoice.paid_cents > 0 && t('invoice.partPaid', invoice),
+    t('invoice.due', invoice),
+  ];
 };
 
 /** An invoice with what is paid, left to pay and to be refunded. */
@@ -28,3 +33,6 @@ export const aboutInvoice = ({ id, status }) => ({
   link: `invoices/${id}`,
   pdf: { invoiceId: id, creditNote: status === 'void' },
 });
+
+export const transferLine = (iban, t) =>
+  iban && t('invoice.transfer', { iban: iban.match(/.{1,4}/g).join(' ') });

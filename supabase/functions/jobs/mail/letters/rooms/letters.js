@@ -1,5 +1,5 @@
 import { letter } from '../common/letter.js';
-import { aboutInvoice, creditLine, invoiceItem } from '../invoices/parts.js';
+import { aboutInvoice, creditLine, invoiceItem, transferLine } from '../invoices/parts.js';
 import { calendarFiles } from './calendarFile.js';
 
 const slotItem = (booking, t, lines = []) => ({
@@ -16,6 +16,8 @@ const termsLine = (booking, t, hours) =>
   booking.can_cancel
     ? t('cancelUntil', booking)
     : t(hours ? 'cannotCancel' : 'noLongerCancellable', { hours });
+
+const isOwed = ({ invoice }) => invoice.status !== 'paid';
 
 const linkTo = ({ id }) => `bookings/${id}`;
 
@@ -44,9 +46,11 @@ export default {
         slotItem(booking, t, [
           optionsLine(booking, t),
           t('invoice.title', booking.invoice),
+          isOwed(booking) && t('invoice.due', booking.invoice),
           termsLine(booking, t, data.cancel_hours),
         ]),
       ),
+      note: data.bookings.some(isOwed) && transferLine(data.iban, t),
     }),
 
   booking_changed: (data, t) => {
