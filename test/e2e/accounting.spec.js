@@ -28,7 +28,12 @@ test('a month is exported as one ZIP through a fault and a stop, then a payment 
 
   // Three PDFs arrive, and each later one meets `hinder`.
   const asked = [];
-  let hinder = (route) => route.abort().then(() => true);
+  let downloads = 0;
+  const third = page.waitForEvent('requestfinished', {
+    predicate: (request) => request.url().includes('token=') && (downloads += 1) === 3,
+    timeout: 0,
+  });
+  let hinder = (route) => third.then(() => route.abort()).then(() => true);
   await page.route('**/functions/v1/invoices', async (route) => {
     if (route.request().postDataJSON().action === 'pdf') {
       if (asked.length >= 3 && (await hinder(route))) return;
