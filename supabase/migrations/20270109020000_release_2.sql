@@ -2737,7 +2737,7 @@ begin
       'due_date', case when e.type = 'invoice' then i.due_date end,
       'cash_cents', e.cash_cents, 'method', e.method))
       order by e.day, e.rank, e.number, e.cash_cents < 0, i.position), '[]')
-    from entries e join private.booked_invoices i on i.id = e.invoice_id
+    from entries e, private.booked_invoice(e.invoice_id) i
     where e.day >= lower(p_days) and e.day < upper(p_days));
 end $function$;
 
@@ -2756,7 +2756,7 @@ begin
       'on_debits', i.on_debits, 'vat_rate_bp', i.vat_rate_bp,
       'vat_cents', private.vat_within(earlier.cents + m.allocated_cents, i.vat_cents, i.total_ttc_cents)
         - private.vat_within(earlier.cents, i.vat_cents, i.total_ttc_cents))
-    from private.money_movements m join private.booked_invoices i on i.id = m.invoice_id, lateral (
+    from private.money_movements m, private.booked_invoice(m.invoice_id) i, lateral (
       select coalesce(sum(amount_cents), 0) as cents from private.allocations
       where invoice_id = m.invoice_id and position < m.position) earlier
     where m.day >= lower(p_days) and m.day < upper(p_days)
@@ -8842,6 +8842,12 @@ CREATE VIEW "private"."booked_invoices" AS  SELECT i.id,
           WHERE (former_client_accounts.invoice_id = i.id)), 'CANCIENS'::text) AS client_account
    FROM public.invoices i;
 
+CREATE OR REPLACE FUNCTION private.booked_invoice(p_id uuid)
+ RETURNS SETOF private.booked_invoices
+ LANGUAGE sql
+ STABLE
+AS $function$ select * from private.booked_invoices where id = p_id offset 0 $function$;
+
 CREATE VIEW "private"."centre_texts" AS  SELECT texts.column1 AS field,
     texts.column2 AS required,
     texts.column3 AS max_length,
@@ -9200,6 +9206,10 @@ GRANT EXECUTE ON FUNCTION "private"."as_ordered"(public.bookings, public.rooms, 
 REVOKE ALL ON FUNCTION "private"."book"(uuid, uuid, date[], public.slot, integer, integer, jsonb) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."book"(uuid, uuid, date[], public.slot, integer, integer, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."booked_invoice"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."booked_invoice"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."booking_lines"(public.bookings) FROM PUBLIC;
 

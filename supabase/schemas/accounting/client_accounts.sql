@@ -29,3 +29,7 @@ select i.id, i.number, i.position, i.issued_on, i.due_date, i.kind as activity, 
     private.account_code(i.user_id),
     (select account from private.former_client_accounts where invoice_id = i.id), 'CANCIENS') as client_account
 from public.invoices i;
+
+-- The offset keeps this a look-up by key. As a join, stale statistics can make a month quadratic.
+create function private.booked_invoice(p_id uuid) returns setof private.booked_invoices
+language sql stable as $$ select * from private.booked_invoices where id = p_id offset 0 $$;

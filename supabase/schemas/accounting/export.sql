@@ -24,7 +24,7 @@ begin
       'on_debits', i.on_debits, 'vat_rate_bp', i.vat_rate_bp,
       'vat_cents', private.vat_within(earlier.cents + m.allocated_cents, i.vat_cents, i.total_ttc_cents)
         - private.vat_within(earlier.cents, i.vat_cents, i.total_ttc_cents))
-    from private.money_movements m join private.booked_invoices i on i.id = m.invoice_id, lateral (
+    from private.money_movements m, private.booked_invoice(m.invoice_id) i, lateral (
       select coalesce(sum(amount_cents), 0) as cents from private.allocations
       where invoice_id = m.invoice_id and position < m.position) earlier
     where m.day >= lower(p_days) and m.day < upper(p_days)

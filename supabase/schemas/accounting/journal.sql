@@ -44,7 +44,7 @@ begin
       'due_date', case when e.type = 'invoice' then i.due_date end,
       'cash_cents', e.cash_cents, 'method', e.method))
       order by e.day, e.rank, e.number, e.cash_cents < 0, i.position), '[]')
-    from entries e join private.booked_invoices i on i.id = e.invoice_id
+    from entries e, private.booked_invoice(e.invoice_id) i
     where e.day >= lower(p_days) and e.day < upper(p_days));
 end $$;
 
