@@ -11,6 +11,9 @@ import { bookRoom, createRoom } from '../support/fixtures.js';
 import { CENTRE, delivered, subjectsFor } from '../support/mail.js';
 import { accept, apply } from '../support/popup.js';
 
+// Only Deno loads this. The letters are imported for their names, and the jobs function writes them.
+jest.mock('../../supabase/functions/jobs/mail/letters/rooms/calendarFile.js', () => ({}));
+
 beforeEach(async () => {
   await setUpCentre();
   await startOnMonday();

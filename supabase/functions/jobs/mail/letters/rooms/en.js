@@ -10,6 +10,8 @@ export default {
     subject_other: '{{count}} bookings confirmed: {{room.name}}',
     opening_one: 'Your room is booked.',
     opening_other: 'Your room is booked on these {{count}} dates.',
+    due_one: 'The invoice is due on the day of the booking.',
+    due_other: 'Each invoice is due on the day of its booking.',
     closing: 'Times are Réunion times. You will find the details under Bookings in Varangue.',
   },
   bookingChanged: {

@@ -10,6 +10,8 @@ export default {
     subject_other: '{{count}} réservations confirmées : {{room.name}}',
     opening_one: 'Votre salle est réservée.',
     opening_other: 'Votre salle est réservée à ces {{count}} dates.',
+    due_one: 'La facture est à régler au plus tard le jour réservé.',
+    due_other: 'Chaque facture est à régler au plus tard le jour réservé.',
     closing:
       'Les heures sont celles de La Réunion. Retrouvez le détail dans Varangue, onglet Réservations.',
   },

@@ -17,7 +17,9 @@ const termsLine = (booking, t, hours) =>
     ? t('cancelUntil', booking)
     : t(hours ? 'cannotCancel' : 'noLongerCancellable', { hours });
 
-const isOwed = ({ invoice }) => invoice.status !== 'paid';
+const howToPay = ({ bookings, iban }, t) =>
+  bookings.some(({ invoice }) => invoice.status !== 'paid') &&
+  [t('booked.due', { count: bookings.length }), transferLine(iban, t)].filter(Boolean).join(' ');
 
 const linkTo = ({ id }) => `bookings/${id}`;
 
@@ -46,11 +48,10 @@ export default {
         slotItem(booking, t, [
           optionsLine(booking, t),
           t('invoice.title', booking.invoice),
-          isOwed(booking) && t('invoice.due', booking.invoice),
           termsLine(booking, t, data.cancel_hours),
         ]),
       ),
-      note: data.bookings.some(isOwed) && transferLine(data.iban, t),
+      note: howToPay(data, t),
     }),
 
   booking_changed: (data, t) => {
