@@ -16,6 +16,6 @@ test('Réunion has twelve public holidays in 2027, each with a name', () => {
 test('a holiday on which the whole centre is already closed is not offered', () => {
   const closure = { start_date: '2027-05-01', end_date: '2027-11-30', slot: 'DAY', room_id: null };
   const oneRoom = { ...closure, end_date: '2027-12-31', room_id: 'a room' };
-  const centre = { today: '2027-04-01', open_weekdays: [1, 2, 3, 4, 5], items: [closure, oneRoom] };
+  const centre = { today: '2027-04-20', open_weekdays: [1, 2, 3, 4, 5], items: [closure, oneRoom] };
   expect(daysOf(openHolidays(centre))).toBe('12-20 04-17');
 });
