@@ -24,11 +24,12 @@
         if (window.ReactNativeWebView) ReactNativeWebView.postMessage(state);
         else parent.postMessage(state, '*');
       }
-      addEventListener('error', () => tell('failed'));
-      addEventListener('unhandledrejection', (event) => {
+      function fail(event) {
         event.preventDefault();
         tell('failed');
-      });
+      }
+      addEventListener('error', fail);
+      addEventListener('unhandledrejection', fail);
     </script>
     <script nomodule>
       tell('failed');

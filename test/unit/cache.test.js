@@ -1,7 +1,7 @@
 import { serializeCache } from '../../src/lib/core/cache';
-import { supabase } from '../../src/lib/core/supabase';
+import { auth } from '../../src/lib/core/supabase';
 
-afterAll(() => supabase.auth.stopAutoRefresh());
+afterAll(() => auth.stopAutoRefresh());
 
 const stored = (states) =>
   serializeCache({
