@@ -153,6 +153,7 @@ test('a file goes from draft to rejected, signed, active, suspended and active a
     await button(page, 'Pay €42.32').click();
     await payWith(page, TEST_CARDS.success);
     await expect(page.getByText(/^Reference /)).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
   });
   await button(page, 'Back').click();
   await expect(text(page, 'Active')).toBeVisible();
