@@ -16,6 +16,7 @@ import { addDocument, samplePdf } from '../../dev/lib/samples.js';
 import { runJobs } from '../../dev/lib/stack.js';
 import { openThread, sendMessage } from '../../dev/lib/threads.js';
 import { codeSentBy } from '../support/authCodes.js';
+import { staffBookingArgs } from '../support/centre.js';
 import { bookRoom, countRows, createRoom, issueInvoice } from '../support/fixtures.js';
 import { CENTRE, delivered } from '../support/mail.js';
 import { accept, apply, createEvent, hold } from '../support/popup.js';
@@ -213,6 +214,30 @@ test('documents and attachments go; invoices and the signed contract remain for 
   for (const table of ['threads', 'messages', 'applications'])
     expect(await countRows(table)).toBe(0);
   expect(await sql('select id from documents')).toEqual([{ id: someoneElses.id }]);
+});
+
+test('neither bookings nor the replies kept for staff’s retries still speak of the client', async () => {
+  const [client, staff] = [await createPerson({ full_name: 'Zélie Ah-Fat' }), await createStaff()];
+  const booking = staffBookingArgs(client, await createRoom(), await dayFromToday(9), {
+    p_options: { note: 'Zélie comes in a wheelchair' },
+  });
+  await staff.rpc('book_for_client', booking);
+  await sendMessage(staff, await openThread(client), 'Get well soon, Zélie');
+  await sendMessage(staff, await openThread(await createPerson()), 'For someone else');
+  await staff.rpcOnce('import_clients', { p_rows: [{ full_name: 'Z', email: client.email }] });
+  await payEverything(staff);
+  const traces = (words) =>
+    Promise.all(
+      ['bookings where note', 'private.requests where result::text'].map((place) =>
+        countRows(`${place} like $1`, [`%${words}%`]),
+      ),
+    );
+  expect(await traces('Zélie')).toEqual([1, 3]);
+
+  await remove(client);
+  expect(await traces('Zélie')).toEqual([0, 0]);
+  expect(await traces('For someone else')).toEqual([0, 1]);
+  expect(await staff.rpc('book_for_client', booking)).toEqual({});
 });
 
 test('the old token reads and uploads nothing, and the address starts afresh', async () => {

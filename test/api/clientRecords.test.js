@@ -225,3 +225,15 @@ test('staff delete a record that owes and holds nothing, and its invoices stay',
   await remove(record);
   expect(await sql('select id from invoices where user_id is null')).toEqual([{ id: invoice.id }]);
 });
+
+test('an invitation that names a mistyped address does not follow the correction', async () => {
+  await setUpCentre();
+  const staff = await createStaff();
+  const client = await add(staff, { full_name: 'Firmin Payet', email: 'frimin@example.test' });
+  await staff.rpcOnce('invite_clients', {});
+  await correct(staff, client, { email });
+  await staff.rpcOnce('invite_clients', {});
+  expect(await sql(`select recipient, data ->> 'email' as named from private.outbox`)).toEqual([
+    { recipient: email, named: email },
+  ]);
+});

@@ -19,6 +19,23 @@ language sql set search_path = '' as $$
   from released b join public.rooms r on r.id = b.room_id join public.invoices i on i.id = b.invoice_id
 $$;
 
+-- Takes a client's words and details out of the rows that outlive their profile: their bookings,
+-- and the replies kept for staff's retries, whose ids stay used up.
+create function private.erase_traces(p_user_id uuid) returns void
+language sql set search_path = '' as $$
+  update public.bookings set note = null where user_id = p_user_id and note is not null;
+
+  with marks as materialized (
+    select unnest(array[id::text, email]) as mark from public.profiles where id = p_user_id
+    union all select id::text from public.threads where user_id = p_user_id
+    union all select id::text from public.applications where user_id = p_user_id
+    union all select id::text from public.bookings where user_id = p_user_id)
+  update private.requests set result = '{}' where (user_id, request_id) in (
+    select user_id, request_id from private.requests, jsonb_path_query(result, 'strict $.**{last}') leaf
+    where user_id = any (array(select id from public.profiles where is_staff))
+      and leaf #>> '{}' in (select mark from marks));
+$$;
+
 -- Frees what a client holds, erases their profile, and says whether there was anything to free.
 -- It touches every area, so it may meet any write half-way. Rather than wait with the profile in
 -- hand, which could deadlock, it lets go of everything and starts again.
@@ -36,6 +53,7 @@ begin
       if p_may_refuse then
         perform private.refuse(code, message, details) from private.deletion_blockers(p_user_id);
       end if;
+      perform private.erase_traces(p_user_id);
       v_released := jsonb_build_object(
         'stalls', private.release_stalls(p_user_id),
         'bookings', private.release_bookings(p_user_id),

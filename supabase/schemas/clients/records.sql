@@ -71,7 +71,8 @@ begin
   end if;
   if v_new.email is distinct from v_old.email then
     perform private.require_free_address(v_new.email);
-    -- What still waits must not go to the wrong address.
+    -- What still waits must not go to the wrong address, nor invite anyone to sign up with it.
+    perform private.withdraw_mail(p_user_id, 'client_invited');
     delete from private.outbox where user_id = p_user_id and sent_at is null and v_new.email is null;
     update private.outbox set recipient = v_new.email where user_id = p_user_id and sent_at is null;
   end if;
