@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import QueryView from '../components/lists/QueryView';
 import HomeScreen from '../presentation/home/HomeScreen';
+import { pushedPaths } from './routes';
 import { fetchScreens, screensAtHand } from './screenFile';
 
 const LazyScreen = (props) => {
@@ -18,7 +19,16 @@ const LazyScreen = (props) => {
   return <QueryView query={fetching} />;
 };
 
+// A link to another record of the screen in view only changes its route's params. Nothing that was
+// open or typed for the first record may carry over.
+const recordOf = ({ name, params }) =>
+  pushedPaths[name]?.replace(/:(\w+)/g, (_part, param) => params?.[param]);
+
 const RouteScreen = (props) =>
-  props.route.name === 'Home' ? <HomeScreen {...props} /> : <LazyScreen {...props} />;
+  props.route.name === 'Home' ? (
+    <HomeScreen {...props} />
+  ) : (
+    <LazyScreen key={recordOf(props.route)} {...props} />
+  );
 
 export default RouteScreen;

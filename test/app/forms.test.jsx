@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
-import { createRoom } from '../support/fixtures.js';
+import { bookRoom, createRoom } from '../support/fixtures.js';
 import { launch, tap, type } from './launch';
 
 const expectDiscarded = async ({ opener, label, exit, stored }) => {
@@ -31,4 +32,18 @@ test('a screen asks before it drops an edit, and opens again on what is stored',
   await createRoom();
   await launch(await createStaff(), 'staff/rooms');
   await expectDiscarded({ opener: /Room A/, label: 'Room name', exit: 'Back', stored: 'Room A' });
+});
+
+test('a link to another record leaves behind what was open for the first', async () => {
+  const client = await createPerson();
+  const first = await bookRoom(client);
+  const second = await bookRoom(client, { room: await createRoom({ name: 'Room B' }) });
+  await launch(client, `/bookings/${first.id}`);
+  await tap('Cancel this booking');
+  await screen.findByText('Cancel this booking?');
+
+  const [, follow] = Linking.addEventListener.mock.lastCall;
+  await act(async () => follow({ url: `varangue://bookings/${second.id}` }));
+  await screen.findByText('Room B');
+  expect(screen.queryByText('Cancel this booking?')).toBeNull();
 });

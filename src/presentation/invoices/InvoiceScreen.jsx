@@ -19,10 +19,10 @@ import RecordPaymentSheet from './components/RecordPaymentSheet';
 import StaffActions from './components/StaffActions';
 import VoidButton from './components/VoidButton';
 
-const Invoice = ({ invoiceId }) => {
+const InvoiceScreen = ({ route }) => {
   const { t } = useTranslation();
   const [isRecording, setRecording] = useState(false);
-  const query = useInvoice(invoiceId);
+  const query = useInvoice(route.params.invoiceId);
   const payment = useCardPayment(query);
   const invoice = query.data;
   const byCard = invoice?.pay_by === 'card';
@@ -64,9 +64,5 @@ const Invoice = ({ invoiceId }) => {
     </Screen>
   );
 };
-
-const InvoiceScreen = ({ route: { params } }) => (
-  <Invoice key={params.invoiceId} invoiceId={params.invoiceId} />
-);
 
 export default InvoiceScreen;

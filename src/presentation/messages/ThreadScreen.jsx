@@ -35,7 +35,7 @@ const ThreadScreen = ({ route }) => {
       }
       toolbar={thread && <ThreadFacts thread={thread} />}
     >
-      <QueryView key={route.params.threadId} query={query}>
+      <QueryView query={query}>
         {() => (
           <>
             <Conversation ref={list} thread={thread} messages={messages} earlier={earlier} />
