@@ -1,6 +1,6 @@
 import { isAuthSessionMissingError } from '@supabase/supabase-js';
 
-import { AppError } from './core/errors';
+import { AppError, unanswered } from './core/errors';
 
 const REFUSALS = {
   email_address_invalid: 'email_refused',
@@ -15,15 +15,15 @@ const REFUSALS = {
   weak_password: 'password_weak',
 };
 
-const codeOf = (error) => {
-  if (isAuthSessionMissingError(error)) return 'session_ended';
-  return REFUSALS[error.code] ?? (error.status === 0 ? 'network' : 'server');
+const toAppError = (error) => {
+  const refusal = isAuthSessionMissingError(error) ? 'session_ended' : REFUSALS[error.code];
+  return refusal ? new AppError(refusal) : unanswered(error.status === 0 ? 'network' : 'server');
 };
 
 /** The data of an Auth call, or an AppError. `isDone(error)` spots a refusal to do it twice. */
 export const fromAuth = async (call, isDone) => {
   const { data, error } = await call;
-  if (error && !isDone?.(error)) throw new AppError(codeOf(error));
+  if (error && !isDone?.(error)) throw toAppError(error);
   return data;
 };
 

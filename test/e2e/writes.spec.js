@@ -189,3 +189,21 @@ test('a write that carries a password is stored without it', async ({ page }) =>
   await expect.poll(stored).toContain('delete-account');
   expect(await stored()).not.toContain(PASSWORD);
 });
+
+test('a password change says how it ended after its sheet has closed', async ({ page }) => {
+  const changeAndLeave = async (current) => {
+    const check = await holdReply(page, 'v1/account');
+    await card(page, 'Change password').click();
+    await fillIn(page, { 'Current password': current, 'New password': 'Tamarin97400' });
+    await button(page, 'Save').click();
+    await check.performed;
+    await button(page, 'Close').click();
+    await check.deliver();
+  };
+  await openApp(page, await createPerson(), '/account');
+
+  await changeAndLeave('Not the one 1');
+  await expect(alert(page, 'Did not go through: Change password')).toBeVisible();
+  await changeAndLeave(PASSWORD);
+  await expect(text(page, 'Password changed')).toBeVisible();
+});

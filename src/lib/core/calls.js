@@ -1,7 +1,7 @@
 import { FunctionsHttpError } from '@supabase/supabase-js';
 
 import { settings } from '../../constants/settings';
-import { AppError } from './errors';
+import { AppError, unanswered } from './errors';
 import { currentUserId, loseSession } from './session';
 import { supabase } from './supabase';
 
@@ -17,9 +17,6 @@ const refusalFor = (callerId, code, details) => {
   if (callerId === currentUserId()) listeners[code]?.(details);
   return new AppError(code, details);
 };
-
-// The call has left and no answer has come back, so the server may have acted on it.
-const unanswered = (code) => Object.assign(new AppError(code), { isUnanswered: true });
 
 /** Calls a SQL function. Gives its result or throws an AppError. */
 export const rpc = async (name, args, client = supabase) => {

@@ -11,6 +11,9 @@ export class AppError extends Error {
   }
 }
 
+/** The call has left and no answer has come back, so the server may have acted on it. */
+export const unanswered = (code) => Object.assign(new AppError(code), { isUnanswered: true });
+
 export const isRefusal = (error) => error instanceof AppError && !FAULTS.includes(error.code);
 
 export const errorMessage = (error) =>

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { showSuccess } from '../../../components/feedback/toast';
 import Sheet from '../../../components/modals/Sheet';
+import { useClosingAction } from '../../../components/modals/useClosingAction';
 import { startPasswordChange } from '../../../lib/account';
 import { newPasswordRule, passwordRule } from '../../../lib/authRules';
-import { useAction } from '../../../lib/core/useAction';
 import { useSchemaForm } from '../../../lib/core/useSchemaForm';
 import { message } from '../../../utils/rules';
 import NewPasswordField from '../../shared/account/NewPasswordField';
@@ -27,12 +26,11 @@ const PasswordSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { current: '', password: '' });
   const [changePassword] = useState(startPasswordChange);
-  const change = useAction(changePassword, {
-    refresh: false,
-    onSuccess: () => {
-      showSuccess(t('account.password.changed'));
-      onClose();
-    },
+  const change = useClosingAction(changePassword, {
+    key: 'password',
+    label: t('account.password.title'),
+    done: t('account.password.changed'),
+    onClose,
   });
   const submit = form.handleSubmit(change.run);
 

@@ -44,7 +44,7 @@ const TakenSlots = ({ room, day }) => {
                   icon={isWatched && 'notifications'}
                   label={slotName(slot)}
                   selected={isWatched}
-                  disabled={watching.offline}
+                  disabled={watching.offline || watching.busy}
                   onPress={() =>
                     watching.run({ roomId: room.id, date, slot, isWatched: !isWatched })
                   }
