@@ -19,6 +19,7 @@ export const approveFile = async ({ id, client }, contract, write) =>
   invoke('domiciliation', {
     action: 'approve',
     fileId: id,
+    was: write.was,
     contractKey: await uploadFile(contract, 'contracts', client.id),
   }).then(showFile(write));
 
@@ -64,6 +65,7 @@ export const correctPaperContract = (contract, write) =>
 export const attachPaperCopy = async ({ id, client }, copy, write) =>
   rpc('attach_paper_copy', {
     p_file_id: id,
+    p_was: write.was,
     p_key: await uploadFile(copy, 'contracts', client.id),
   }).then(showFile(write));
 

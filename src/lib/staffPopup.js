@@ -1,4 +1,4 @@
-import { toInstant } from '../utils/time';
+import { inReunion, toInstant } from '../utils/time';
 import { rpc, rpcOnce } from './core/calls';
 import { usePagedRpc, useRpc } from './core/queries';
 import { patchPart } from './core/replies';
@@ -32,11 +32,16 @@ export const useStaffEvents = (period) => usePagedRpc('staff_events', { p_period
 
 export const useStaffEvent = (eventId, options) => useMapRpc('staff_event', eventId, options);
 
-export const dateArguments = (values) => ({
-  p_start_date: values.startDate,
-  p_end_date: values.endDate,
-  p_apply_deadline: toInstant(values.deadlineDay, values.deadlineTime),
-});
+// The form shows no seconds, so a deadline that stays in the minute of `was` has not been changed.
+export const dateArguments = (values, was) => {
+  const deadline = toInstant(values.deadlineDay, values.deadlineTime);
+  const isKept = was && inReunion(was.apply_deadline).isSame(deadline, 'minute');
+  return {
+    p_start_date: values.startDate,
+    p_end_date: values.endDate,
+    p_apply_deadline: isKept ? was.apply_deadline : deadline,
+  };
+};
 
 export const saveEvent = async (id, values, write) => {
   const event = await rpcOnce(write, 'save_event', {
@@ -47,7 +52,7 @@ export const saveEvent = async (id, values, write) => {
     p_rules: values.rules ?? '',
     p_required_documents: values.requiredDocuments,
     p_was: write.was,
-    ...dateArguments(values),
+    ...dateArguments(values, write.was),
   });
   patchPart(write.cache, ['staff_event', { p_event_id: event.id }], 'event', event);
   return event;

@@ -1,5 +1,11 @@
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { one, sql } from '../../dev/lib/database.js';
+import {
+  addPaperContract,
+  approveFile,
+  createFile,
+  uploadContract,
+} from '../../dev/lib/domiciliation.js';
 import { createPerson, createStaff } from '../../dev/lib/people.js';
 import { addDocument, samplePdf } from '../../dev/lib/samples.js';
 import { button, card, chooseFile, field, openApp, radio, text } from '../support/browser.js';
@@ -90,18 +96,21 @@ test('a market keeps the dates that a colleague gave it, not those that were aba
   page,
 }) => {
   await startOnMonday();
-  const { id } = await createEvent();
+  const { id } = await createEvent({ apply_deadline: '2040-03-25T18:00:30+04:00' });
   await openApp(page, await createStaff(), `/staff/events/${id}`);
   await button(page, 'Edit the event').click();
   await field(page, 'Last day').fill('2040-04-30');
   await abandon(page);
 
   await button(page, 'Edit the event').click();
-  await sql(`update popup_events set end_date = '2040-04-08'`);
+  await sql(
+    `update popup_events set end_date = '2040-04-08', apply_deadline = '2040-03-27T10:00Z'`,
+  );
   await save(page, { Title: 'Night market' });
-  expect(await one('select title, end_date from popup_events')).toEqual({
+  expect(await one('select title, end_date, apply_deadline::date from popup_events')).toEqual({
     title: 'Night market',
     end_date: '2040-04-08',
+    apply_deadline: '2040-03-27',
   });
 });
 
@@ -120,6 +129,45 @@ test('a file picked by mistake does not replace a document at its next edit', as
     name: 'Office lease',
     key,
   });
+});
+
+test('a contract that a colleague has just stored is replaced only at a second press', async ({
+  page,
+}) => {
+  await setUpCentre();
+  const [client, staff] = [await createPerson(), await createStaff()];
+  const sendOver = async (file, opener, submit, storeTheirs) => {
+    const stored = async () =>
+      (await staff.rpc('domiciliation_file', { p_file_id: file.id })).contract_pdf_key;
+    await openApp(page, staff, `/staff/domiciliation/${file.id}`);
+    await card(page, opener).click();
+    await chooseFile(page, { name: 'Mine.pdf', buffer: await samplePdf() });
+    await text(page, 'Mine.pdf').waitFor();
+    const { contract_pdf_key: theirs } = await storeTheirs(file);
+    await button(page, submit).click();
+    await expect(text(page, 'Someone changed this while you were editing.')).toBeVisible();
+    expect(await stored()).toBe(theirs);
+    await button(page, submit).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await stored()).not.toBe(theirs);
+  };
+
+  await sendOver(
+    await createFile('submitted', { client, staff }),
+    'Approve',
+    'Send for signature',
+    (file) => approveFile(staff, file),
+  );
+  await sendOver(
+    await addPaperContract(staff, client),
+    'Attach the paper contract',
+    'Save',
+    async (file) =>
+      staff.rpc('attach_paper_copy', {
+        p_file_id: file.id,
+        p_key: await uploadContract(staff, file),
+      }),
+  );
 });
 
 test('a phone number saved while refreshes fail outlives an edit of the name', async ({ page }) => {

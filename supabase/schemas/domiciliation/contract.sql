@@ -8,13 +8,14 @@ end $$;
 
 -- For the server alone, which has read and hashed the contract. Approving again replaces the
 -- contract until it is signed.
-create function public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text) returns void
-language plpgsql security definer set search_path = '' as $$
+create function public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text, p_was jsonb default null)
+returns void language plpgsql security definer set search_path = '' as $$
 declare
   v_file public.domiciliation_files := private.lock_domiciliation(p_file_id);
 begin
   if v_file.contract_pdf_key = p_key then return; end if;
   perform private.require_domiciliation_allows(v_file, 'decide');
+  perform private.merge_edit(v_file, jsonb_build_object('contract_pdf_key', p_key), p_was);
   update public.domiciliation_files set status = 'approved', contract_pdf_key = p_key, contract_sha256 = p_sha256
   where id = p_file_id;
   perform private.mail_domiciliation_decision(p_file_id);

@@ -28,13 +28,14 @@ language sql set search_path = '' as $$
   select private.refuse('contract_fixed', 'This contract can no longer be changed this way')
 $$;
 
-create function public.attach_paper_copy(p_file_id uuid, p_key text) returns jsonb
+create function public.attach_paper_copy(p_file_id uuid, p_key text, p_was jsonb default null) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   v_staff uuid := private.require_staff();
   f public.domiciliation_files := private.lock_domiciliation(p_file_id);
 begin
   if f.entered_at is null then perform private.refuse_fixed_contract(); end if;
+  perform private.merge_edit(f, jsonb_build_object('contract_pdf_key', p_key), p_was);
   perform private.require_upload(p_key, f.user_id, 'contracts');
   update public.domiciliation_files set contract_pdf_key = p_key where id = p_file_id;
   return public.domiciliation_file(p_file_id);

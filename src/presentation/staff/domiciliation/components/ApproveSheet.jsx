@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mixed, object } from 'yup';
 
 import Notice from '../../../../components/feedback/Notice';
 import FileField from '../../../../components/files/FileField';
 import FormSheet from '../../../../components/modals/FormSheet';
-import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
 import { approveFile } from '../../../../lib/staffDomiciliation';
 import { message } from '../../../../utils/rules';
 import { planWord } from '../../../shared/domiciliation/fileFacts';
-
-const schema = object({ contract: mixed().required(message('domiciliation.approve.required')) });
+import { useContractForm } from './useContractForm';
 
 /** Approves a file with its contract, or replaces a contract that is not signed yet. */
 const ApproveSheet = ({ file, onClose }) => {
   const { t } = useTranslation();
   // The wording follows the status that the sheet opened on.
   const [status] = useState(file.status === 'approved' ? 'approved' : 'submitted');
-  const form = useSchemaForm(schema, { contract: null }, `domiciliation-contract:${file.id}`);
+  const form = useContractForm(file, message('domiciliation.approve.required'));
 
   return (
     <FormSheet
