@@ -1,9 +1,9 @@
+import { folded } from './text';
+
 /** Only the letters and digits of a text, in lower case and without accents. */
 export const plainLetters = (text) =>
-  text
-    .toLowerCase()
+  folded(text)
     .replaceAll('œ', 'oe')
-    .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]/gu, '');
 
 // A stored phone number has its country's code in place of the leading zero.

@@ -6,3 +6,10 @@ export const withoutInvisibles = (text) => text.replace(INVISIBLE, '');
 
 /** Trimmed, and empty when nothing of it shows. Other marks stay: emoji and some scripts need them. */
 export const trimmed = (text) => (withoutInvisibles(text).trim() ? text.trim() : '');
+
+/** In lower case and without accents. */
+export const folded = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { MAX_LENGTH } from '../../constants/limits';
 import { useSchemaForm } from '../../lib/core/useSchemaForm';
 import { requiredText } from '../../utils/rules';
 import Notice from '../feedback/Notice';
-import TextField from '../inputs/TextField';
+import ReasonField from '../inputs/ReasonField';
 import FormSheet from './FormSheet';
 
 const schema = object({ reason: requiredText(MAX_LENGTH.reason) });
@@ -20,7 +19,6 @@ const ReasonSheet = ({
   children,
   ...sheet
 }) => {
-  const { t } = useTranslation();
   const form = useSchemaForm(schema, { reason: initialReason }, draftKey);
 
   return (
@@ -34,14 +32,7 @@ const ReasonSheet = ({
     >
       {children}
       <Notice tone="warning" text={consequence} />
-      <TextField
-        form={form}
-        name="reason"
-        label={t('common.reason')}
-        hint={t('common.reasonHint')}
-        counter={MAX_LENGTH.reason}
-        multiline
-      />
+      <ReasonField form={form} />
     </FormSheet>
   );
 };

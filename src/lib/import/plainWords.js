@@ -1,7 +1,4 @@
+import { folded } from '../../utils/text';
+
 /** The words and numbers of a text, in lower case and without accents. */
-export const plainWords = (text) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase()
-    .match(/[a-z]+|\d+/g) ?? [];
+export const plainWords = (text) => folded(text).match(/[a-z]+|\d+/g) ?? [];

@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 
 import Notice from '../../../components/feedback/Notice';
 import ChoiceField from '../../../components/inputs/ChoiceField';
-import TextField from '../../../components/inputs/TextField';
+import ReasonField from '../../../components/inputs/ReasonField';
 import FormSheet from '../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { cancelBookings } from '../../../lib/bookings';
@@ -57,13 +57,7 @@ const CancelSeriesSheet = ({ bookings, needsReason, onClose }) => {
         />
       )}
       {needsReason && (
-        <TextField
-          form={form}
-          name="reason"
-          label={t('common.reason')}
-          hint={t('common.reasonHint')}
-          multiline
-        />
+        <ReasonField form={form} />
       )}
     </FormSheet>
   );

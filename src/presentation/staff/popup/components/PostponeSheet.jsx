@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import Notice from '../../../../components/feedback/Notice';
-import TextField from '../../../../components/inputs/TextField';
+import ReasonField from '../../../../components/inputs/ReasonField';
 import FormSheet from '../../../../components/modals/FormSheet';
 import { MAX_LENGTH } from '../../../../constants/limits';
 import { useSchemaForm } from '../../../../lib/core/useSchemaForm';
@@ -34,14 +34,7 @@ const PostponeSheet = ({ event, onClose }) => {
       <Impact eventId={event.id} paidLabel={t('popup.impact.carried')} />
       <Notice text={t('popup.postpone.text')} />
       <DateFields form={form} />
-      <TextField
-        form={form}
-        name="reason"
-        label={t('common.reason')}
-        hint={t('common.reasonHint')}
-        counter={MAX_LENGTH.reason}
-        multiline
-      />
+      <ReasonField form={form} />
     </FormSheet>
   );
 };
