@@ -110,6 +110,8 @@ DROP FUNCTION "private"."week_load"(date);
 
 DROP FUNCTION "public"."add_closure"(date, date, text, uuid, uuid);
 
+DROP FUNCTION "public"."approve_domiciliation"(uuid, text, text);
+
 DROP FUNCTION "public"."begin_payment"(uuid);
 
 DROP FUNCTION "public"."book_for_client"(uuid, uuid, date, public.slot, uuid, integer);
@@ -1482,6 +1484,24 @@ begin
   perform private.serve_waiting_list(p_event_id);
   return v_event;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.erase_traces(p_user_id uuid)
+ RETURNS void
+ LANGUAGE sql
+ SET search_path TO ''
+AS $function$
+  update public.bookings set note = null where user_id = p_user_id and note is not null;
+
+  with marks as materialized (
+    select unnest(array[id::text, email]) as mark from public.profiles where id = p_user_id
+    union all select id::text from public.threads where user_id = p_user_id
+    union all select id::text from public.applications where user_id = p_user_id
+    union all select id::text from public.bookings where user_id = p_user_id)
+  update private.requests set result = '{}' where (user_id, request_id) in (
+    select user_id, request_id from private.requests, jsonb_path_query(result, 'strict $.**{last}') leaf
+    where user_id = any (array(select id from public.profiles where is_staff))
+      and leaf #>> '{}' in (select mark from marks));
+$function$;
 
 CREATE OR REPLACE FUNCTION private.event_heading(e public.popup_events)
  RETURNS jsonb
@@ -3658,6 +3678,7 @@ begin
       if p_may_refuse then
         perform private.refuse(code, message, details) from private.deletion_blockers(p_user_id);
       end if;
+      perform private.erase_traces(p_user_id);
       v_released := jsonb_build_object(
         'stalls', private.release_stalls(p_user_id),
         'bookings', private.release_bookings(p_user_id),
@@ -5097,7 +5118,7 @@ AS $function$
   from public.mail_notices where announce_at is not null
 $function$;
 
-CREATE OR REPLACE FUNCTION public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text)
+CREATE OR REPLACE FUNCTION public.approve_domiciliation(p_file_id uuid, p_key text, p_sha256 text, p_was jsonb DEFAULT NULL::jsonb)
  RETURNS void
  LANGUAGE plpgsql
  SECURITY DEFINER
@@ -5108,12 +5129,13 @@ declare
 begin
   if v_file.contract_pdf_key = p_key then return; end if;
   perform private.require_domiciliation_allows(v_file, 'decide');
+  perform private.merge_edit(v_file, jsonb_build_object('contract_pdf_key', p_key), p_was);
   update public.domiciliation_files set status = 'approved', contract_pdf_key = p_key, contract_sha256 = p_sha256
   where id = p_file_id;
   perform private.mail_domiciliation_decision(p_file_id);
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.attach_paper_copy(p_file_id uuid, p_key text)
+CREATE OR REPLACE FUNCTION public.attach_paper_copy(p_file_id uuid, p_key text, p_was jsonb DEFAULT NULL::jsonb)
  RETURNS jsonb
  LANGUAGE plpgsql
  SECURITY DEFINER
@@ -5124,6 +5146,7 @@ declare
   f public.domiciliation_files := private.lock_domiciliation(p_file_id);
 begin
   if f.entered_at is null then perform private.refuse_fixed_contract(); end if;
+  perform private.merge_edit(f, jsonb_build_object('contract_pdf_key', p_key), p_was);
   perform private.require_upload(p_key, f.user_id, 'contracts');
   update public.domiciliation_files set contract_pdf_key = p_key where id = p_file_id;
   return public.domiciliation_file(p_file_id);
@@ -8587,7 +8610,8 @@ begin
   end if;
   if v_new.email is distinct from v_old.email then
     perform private.require_free_address(v_new.email);
-    -- What still waits must not go to the wrong address.
+    -- What still waits must not go to the wrong address, nor invite anyone to sign up with it.
+    perform private.withdraw_mail(p_user_id, 'client_invited');
     delete from private.outbox where user_id = p_user_id and sent_at is null and v_new.email is null;
     update private.outbox set recipient = v_new.email where user_id = p_user_id and sent_at is null;
   end if;
@@ -9362,6 +9386,10 @@ GRANT EXECUTE ON FUNCTION "private"."end_watches"(uuid, uuid, date[], public.slo
 REVOKE ALL ON FUNCTION "private"."enter_event"(uuid, uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "private"."enter_event"(uuid, uuid) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "private"."erase_traces"(uuid) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "private"."erase_traces"(uuid) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "private"."event_heading"(public.popup_events) FROM PUBLIC;
 
@@ -10167,9 +10195,13 @@ REVOKE ALL ON FUNCTION "public"."announce_due_post"() FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."announce_due_post"() TO "postgres", "service_role";
 
-REVOKE ALL ON FUNCTION "public"."attach_paper_copy"(uuid, text) FROM PUBLIC;
+REVOKE ALL ON FUNCTION "public"."approve_domiciliation"(uuid, text, text, jsonb) FROM PUBLIC;
 
-GRANT EXECUTE ON FUNCTION "public"."attach_paper_copy"(uuid, text) TO "authenticated", "postgres", "service_role";
+GRANT EXECUTE ON FUNCTION "public"."approve_domiciliation"(uuid, text, text, jsonb) TO "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."attach_paper_copy"(uuid, text, jsonb) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."attach_paper_copy"(uuid, text, jsonb) TO "authenticated", "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."begin_payment"(uuid, uuid[]) FROM PUBLIC;
 

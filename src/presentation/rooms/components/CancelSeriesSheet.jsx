@@ -56,9 +56,7 @@ const CancelSeriesSheet = ({ bookings, needsReason, onClose }) => {
           text={cancelConsequence(chosen)}
         />
       )}
-      {needsReason && (
-        <ReasonField form={form} />
-      )}
+      {needsReason && <ReasonField form={form} />}
     </FormSheet>
   );
 };
