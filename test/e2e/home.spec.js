@@ -79,6 +79,22 @@ test('Home passes over an alert that it has never seen', async ({ page }) => {
   await expect(page.getByText(/locker/)).toHaveCount(0);
 });
 
+test('many alerts fold away, behind the urgent ones', async ({ page }) => {
+  const client = await createPerson();
+  await issueInvoice(client, { dueInDays: -3 });
+  const contracts = [1, 2, 3, 4, 5].map((id) => ({
+    kind: 'contract',
+    id,
+    company: `Company ${id}`,
+  }));
+  await answering('home', (home) => ({ ...home, alerts: [...contracts, ...home.alerts] }))(page);
+  await openApp(page, client);
+  await expect(card(page, /An invoice is overdue/)).toBeVisible();
+  await expect(card(page, /Company/)).toHaveCount(2);
+  await card(page, 'Show 3 more').click();
+  await expect(card(page, /Company/)).toHaveCount(5);
+});
+
 test('an app that is too old asks for its update, for as long as the server says so', async ({
   page,
 }) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Menu from '../../../components/cards/Menu';
@@ -12,6 +13,10 @@ import popup from '../../shared/popup/alertLooks';
 import rooms from '../../shared/rooms/alertLooks';
 
 const KINDS = { ...rooms, ...popup, ...invoices, ...domiciliation };
+// More rows would push the tiles out of sight.
+const MAX_ROWS = 4;
+
+const isUrgent = ({ kind, until }) => Boolean(until) || KINDS[kind].tone === 'danger';
 
 const TimeLeft = ({ deadline }) => {
   const { t } = useTranslation();
@@ -27,11 +32,15 @@ const TimeLeft = ({ deadline }) => {
 const Alerts = ({ alerts, serverNow, receivedAt }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const known = alerts.filter(({ kind }) => kind in KINDS);
+  const [showsAll, setShowsAll] = useState(false);
+  const known = alerts
+    .filter(({ kind }) => kind in KINDS)
+    .sort((a, b) => isUrgent(b) - isUrgent(a));
   if (known.length === 0) return null;
+  const shown = showsAll || known.length <= MAX_ROWS ? known : known.slice(0, MAX_ROWS - 1);
   return (
     <Menu>
-      {known.map(({ kind, id, params, until, ...values }) => {
+      {shown.map(({ kind, id, params, until, ...values }) => {
         const { route, ...look } = KINDS[kind];
         return (
           <MenuRow
@@ -44,6 +53,14 @@ const Alerts = ({ alerts, serverNow, receivedAt }) => {
           />
         );
       })}
+      {shown !== known && (
+        <MenuRow
+          icon="ellipsis-horizontal"
+          tone="neutral"
+          label={t('home.moreAlerts', { number: known.length - shown.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Menu>
   );
 };
