@@ -1,27 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import Menu from '../../../../components/cards/Menu';
 import MenuRow from '../../../../components/cards/MenuRow';
-import { showSuccess } from '../../../../components/feedback/toast';
 import { currentUserId } from '../../../../lib/core/session';
 import { formatPhone } from '../../../../utils/identifiers';
 import ClientSheet from '../../../shared/clients/ClientSheet';
+import { call, reach } from '../../../shared/clients/reach';
 
 const ContactMenu = ({ client }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isEditing, setEditing] = useState(false);
   const { phone, email } = client;
-  // A front-desk tablet may have no app to call or write with.
-  const reach = (link, value) =>
-    Linking.openURL(link).catch(async () => {
-      await setStringAsync(value);
-      showSuccess(t('staffClients.client.copied'), value);
-    });
 
   return (
     <>
@@ -32,7 +24,7 @@ const ContactMenu = ({ client }) => {
             tone="success"
             label={t('staffClients.client.call')}
             detail={formatPhone(phone)}
-            onPress={() => reach(`tel:${phone}`, phone)}
+            onPress={() => call(phone)}
           />
         )}
         {Boolean(email) && (
