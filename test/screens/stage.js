@@ -47,5 +47,7 @@ export const stage = async (browser, scene, { state = {}, language }) => {
   if (!state.before) await scene.act?.(page, wordsIn(language));
   await settle(page, state.isBusy || scene.isBusy);
   await state.after?.(page);
+  if (await page.getByText(wordsIn(language)('common.errors.not_found')).isVisible())
+    faults.push('The scene’s record is missing from the demo');
   return { page, faults };
 };

@@ -3,14 +3,17 @@ import { one, sql } from '../../../dev/lib/database.js';
 import { startProcessor, TEST_CARDS } from '../../../dev/processor/index.js';
 import { answering, button, field } from '../../support/browser.js';
 
-const invoiceFor = (label) => async () =>
-  `/invoices/${(await one(`select id from invoices where lines -> 0 ->> 'label' ^@ $1`, [label])).id}`;
-
 const forClient = (path, who) => async () =>
   `${path}?userId=${(await one('select id from profiles where email = $1', [LOGINS[who].email])).id}`;
 
 const firstWhere = (condition) => async () =>
   `/invoices/${(await one(`select id from invoices where ${condition} order by position`)).id}`;
+
+// The demo's earlier months repeat some labels, for clients without a login.
+const invoiceFor = (label) =>
+  firstWhere(
+    `lines -> 0 ->> 'label' ^@ '${label}' and user_id in (select id from profiles where login_id is not null)`,
+  );
 
 const overdue = invoiceFor('Petit-déjeuner');
 
@@ -74,8 +77,7 @@ export default [
   client('detail', overdue, { ...byCard, states: true }),
   client('detail-long', invoiceFor('Privatisation'), { as: 'longName' }),
   client('transfer', overdue, {
-    act: (page, t) =>
-      page.getByText(t('invoices.bank.hint', { count: 1 })).scrollIntoViewIfNeeded(),
+    act: (page, t) => page.getByText(t('invoices.bank.hint_one')).scrollIntoViewIfNeeded(),
   }),
   client('paid', invoiceFor('Badge')),
   client('void', invoiceFor('Place de parking')),
