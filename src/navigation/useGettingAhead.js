@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { untilOnline } from '../lib/core/connection';
 import { readAhead } from '../lib/core/readAhead';
 import { useSession } from '../lib/core/session';
 import { useLastReply } from '../lib/home';
@@ -41,9 +40,7 @@ export const useGettingAhead = () => {
       stopReading = readAhead(cache, nextReads);
       waiting.push(...screensToLoad());
       // If this fails, the first screen opened tries again and says why.
-      untilOnline()
-        .then(fetchScreens)
-        .then(loadNext, () => {});
+      fetchScreens().then(loadNext, () => {});
     }, START_MS);
     return () => {
       clearTimeout(start);
