@@ -30,7 +30,7 @@ const FiguresScreen = ({ navigation }) => {
     >
       <QueryView query={query}>
         {(figures) => (
-          <ScrollBody usesWidth query={query}>
+          <ScrollBody tabIndex={0} usesWidth query={query}>
             <RoofCard
               label={t('accounting.figures.revenue')}
               cents={revenueOf(figures.revenue)}
