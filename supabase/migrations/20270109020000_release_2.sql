@@ -8264,6 +8264,7 @@ CREATE OR REPLACE FUNCTION public.staff_figures()
  SECURITY DEFINER
  SET search_path TO ''
  SET jit TO 'off'
+ SET max_parallel_workers_per_gather TO '0'
 AS $function$
 declare
   v_staff uuid := private.require_staff();
@@ -8939,7 +8940,7 @@ UNION ALL
     count(*) AS credit_notes,
     (- sum(i.total_ht_cents)) AS ht_cents
    FROM (public.credit_notes c
-     JOIN public.invoices i ON ((i.id = c.invoice_id)))
+     JOIN public.invoices i ON (((i.id = c.invoice_id) AND (i.status = 'void'::public.invoice_status))))
   GROUP BY c.issued_on, i.kind;
 
 CREATE VIEW "private"."file_folders" AS  SELECT f.folder,
@@ -9130,6 +9131,8 @@ CREATE INDEX post_to_announce ON public.mail_notices USING btree (announce_at) W
 CREATE INDEX profiles_email_idx ON public.profiles USING btree (email);
 
 CREATE INDEX refunds_payment_id_idx ON public.refunds USING btree (payment_id);
+
+CREATE INDEX void_invoices ON public.invoices USING btree (id) INCLUDE (kind, total_ht_cents) WHERE (status = 'void'::public.invoice_status);
 
 CREATE TRIGGER forget_login BEFORE DELETE ON auth.users FOR EACH ROW EXECUTE FUNCTION private.forget_login();
 

@@ -48,7 +48,7 @@ end $$;
 
 -- The Figures screen: this month and the eleven before it.
 create function public.staff_figures() returns jsonb
-language plpgsql security definer set search_path = '' set jit = off as $$
+language plpgsql security definer set search_path = '' set jit = off set max_parallel_workers_per_gather = 0 as $$
 declare
   v_staff uuid := private.require_staff();
   v_today date := private.today();

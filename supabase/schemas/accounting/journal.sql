@@ -4,9 +4,11 @@ select issued_on, kind, count(*), 0::bigint as credit_notes, sum(total_ht_cents)
 from public.invoices group by issued_on, kind
 union all
 select c.issued_on, i.kind, 0::bigint as invoices, count(*), -sum(i.total_ht_cents) as ht_cents
-from public.credit_notes c join public.invoices i on i.id = c.invoice_id group by c.issued_on, i.kind;
+from public.credit_notes c join public.invoices i on i.id = c.invoice_id and i.status = 'void'
+group by c.issued_on, i.kind;
 
 create index invoices_by_day on public.invoices (issued_on, kind) include (total_ht_cents);
+create index void_invoices on public.invoices (id) include (kind, total_ht_cents) where status = 'void';
 create index on public.credit_notes (issued_on);
 
 create function private.month_days(p_month date) returns daterange

@@ -30,7 +30,7 @@ const MonthExport = ({ month, query }) => {
 
   if (summary.line_count === 0) {
     return (
-      <ScrollBody query={query}>
+      <ScrollBody tabIndex={0} query={query}>
         <EmptyState
           icon="file-tray"
           title={t('accounting.export.empty.title')}
@@ -41,7 +41,7 @@ const MonthExport = ({ month, query }) => {
   }
   return (
     <>
-      <ScrollBody query={query}>
+      <ScrollBody tabIndex={0} query={query}>
         {Boolean(summary.exported_at) && (
           <Notice
             tone={summary.has_changed ? 'warning' : 'success'}
