@@ -1,10 +1,10 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { TERMS } from '../constants/terms';
 import en from './en';
 import fr from './fr';
+import { systemLanguages } from './systemLanguages';
 
 export const LANGUAGES = ['fr', 'en'];
 
@@ -26,10 +26,7 @@ const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources: { fr: resource(fr), en: resource(en) },
-  lng:
-    getLocales()
-      .map((locale) => locale.languageCode)
-      .find((code) => LANGUAGES.includes(code)) ?? 'fr',
+  lng: systemLanguages().find((code) => LANGUAGES.includes(code)) ?? 'fr',
   initAsync: false,
   parseMissingKeyHandler: (key, fallback) => fallback ?? reportMissing(key),
   // React Native shows strings as text, so there is no markup to escape.

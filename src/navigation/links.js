@@ -30,6 +30,8 @@ export const signedInLinks = {
     },
   },
   getStateFromPath: (path, config) => {
+    // An ordinary launch need not wait for every path's pattern to be compiled.
+    if (path === '/') return { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home' }] } }] };
     const state = getStateFromPath(path, config);
     return state && isStaffPath(path) ? inStaffSection(state, lastStaffTab()) : state;
   },

@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const systemLanguages = () => getLocales().map(({ languageCode }) => languageCode);
