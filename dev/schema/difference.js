@@ -64,5 +64,8 @@ export const missingMigrations = async (root = 'supabase') => {
     defaultOwner: 'postgres',
     assumedRoles: ['postgres', 'anon', 'authenticated', 'service_role'],
   });
-  return renderPlanFiles(steps, { allowDrops: true }).files.map(({ contents }) => contents);
+  // The CLI opens no explicit transaction, where `set local` would be in doubt.
+  return renderPlanFiles(steps, { allowDrops: true }).files.map(({ contents }) =>
+    contents.replace(/^set local /, 'set '),
+  );
 };

@@ -1,4 +1,4 @@
-set local check_function_bodies = off;
+set check_function_bodies = off;
 
 DROP POLICY "Add to an open folder" ON "storage"."objects";
 
