@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { setUpCentre } from '../../dev/demo/centre.js';
 import { one, setClock, sql } from '../../dev/lib/database.js';
-import { createPerson, createStaff } from '../../dev/lib/people.js';
+import { createPerson, createRecord, createStaff } from '../../dev/lib/people.js';
 import { runJobs } from '../../dev/lib/stack.js';
 import { openThread, sendMessage } from '../../dev/lib/threads.js';
 import { startOnMonday } from '../support/centre.js';
@@ -136,4 +136,10 @@ test('news that has waited 30 days for a mail server is dropped', async () => {
   await openThread(await createPerson());
   await setClock('2040-04-04T06:01:00Z');
   expect(await delivered()).toEqual([]);
+});
+
+test('only a client without a login is told how to get into the app', async () => {
+  await issueInvoice(await createRecord({ email: 'caller@example.test', language: 'en' }));
+  await issueInvoice(await createPerson());
+  expect((await delivered()).map(({ text }) => text.includes('create your account'))).toEqual([true, false]);
 });

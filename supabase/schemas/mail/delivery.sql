@@ -20,6 +20,7 @@ language sql security definer set search_path = '' as $$
   returning jsonb_build_object(
     'id', id, 'recipient', recipient, 'language', language, 'kind', kind, 'data', data,
     'recipient_name', (select full_name from public.profiles p where p.id = o.user_id),
+    'lacks_login', exists (select from public.profiles p where p.id = o.user_id and login_id is null),
     'centre', (
       select jsonb_build_object('name', name, 'address', address, 'email', email, 'phone', phone)
       from public.centre));

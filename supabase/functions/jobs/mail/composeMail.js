@@ -31,13 +31,14 @@ export const composeMail = (mail, from, appUrl) => {
   const { id, language, kind, data, centre, recipient_name: name } = mail;
   const t = i18next.getFixedT(language);
   const letter = letters[kind](data, t);
+  const needsAccount = mail.lacks_login && ![undefined, 'sign-up'].includes(letter.link);
   const view = {
     ...letter,
     language,
     centreName: centre.name,
     greeting: name ? t('greeting', { name }) : t('teamGreeting'),
     quote: letter.quote && { lines: letter.quote.split(/\r?\n/) },
-    closing: letter.closing.filter(Boolean),
+    closing: [...letter.closing, needsAccount && t('signUpFirst')].filter(Boolean),
     button: appUrl &&
       letter.link !== undefined && {
         label: t('open'),
