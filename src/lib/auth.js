@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
 import i18n from '../i18n';
 import { endOtherSessions, fromAuth, sendCode, setPassword } from './authCalls';
@@ -11,6 +12,9 @@ import { auth, connectApart } from './core/supabase';
 // What a flow carries between its screens and its retries. It holds a password, so it stays in
 // memory, out of the drafts and the links.
 let flow = {};
+
+// Marks the sign-ups made since this launch, so that the server can tell them from a stranger's.
+const LAUNCH_ID = randomUUID();
 
 // The only way into the app, so a session is stored only for a password that works.
 const openSession = async ({ email, password }) => {
@@ -52,7 +56,7 @@ export const signIn = async (credentials) => {
 };
 
 export const signUp = async ({ name, email, password }) => {
-  const options = { data: { full_name: name, language: i18n.language } };
+  const options = { data: { full_name: name, language: i18n.language, launch_id: LAUNCH_ID } };
   const { user } = await sendCode(auth.signUp({ email, password, options }));
   if (user?.identities?.length === 0) throw new AppError('email_taken');
   flow = { typed: { email, password } };
@@ -66,6 +70,11 @@ export const typedPassword = (email) => {
 
 /** Auth keeps the password and name of an address's first sign-up, which anyone could have made. */
 export const verifyEmail = async ({ code, name, ...credentials }) => {
+  await invoke('account', {
+    action: 'doubt-password',
+    email: credentials.email,
+    launchId: LAUNCH_ID,
+  });
   try {
     const client = await redeemCode('signup', credentials.email, code);
     await choosePassword(client, credentials.password);

@@ -5473,6 +5473,7 @@ AS $function$
   returning jsonb_build_object(
     'id', id, 'recipient', recipient, 'language', language, 'kind', kind, 'data', data,
     'recipient_name', (select full_name from public.profiles p where p.id = o.user_id),
+    'lacks_login', exists (select from public.profiles p where p.id = o.user_id and login_id is null),
     'centre', (
       select jsonb_build_object('name', name, 'address', address, 'email', email, 'phone', phone)
       from public.centre));
@@ -5855,6 +5856,19 @@ begin
       select * from public.mail_notices where file_id = p_file_id and (received_at, id) < (v_at, v_id)
       order by received_at desc, id desc limit private.page_limit()) m);
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.doubt_password(p_email text, p_launch_id text DEFAULT NULL::text)
+ RETURNS void
+ LANGUAGE sql
+ SECURITY DEFINER
+ SET search_path TO ''
+AS $function$
+  insert into private.doubtful_passwords
+  select id from auth.users
+  where email = lower(p_email) and email_confirmed_at is null
+    and (raw_user_meta_data ->> 'launch_id' = p_launch_id) is not true
+  on conflict do nothing
+$function$;
 
 CREATE OR REPLACE FUNCTION public.email_invoice(p_invoice_id uuid, p_request_id uuid)
  RETURNS jsonb
@@ -10281,6 +10295,10 @@ GRANT EXECUTE ON FUNCTION "public"."delete_extra"(uuid) TO "authenticated", "pos
 REVOKE ALL ON FUNCTION "public"."delete_room"(uuid) FROM PUBLIC;
 
 GRANT EXECUTE ON FUNCTION "public"."delete_room"(uuid) TO "authenticated", "postgres", "service_role";
+
+REVOKE ALL ON FUNCTION "public"."doubt_password"(text, text) FROM PUBLIC;
+
+GRANT EXECUTE ON FUNCTION "public"."doubt_password"(text, text) TO "postgres", "service_role";
 
 REVOKE ALL ON FUNCTION "public"."email_invoice"(uuid, uuid) FROM PUBLIC;
 

@@ -141,5 +141,8 @@ test('news that has waited 30 days for a mail server is dropped', async () => {
 test('only a client without a login is told how to get into the app', async () => {
   await issueInvoice(await createRecord({ email: 'caller@example.test', language: 'en' }));
   await issueInvoice(await createPerson());
-  expect((await delivered()).map(({ text }) => text.includes('create your account'))).toEqual([true, false]);
+  expect((await delivered()).map(({ text }) => text.includes('create your account'))).toEqual([
+    true,
+    false,
+  ]);
 });

@@ -117,6 +117,24 @@ test('whoever signed an address up first, without verifying it, keeps no way in 
   expect(await one('select full_name from profiles')).toEqual({ full_name: 'Zoé Técher' });
 });
 
+test('nor when the owner gives that first code, and their phone stops before the password is set', async ({
+  page,
+}) => {
+  const squatter = { email: EMAIL, password: 'Squatter12345' };
+  const code = await codeSentBy(EMAIL, () => newClient().auth.signUp(squatter));
+  await page.route('**/auth/v1/user', (route) => route.abort('connectionreset'));
+  await openApp(page, null, `/verify-email?email=${EMAIL}`);
+  await fillIn(page, { Code: code, Password: PASSWORD });
+  await button(page, 'Verify').click();
+
+  await expect
+    .poll(() => one('select email_verified from profiles'))
+    .toEqual({ email_verified: true });
+  await expect(signIn(EMAIL, squatter.password)).rejects.toMatchObject({
+    code: 'invalid_credentials',
+  });
+});
+
 test('signing in keeps the form through faults, and none counts as a wrong password', async ({
   page,
 }) => {

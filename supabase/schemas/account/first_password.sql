@@ -19,3 +19,14 @@ end $$;
 
 create trigger guard_first_password before update on auth.users
 for each row when (old.email_confirmed_at is null) execute function private.guard_first_password();
+
+-- Auth sends no second code within a minute of the first, so the app also calls this before it gives
+-- one: a sign-up that it did not make is in doubt. Anyone may cause that, as by asking for a new code.
+create function public.doubt_password(p_email text, p_launch_id text default null) returns void
+language sql security definer set search_path = '' as $$
+  insert into private.doubtful_passwords
+  select id from auth.users
+  where email = lower(p_email) and email_confirmed_at is null
+    and (raw_user_meta_data ->> 'launch_id' = p_launch_id) is not true
+  on conflict do nothing
+$$;

@@ -14,6 +14,7 @@ export default {
   'rpc begin_login_attempt': { allow: SERVER_ONLY },
   'rpc end_login_attempt': { allow: SERVER_ONLY },
   'rpc forget_old_login_attempts': { allow: SERVER_ONLY },
+  'rpc doubt_password': { allow: SERVER_ONLY },
   'rpc legal_links': { allow: SERVER_ONLY },
   'rpc update_profile': { allow: SIGNED_IN, prepare: () => ({ p_full_name: 'Camille' }) },
   'rpc set_language': { allow: SIGNED_IN, prepare: () => ({ p_language: 'fr' }) },
@@ -28,5 +29,9 @@ export default {
     prepare: ({ owner }) => ({ email: owner.email, password: PASSWORD }),
   },
   'function account check-password': { allow: SIGNED_IN, prepare: () => ({ password: PASSWORD }) },
+  'function account doubt-password': {
+    allow: EVERYONE,
+    prepare: ({ owner }) => ({ email: owner.email }),
+  },
   'function account legal-links': { allow: EVERYONE },
 };
