@@ -31,7 +31,8 @@ test('name, phone, billing details and language are saved through faults', async
   await expect(text(page, 'Enregistré')).toBeVisible();
   await page.reload();
   await expect(tab(page, 'Réservations')).toBeVisible();
-  expect(await one('select * from profiles')).toMatchObject({
+  // After the lost reply the app put the language back, which Home's next reply corrects.
+  await expect.poll(() => one('select * from profiles')).toMatchObject({
     full_name: 'Zoé Técher',
     phone: '+262692123456',
     company_name: 'Atelier Zoé',
