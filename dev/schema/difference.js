@@ -16,13 +16,24 @@ const sqlFilesIn = (folder) =>
     .sort()
     .map((name) => ({ name, sql: readFileSync(`${folder}/${name}`, 'utf8') }));
 
+// Postgres prints a view with BETWEEN in a form that it prints differently once read back,
+// as a generated migration does. Reading each back on both sides removes that false difference.
+const READ_VIEWS_BACK = `
+  do $$ declare v_view regclass; begin
+    for v_view in select oid from pg_class
+      where relkind = 'v' and reloptions is null and relnamespace::regnamespace::text in ('public', 'private')
+    loop execute format('create or replace view %s as %s', v_view, pg_get_viewdef(v_view)); end loop;
+  end $$`;
+
 const inScratchDatabase = async (build) => {
   const name = `scratch_${randomBytes(6).toString('hex')}`;
   await sql(`create database ${name} template template0`);
   const pool = new pg.Pool({ connectionString: withDatabaseName(localStack().databaseUrl, name) });
   try {
     await pool.query(readFileSync('dev/schema/platform.sql', 'utf8'));
-    return (await build(pool)).factBase;
+    await build(pool);
+    await pool.query(READ_VIEWS_BACK);
+    return (await extract(pool)).factBase;
   } finally {
     await pool.end();
     await sql(`drop database ${name}`);
@@ -35,7 +46,6 @@ const fromMigrations = (folder) => async (pool) => {
       throw new Error(`${file.name}: ${error.message}`);
     });
   }
-  return extract(pool);
 };
 
 const fromSchemas = (folder) => async (pool) => {

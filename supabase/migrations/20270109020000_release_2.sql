@@ -8915,7 +8915,7 @@ CREATE VIEW "private"."closed_bookings" AS  WITH standing AS NOT MATERIALIZED (
             b.honoured_despite,
             c.id AS closure_id
            FROM (standing b
-             JOIN public.closures c ON ((((b.date >= c.start_date) AND (b.date <= c.end_date)) AND ((c.room_id IS NULL) OR (c.room_id = b.room_id)) AND (b.halves && private.slot_halves(c.slot)))))
+             JOIN public.closures c ON (((b.date >= c.start_date) AND (b.date <= c.end_date) AND ((c.room_id IS NULL) OR (c.room_id = b.room_id)) AND (b.halves && private.slot_halves(c.slot)))))
           WHERE (c.end_date >= ( SELECT private.today() AS today))
         UNION ALL
          SELECT b.id,

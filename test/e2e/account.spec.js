@@ -32,13 +32,15 @@ test('name, phone, billing details and language are saved through faults', async
   await page.reload();
   await expect(tab(page, 'Réservations')).toBeVisible();
   // After the lost reply the app put the language back, which Home's next reply corrects.
-  await expect.poll(() => one('select * from profiles')).toMatchObject({
-    full_name: 'Zoé Técher',
-    phone: '+262692123456',
-    company_name: 'Atelier Zoé',
-    siren: '732829320',
-    language: 'fr',
-  });
+  await expect
+    .poll(() => one('select * from profiles'))
+    .toMatchObject({
+      full_name: 'Zoé Técher',
+      phone: '+262692123456',
+      company_name: 'Atelier Zoé',
+      siren: '732829320',
+      language: 'fr',
+    });
 });
 
 test('with every refresh failing, an edit undoes neither an earlier one nor the desk’s', async ({
