@@ -4,16 +4,16 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { releasedMigrations } from './support/release.js';
+import { migrationsOf } from './support/release.js';
 
-test('a released migration never changes', () => {
-  const today = releasedMigrations.map(({ name }) => ({
+test.each(['1.0.0', '2.0.0'])('a migration released in %s never changes', (release) => {
+  const today = migrationsOf(release).map(({ name }) => ({
     name,
     sha256: createHash('sha256')
       .update(readFileSync(`supabase/migrations/${name}`))
       .digest('hex'),
   }));
-  expect(today).toEqual(releasedMigrations);
+  expect(today).toEqual(migrationsOf(release));
 });
 
 test('a function changed in the schemas fails the check until its migration is written', () => {

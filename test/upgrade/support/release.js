@@ -18,8 +18,9 @@ export const ids = JSON.parse(releasedFile('ids.json'));
 /** A table's rows as 1.0.0 stored them. */
 export const storedRows = (table) => rowsIn(RELEASED_ROWS, table);
 
-export const releasedMigrations = releasedFile('migrations.sha256')
-  .trim()
-  .split('\n')
-  .map((line) => line.split('  '))
-  .map(([sha256, name]) => ({ name, sha256 }));
+export const migrationsOf = (release) =>
+  readFileSync(`test/upgrade/${release}/migrations.sha256`, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => line.split('  '))
+    .map(([sha256, name]) => ({ name, sha256 }));
