@@ -225,6 +225,8 @@ test('400 spots load from one call, zoom and pan, and a change redraws one spot'
     new Set(['Spot K11', 'Stall map', touched]),
   );
 
+  // A press in the instant after a drag is taken for its echo.
+  await page.waitForTimeout(300);
   await button(page, 'Zoom out').focus();
   await page.keyboard.press('Shift+Tab');
   await expect(spot(page, 'T20')).toBeInViewport();
